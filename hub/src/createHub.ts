@@ -1,0 +1,51 @@
+import { createDriverListener } from './devices/driverListener.js';
+import type { Feature } from './feature.js';
+import { createHubContext, type HubDependencies } from './hubContext.js';
+import { createSafetyFeatures } from './safety/safetyFeatures.js';
+import { openDatabase } from './store/database.js';
+import { MINUTE_MS } from './time.js';
+
+const DEFERRED_COMMIT_INTERVAL_MS = 5 * MINUTE_MS;
+
+export interface Hub {
+  /** Resolves when every feature has started. Broker and server connect in the background. */
+  start(): Promise<void>;
+  stop(): Promise<void>;
+}
+
+export function createHub(dependencies: HubDependencies): Hub {
+  const database = openDatabase(dependencies.config.dataDirectory, dependencies.logger);
+  const context = createHubContext(dependencies, database);
+  const { bus, clock, driver, home, logger, writeQueue } = context;
+  const startedFeatures: Feature[] = [];
+
+  function startFeature(feature: Feature): void {
+    try {
+      feature.start();
+      startedFeatures.push(feature);
+    } catch (error) {
+      logger.error({ err: error }, 'Feature failed to start');
+    }
+  }
+
+  return {
+    async start() {
+      driver.setDevices(home.listDevices());
+      driver.start(createDriverListener(context));
+      createSafetyFeatures(context).forEach(startFeature);
+      clock.setInterval(() => writeQueue.commitAllWrites(), DEFERRED_COMMIT_INTERVAL_MS);
+      // Protection does not wait for the libraries that only the other features need.
+      const { createSecondaryFeatures } = await import('./secondaryFeatures.js');
+      createSecondaryFeatures(context).forEach(startFeature);
+    },
+    async stop() {
+      for (const feature of startedFeatures.toReversed()) feature.stop?.();
+      // Reports are handled until the driver has stopped, since it acknowledges them to the broker.
+      await driver.stop();
+      clock.stopTimers();
+      bus.removeAllListeners();
+      writeQueue.commitAllWrites();
+      database.close();
+    },
+  };
+}

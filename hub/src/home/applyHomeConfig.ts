@@ -1,0 +1,33 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { HomeConfig } from '../contract/schema.js';
+import type { HubContext } from '../hubContext.js';
+import { deleteCorruptDatabase } from '../store/database.js';
+
+export function applyHomeConfig(context: HubContext, config: HomeConfig | null): void {
+  const { home, devices, driver, commands, bus } = context;
+  const previousConfig = home.getConfig();
+  if (isDeepStrictEqual(config, previousConfig)) return;
+  const isRelease = previousConfig !== null && previousConfig.id !== config?.id;
+  if (isRelease) releaseHome(context);
+  if (config) home.setConfig(config);
+  const hasDeviceListChanged =
+    isRelease || !isDeepStrictEqual(config?.devices, previousConfig?.devices);
+  if (hasDeviceListChanged) {
+    devices.syncDevices();
+    driver.setDevices(home.listDevices());
+    commands.failCommandsOfRemovedDevices();
+  }
+  bus.emitEvent('configChanged');
+  if (hasDeviceListChanged) bus.emitEvent('deviceListChanged');
+  if (isRelease) context.writeQueue.commitAllWrites();
+}
+
+function releaseHome(context: HubContext): void {
+  context.bus.emitEvent('homeReleasing');
+  context.commands.suppressPendingLogs();
+  context.home.releaseHome();
+  context.store.deletePersonalValues();
+  context.outbox.deleteAllEvents();
+  context.status.setLivePower(undefined);
+  deleteCorruptDatabase(context.config.dataDirectory);
+}

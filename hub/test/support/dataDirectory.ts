@@ -1,0 +1,20 @@
+import { mkdtempSync, rmSync } from 'node:fs';
+import { tmpdir } from 'node:os';
+import { join } from 'node:path';
+import Database from 'libsql';
+import { onTestFinished } from 'vitest';
+import { DATABASE_FILE_NAME } from '../../src/store/database.js';
+
+export function createDataDirectory() {
+  const dataDirectory = mkdtempSync(join(tmpdir(), 'varde-hub-'));
+  onTestFinished(() => rmSync(dataDirectory, { recursive: true, force: true }));
+  return dataDirectory;
+}
+
+/** Makes every commit fail while reads go on, as on a full disk. Returns the undo function. */
+export function blockDatabaseWrites(dataDirectory: string) {
+  const database = new Database(join(dataDirectory, DATABASE_FILE_NAME));
+  database.exec('BEGIN IMMEDIATE');
+  onTestFinished(() => void database.close());
+  return () => database.exec('ROLLBACK');
+}
