@@ -1,3 +1,5 @@
+import type { BaseLogger } from 'pino';
+import type { Clock } from '../clock.js';
 import type {
   DeviceCommand,
   DeviceConfig,
@@ -7,6 +9,14 @@ import type {
   PairingSession,
   TypedDeviceState,
 } from '../contract/schema.js';
+import type { KeyValueStore } from '../store/keyValueStore.js';
+
+export interface DriverDependencies<Config> {
+  config: Config;
+  clock: Clock;
+  store: KeyValueStore;
+  logger: Pick<BaseLogger, 'debug' | 'info' | 'warn' | 'error'>;
+}
 
 export type DeviceState<Type extends DeviceType> = Extract<
   TypedDeviceState,
@@ -50,7 +60,8 @@ export interface DeviceDriver {
   start(listener: DriverListener): void;
   stop(): Promise<void>;
   ownsExternalId(externalId: string): boolean;
-  isNetworkOnline(): boolean;
+  /** For the network of `externalId`; without it, whether every network is online. */
+  isNetworkOnline(externalId?: string): boolean;
   /** Replaces the set of devices to report on. Valve polarity is applied inside the driver. */
   setDevices(devices: readonly DeviceConfig[]): void;
   /** Undefined until the driver has the device's definition. */

@@ -1,0 +1,91 @@
+import { isDeepStrictEqual } from 'node:util';
+import type { DeviceConfig, DiscoveredDevice } from '../../contract/schema.js';
+import type { DeviceAvailability, DriverReport } from '../deviceDriver.js';
+import { bindDevice, type BoundDevice } from './boundDevice.js';
+import type { DeviceDescriptor } from './deviceList.js';
+import { describeDevice } from './discovery.js';
+import type { Payload } from './features.js';
+
+function isSameBinding(first: DeviceConfig, second: DeviceConfig): boolean {
+  return first.id === second.id && first.type === second.type && first.polarity === second.polarity;
+}
+
+/** One physical device. It can back several configured devices, such as a valve and its sensor. */
+export class ZigbeeNode {
+  devices: BoundDevice[] = [];
+  availability: DeviceAvailability = 'available';
+  isNewlyJoined = false;
+  /** The latest value of each property. Never stored, since it can hold a lock's PIN. */
+  lastValues: Payload = {};
+
+  private description: ReturnType<typeof describeDevice> | undefined;
+  private cacheFilter: 'unconfirmed' | 'pending' | 'active' = 'unconfirmed';
+  /** Until the cache filter is active, the next message repeats these values. */
+  private lastLivePayload: Payload = {};
+
+  constructor(public descriptor: DeviceDescriptor) {}
+
+  setDescriptor(descriptor: DeviceDescriptor): void {
+    // A definition is missing during a repeated interview; the device must keep working.
+    const { friendlyName, isInterviewing } = descriptor;
+    const hasLostDefinition = descriptor.features.length === 0 && this.devices.length > 0;
+    const next = hasLostDefinition
+      ? { ...this.descriptor, friendlyName, isInterviewing }
+      : descriptor;
+    if (!isDeepStrictEqual(next.features, this.descriptor.features)) this.devices = [];
+    this.descriptor = next;
+    this.description = undefined;
+  }
+
+  /** Returns the devices whose binding is new. */
+  bindDevices(configs: DeviceConfig[]): BoundDevice[] {
+    const previousDevices = this.devices;
+    this.devices = configs.flatMap(
+      (config) =>
+        previousDevices.find((device) => isSameBinding(device.config, config)) ??
+        bindDevice(config, this.descriptor) ??
+        [],
+    );
+    return this.devices.filter((device) => !previousDevices.includes(device));
+  }
+
+  getDiscoveredDevice(): DiscoveredDevice {
+    this.description ??= describeDevice(this.descriptor);
+    return { ...this.description, isNewlyJoined: this.isNewlyJoined };
+  }
+
+  /** Zigbee2MQTT applies a new `filtered_cache` only after it has published one more message. */
+  confirmCacheFilter({ wasAlreadySet }: { wasAlreadySet: boolean }): void {
+    if (!wasAlreadySet) this.cacheFilter = 'pending';
+    else if (this.cacheFilter === 'unconfirmed') this.cacheFilter = 'active';
+  }
+
+  readMessage(payload: Payload, isRetained: boolean): DriverReport[] {
+    // A retained message can be older than what this process has already received.
+    const values = isRetained ? this.omitKnownValues(payload) : payload;
+    this.lastValues = { ...this.lastValues, ...values };
+    const reports = this.devices.map((device) =>
+      device.createReport(values, this.lastValues, isRetained || this.isRepeat(device, payload)),
+    );
+    if (!isRetained) {
+      this.lastLivePayload = payload;
+      if (this.cacheFilter === 'pending') this.cacheFilter = 'active';
+    }
+    return reports;
+  }
+
+  private omitKnownValues(payload: Payload): Payload {
+    return Object.fromEntries(
+      Object.entries(payload).filter(([property]) => !(property in this.lastValues)),
+    );
+  }
+
+  private isRepeat(device: BoundDevice, payload: Payload): boolean {
+    if (this.cacheFilter === 'active' || !device.needsFreshState) return false;
+    const properties = device.stateProperties.filter((property) => property in payload);
+    return (
+      properties.length > 0 &&
+      properties.every((property) => payload[property] === this.lastLivePayload[property])
+    );
+  }
+}

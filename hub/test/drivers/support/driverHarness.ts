@@ -1,0 +1,127 @@
+import { randomUUID } from 'node:crypto';
+import { onTestFinished } from 'vitest';
+import type { ModelName } from '../../../dev/simulator/catalogue/index.js';
+import { startSimulatedHome, type SimulatedHome } from '../../../dev/simulator/simulatedHome.js';
+import type { DeviceConfig, DeviceType } from '../../../src/contract/schema.js';
+import type { DeviceDriver, DriverCommand } from '../../../src/drivers/deviceDriver.js';
+import { createProductionDriver } from '../../../src/drivers/productionDriver.js';
+import { waitUntil } from '../../support/hubHarness.js';
+import { ManualClock } from '../../support/manualClock.js';
+import { createLoggerSpy, MemoryStore, RecordingListener } from './driverFixtures.js';
+
+const CUSTOM_DEVICE_ID = '0x00000000000000c1';
+
+/** The production driver against the simulator. Both stop when the test ends. */
+export async function startDriverHarness() {
+  const clock = new ManualClock();
+  const harness = new DriverHarness(clock, await startSimulatedHome({ clock }));
+  onTestFinished(async () => {
+    await harness.driver.stop();
+    await harness.home.stop();
+  });
+  await harness.startDriver();
+  return harness;
+}
+
+export class DriverHarness {
+  readonly store = new MemoryStore();
+  readonly listener = new RecordingListener();
+  readonly logger = createLoggerSpy();
+  driver!: DeviceDriver;
+  configs: DeviceConfig[] = [];
+
+  constructor(
+    readonly clock: ManualClock,
+    readonly home: SimulatedHome,
+  ) {}
+
+  async startDriver() {
+    const { clock, store, logger } = this;
+    const config = {
+      hubSerial: 'VRD-7K3M-9QXT-2HFA',
+      mqttUrl: this.home.mqttUrl,
+      mqttBaseTopic: 'zigbee2mqtt',
+      ocppHost: '127.0.0.1',
+      ocppPort: 0,
+    };
+    this.driver = createProductionDriver({ config, clock, store, logger });
+    this.driver.setDevices(this.configs);
+    this.driver.start(this.listener);
+    await this.waitUntilOnline();
+  }
+
+  async restartBroker(runDuringOutage?: () => void) {
+    await this.home.setBrokerOnline(false);
+    await waitUntil(() => !this.driver.isNetworkOnline());
+    runDuringOutage?.();
+    await this.home.setBrokerOnline(true);
+    await this.waitUntilOnline();
+  }
+
+  private async waitUntilOnline() {
+    await waitUntil(() => this.driver.isNetworkOnline());
+    await this.home.flush();
+  }
+
+  async addDevice(modelName: ModelName, overrides: Partial<DeviceConfig> = {}) {
+    const device = this.home.addDevice(modelName);
+    await this.home.flush();
+    const { id } = await this.configureDevice(device, device.model.types[0]!, overrides);
+    return Object.assign(device, { id });
+  }
+
+  /** Replaces the device list with one device, named `custom`, that no model simulates. */
+  async publishDefinition(exposes: unknown[], description = 'Device') {
+    const definition = { vendor: 'Acme', model: 'X1', description, exposes };
+    const entry = { ieee_address: CUSTOM_DEVICE_ID, friendly_name: 'custom', definition };
+    await this.publishMessage('bridge/devices', [entry]);
+    return this.driver.findDiscoveredDevice(CUSTOM_DEVICE_ID)!;
+  }
+
+  async configureDevice(
+    { externalId }: { externalId: string },
+    type: DeviceType,
+    overrides: Partial<DeviceConfig> = {},
+  ) {
+    const config = {
+      id: randomUUID(),
+      externalId,
+      type,
+      roomId: null,
+      polarity: null,
+      ...overrides,
+    };
+    await this.setConfigs([...this.configs, config]);
+    return config;
+  }
+
+  async setConfigs(configs: DeviceConfig[]) {
+    this.configs = configs;
+    this.driver.setDevices(configs);
+    await this.home.flush();
+  }
+
+  async sendCommand(device: { id: string }, command: DriverCommand) {
+    const isWritten = this.driver.sendCommand(device.id, command);
+    await this.home.flush();
+    return isWritten;
+  }
+
+  async runAction(
+    device: { runAction(name: string, value?: unknown): void },
+    name: string,
+    value?: unknown,
+  ) {
+    device.runAction(name, value);
+    await this.home.flush();
+  }
+
+  async publishMessage(topic: string, payload: unknown, options?: { retain: boolean }) {
+    this.home.publishRaw(`zigbee2mqtt/${topic}`, payload, options);
+    await this.home.flush();
+  }
+
+  advanceTime(durationMs: number) {
+    return this.clock.advanceTime(durationMs, () => this.home.flush());
+  }
+}

@@ -1,0 +1,155 @@
+import { describe, expect, it } from 'vitest';
+import { startDriverHarness } from '../support/driverHarness.js';
+
+describe('device options', () => {
+  it.each([
+    ['valve', { optimistic: false, filtered_cache: ['state'] }],
+    ['lock', { optimistic: false, filtered_cache: ['state', 'lock_state'] }],
+    ['leakSensor', { qos: 1, filtered_cache: ['water_leak'] }],
+    ['smokeWarning', { qos: 1, filtered_cache: ['smoke', 'test'] }],
+    ['motion', { filtered_cache: ['occupancy'] }],
+    [
+      'ioModule',
+      { filtered_cache: ['input_l1', 'input_l2', 'input_l3', 'state_l11', 'state_l12'] },
+    ],
+    ['dimmer', {}],
+  ] as const)('corrects the defaults of a %s', async (model, expectedOptions) => {
+    const harness = await startDriverHarness();
+
+    const device = await harness.addDevice(model);
+
+    expect(device.options).toEqual(expectedOptions);
+  });
+
+  it('combines the options of a valve and its built-in leak sensor', async () => {
+    const harness = await startDriverHarness();
+    const valve = await harness.addDevice('valveWithLeakSensor');
+
+    await harness.configureDevice(valve, 'leakSensor');
+
+    expect(valve.options).toEqual({
+      optimistic: false,
+      qos: 1,
+      filtered_cache: ['state', 'water_leak'],
+    });
+  });
+
+  it('restores options that were lost while the bridge was offline', async () => {
+    const harness = await startDriverHarness();
+    const valve = await harness.addDevice('valve');
+    await harness.home.setBridgeOnline(false);
+    valve.options = {};
+
+    await harness.home.setBridgeOnline(true);
+
+    expect(valve.options.optimistic).toBe(false);
+  });
+
+  it('retries an options request that got no response', async () => {
+    const harness = await startDriverHarness();
+    const valve = harness.home.addDevice('valve');
+    await harness.home.flush();
+    harness.home.network.isOnline = false;
+    await harness.configureDevice(valve, 'valve');
+    harness.home.network.isOnline = true;
+
+    await harness.advanceTime(65_000);
+
+    expect(valve.options.optimistic).toBe(false);
+  });
+});
+
+describe('cached values', () => {
+  it('marks the one stale message that follows the options as cached', async () => {
+    const harness = await startDriverHarness();
+    const physicalSensor = harness.home.addDevice('leakSensor');
+    await harness.runAction(physicalSensor, 'setWet', true);
+    const sensor = await harness.configureDevice(physicalSensor, 'leakSensor');
+
+    await harness.runAction(physicalSensor, 'setBattery', 80);
+
+    expect(harness.listener.getLastReport(sensor)).toMatchObject({
+      state: { wet: true },
+      health: { battery: 80 },
+      isCached: true,
+    });
+  });
+
+  it('carries no leak state in a battery report once the cache is filtered', async () => {
+    const harness = await startDriverHarness();
+    const sensor = await harness.addDevice('leakSensor');
+    await harness.runAction(sensor, 'setWet', true);
+
+    await harness.runAction(sensor, 'setBattery', 80);
+
+    expect(harness.listener.getLastReport(sensor)?.state).toStrictEqual({});
+  });
+
+  it('reports smoke that repeats with no clear report as fresh', async () => {
+    const harness = await startDriverHarness();
+    const detector = await harness.addDevice('smokeBasic');
+    await harness.runAction(detector, 'setSmoke', true);
+
+    await harness.runAction(detector, 'setSmoke', true);
+
+    expect(harness.listener.getLastReport(detector)).toMatchObject({
+      state: { smoke: true },
+      isCached: false,
+    });
+  });
+
+  it('reports smoke as fresh when it repeats a report that was queued during a restart', async () => {
+    const harness = await startDriverHarness();
+    const detector = await harness.addDevice('smokeBasic');
+    await harness.driver.stop();
+    await harness.runAction(detector, 'setSmoke', true);
+    await harness.startDriver();
+
+    await harness.runAction(detector, 'setSmoke', true);
+
+    expect(harness.listener.getLastReport(detector)).toMatchObject({
+      state: { smoke: true },
+      isCached: false,
+    });
+  });
+});
+
+describe('retained messages', () => {
+  async function restartWithRetainedWetMessage() {
+    const harness = await startDriverHarness();
+    const sensor = await harness.addDevice('leakSensor');
+    await harness.driver.stop();
+    await harness.publishMessage(sensor.friendlyName, { water_leak: true }, { retain: true });
+    await harness.startDriver();
+    return { harness, sensor };
+  }
+
+  it('marks a retained wet message as cached', async () => {
+    const { harness, sensor } = await restartWithRetainedWetMessage();
+
+    expect(harness.listener.getLastReport(sensor)).toMatchObject({
+      state: { wet: true },
+      isCached: true,
+    });
+  });
+
+  it('reports a real leak after a stale retained wet message as fresh', async () => {
+    const { harness, sensor } = await restartWithRetainedWetMessage();
+
+    await harness.runAction(sensor, 'setWet', true);
+
+    expect(harness.listener.getLastReport(sensor)).toMatchObject({
+      state: { wet: true },
+      isCached: false,
+    });
+  });
+
+  it('does not let a retained message override a later report after a reconnect', async () => {
+    const { harness, sensor } = await restartWithRetainedWetMessage();
+    await harness.runAction(sensor, 'setWet', false);
+
+    await harness.restartBroker();
+
+    expect(harness.listener.getState(sensor)).toEqual({ wet: false });
+  });
+});
