@@ -32,8 +32,8 @@ const DefinitionSchema = z.object({
 });
 
 const DeviceSchema = z.object({
-  ieee_address: z.string().regex(/^0x[0-9a-f]{1,16}$/i),
-  friendly_name: z.string().min(1),
+  ieee_address: z.string().check(z.regex(/^0x[0-9a-f]{1,16}$/i)),
+  friendly_name: z.string().check(z.minLength(1)),
   type: z.optional(z.string()),
   manufacturer: z.nullish(z.string()),
   model_id: z.nullish(z.string()),
