@@ -5,7 +5,6 @@ import { CommandRecordSchema } from '../commands/schemas.js';
 export const BuildingPermissionsSchema = z
   .object({ valveCmd: z.boolean(), silenceCmd: z.boolean(), statusRead: z.boolean() })
   .meta({ id: 'BuildingPermissions' });
-export type BuildingPermissions = z.infer<typeof BuildingPermissionsSchema>;
 
 export const BuildingLinkSchema = z
   .object({
@@ -13,3 +12,4 @@ export const BuildingLinkSchema = z
     lastCommand: z.object({ ...CommandRecordSchema.shape, createdAt: InstantSchema }).nullable(),
   })
   .meta({ id: 'BuildingLink' });
+export type BuildingLink = z.infer<typeof BuildingLinkSchema>;

@@ -23,7 +23,7 @@ const typedStateVariants = DEVICE_TYPES.map((type) =>
   z.object({ type: z.literal(type), state: STATE_SCHEMAS[type] }),
 ) as [TypedStateVariant, ...TypedStateVariant[]];
 
-const TypedDeviceStateSchema = z
+export const TypedDeviceStateSchema = z
   .discriminatedUnion('type', typedStateVariants)
   .meta({ id: 'TypedDeviceState' });
 
@@ -36,6 +36,10 @@ const deviceHealthShape = {
   hasFault: z.boolean().nullable(),
   roomTempC: z.number().nullable().describe('From any device that measures the air temperature.'),
 };
+
+/** The part of a device that the hub reports. */
+export type DeviceCondition = z.infer<z.ZodObject<typeof deviceHealthShape>> &
+  z.infer<typeof TypedDeviceStateSchema>;
 
 const RangeSchema = z.object({ min: z.number(), max: z.number() });
 

@@ -11,7 +11,7 @@ const HistoryCategorySchema = z
   .meta({ id: 'HistoryCategory' });
 export type HistoryCategory = z.infer<typeof HistoryCategorySchema>;
 
-const EventDetailsSchema = z
+export const EventDetailsSchema = z
   .discriminatedUnion('code', [
     z.object({
       code: z.literal('command'),

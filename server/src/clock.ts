@@ -1,0 +1,18 @@
+export interface Clock {
+  now(): Date;
+}
+
+export const systemClock: Clock = { now: () => new Date() };
+
+export const MINUTE_MS = 60_000;
+export const HOUR_MS = 60 * MINUTE_MS;
+export const DAY_MS = 24 * HOUR_MS;
+
+/** A negative `offsetMs` gives an instant in the past. */
+export function getTimeFromNow(clock: Clock, offsetMs: number): Date {
+  return new Date(clock.now().getTime() + offsetMs);
+}
+
+export function formatInstant(instant: Date | null): string | null {
+  return instant?.toISOString() ?? null;
+}

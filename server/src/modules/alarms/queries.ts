@@ -1,0 +1,155 @@
+import { and, desc, eq, inArray, isNotNull, max, type SQL } from 'drizzle-orm';
+import { formatInstant } from '../../clock.js';
+import type { Context } from '../../context.js';
+import type { HomeConfig } from '../../contract/hubConfig.js';
+import { createCursorCondition } from '../../db/pagination.js';
+import { createUserNameLookup } from '../users/service.js';
+import type { Alarm, AlarmType } from './schemas.js';
+import { alarms, type AlarmRow } from './tables.js';
+
+/** The hub holds state for these alarms until a person resolves them. */
+const MANUALLY_RESOLVED_TYPES: AlarmType[] = ['leak', 'smoke', 'motion'];
+
+interface AlarmFilter {
+  types?: AlarmType[];
+  state?: Alarm['state'];
+  deviceId?: string;
+  cursor?: string;
+  limit: number;
+}
+
+export function isSelfResolving(type: AlarmType): boolean {
+  return !MANUALLY_RESOLVED_TYPES.includes(type);
+}
+
+async function createAlarmSerializer(context: Context, rows: AlarmRow[]) {
+  const userIds = rows.flatMap((row) => [row.ackBy, row.resolvedBy]);
+  const findUserName = await createUserNameLookup(context, userIds);
+  return (row: AlarmRow): Alarm => ({
+    id: row.id,
+    homeId: row.homeId,
+    deviceId: row.deviceId,
+    deviceName: row.deviceName,
+    roomName: row.roomName,
+    type: row.type,
+    state: row.state,
+    raisedAt: row.raisedAt.toISOString(),
+    triggerId: row.triggerId,
+    triggeredAt: row.triggeredAt.toISOString(),
+    clearedAt: formatInstant(row.clearedAt),
+    silencedAt: formatInstant(row.silencedAt),
+    ackBy: row.ackBy,
+    ackByName: findUserName(row.ackBy),
+    acknowledgedAt: formatInstant(row.acknowledgedAt),
+    resolvedAt: formatInstant(row.resolvedAt),
+    resolvedByName: findUserName(row.resolvedBy),
+    note: row.note,
+    forwarded: row.forwarded,
+    offlineCause: row.offlineCause,
+    shutoff: row.shutoff,
+    escalatesAt: formatInstant(row.escalatesAt),
+  });
+}
+
+export async function serializeAlarm(context: Context, row: AlarmRow): Promise<Alarm> {
+  const serializeRow = await createAlarmSerializer(context, [row]);
+  return serializeRow(row);
+}
+
+function selectAlarms({ db }: Context, homeId: string, condition: SQL | undefined) {
+  return db
+    .select()
+    .from(alarms)
+    .where(and(eq(alarms.homeId, homeId), condition));
+}
+
+export async function findAlarmRow(
+  context: Context,
+  homeId: string,
+  alarmId: string,
+): Promise<AlarmRow | undefined> {
+  const [row] = await selectAlarms(context, homeId, eq(alarms.id, alarmId));
+  return row;
+}
+
+/** Newest first. Sorted here, because ORDER BY would make MySQL scan the home's resolved alarms. */
+export async function listOpenAlarmRows(
+  context: Context,
+  homeId: string,
+  type?: AlarmType,
+): Promise<AlarmRow[]> {
+  const rows = await selectAlarms(context, homeId, isNotNull(alarms.openSource));
+  return rows
+    .filter((row) => !type || row.type === type)
+    .sort((first, second) => second.triggeredAt.getTime() - first.triggeredAt.getTime());
+}
+
+export async function findOpenAlarmRow(
+  context: Context,
+  {
+    homeId,
+    deviceId,
+    offlineCause,
+    type,
+  }: Pick<AlarmRow, 'homeId' | 'deviceId' | 'offlineCause' | 'type'>,
+): Promise<AlarmRow | undefined> {
+  const source = deviceId ?? offlineCause ?? type;
+  const [row] = await selectAlarms(
+    context,
+    homeId,
+    and(eq(alarms.openSource, source), eq(alarms.type, type)),
+  );
+  return row;
+}
+
+export async function listOpenAlarms(context: Context, homeId: string): Promise<Alarm[]> {
+  const rows = await listOpenAlarmRows(context, homeId);
+  return rows.map(await createAlarmSerializer(context, rows));
+}
+
+/** Ordered by the latest trigger, newest first. */
+export async function listAlarms(
+  context: Context,
+  homeId: string,
+  filter: AlarmFilter,
+): Promise<Alarm[]> {
+  const { types, state, deviceId, cursor, limit } = filter;
+  const condition = and(
+    types ? inArray(alarms.type, types) : undefined,
+    state ? eq(alarms.state, state) : undefined,
+    state && state !== 'resolved' ? isNotNull(alarms.openSource) : undefined,
+    deviceId ? eq(alarms.deviceId, deviceId) : undefined,
+    createCursorCondition(cursor, alarms.triggeredAt, alarms.id),
+  );
+  const rows = await selectAlarms(context, homeId, condition)
+    .orderBy(desc(alarms.triggeredAt), desc(alarms.id))
+    .limit(limit);
+  return rows.map(await createAlarmSerializer(context, rows));
+}
+
+export async function listLatestTriggers(
+  { db }: Context,
+  homeId: string,
+): Promise<HomeConfig['alarmTriggers']> {
+  const { deviceId, type, triggerId, state } = alarms;
+  const latest = db
+    .select({ id: max(alarms.id).as('latest_id') })
+    .from(alarms)
+    .where(eq(alarms.homeId, homeId))
+    .groupBy(alarms.homeId, deviceId, type)
+    .as('latest');
+  const rows = await db
+    .select({ deviceId, type, triggerId, state })
+    .from(latest)
+    .innerJoin(alarms, eq(alarms.id, latest.id));
+  return rows.flatMap((row) =>
+    row.deviceId && !isSelfResolving(row.type)
+      ? {
+          deviceId: row.deviceId,
+          alarmType: row.type,
+          triggerId: row.triggerId,
+          isResolved: row.state === 'resolved',
+        }
+      : [],
+  );
+}

@@ -1,0 +1,1 @@
+export { listAlarms, listLatestTriggers, listOpenAlarms } from './queries.js';

@@ -1,0 +1,83 @@
+import { and, desc, eq } from 'drizzle-orm';
+import type { Context } from '../../context.js';
+import { requireFound } from '../../http/problemError.js';
+import {
+  associations,
+  forwardedAlarms,
+  managers,
+  units,
+  type AssociationRow,
+  type ForwardedAlarmRow,
+  type UnitRow,
+} from './tables.js';
+
+export interface UnitMembership {
+  unit: UnitRow;
+  association: AssociationRow;
+}
+
+function selectAssociation({ db }: Context, associationId: string) {
+  return db.select().from(associations).where(eq(associations.id, associationId));
+}
+
+export async function getAssociation(
+  context: Context,
+  associationId: string,
+): Promise<AssociationRow> {
+  const [association] = await selectAssociation(context, associationId);
+  return requireFound(association, 'association', associationId);
+}
+
+/** A transaction that also locks a home locks the home first. */
+export async function lockAssociation(
+  transaction: Context,
+  associationId: string,
+): Promise<AssociationRow | undefined> {
+  const [association] = await selectAssociation(transaction, associationId).for('update');
+  return association;
+}
+
+export async function listManagedAssociationIds(
+  { db }: Context,
+  userId: string,
+): Promise<string[]> {
+  const rows = await db
+    .select()
+    .from(managers)
+    .where(eq(managers.userId, userId))
+    .orderBy(managers.associationId);
+  return rows.map((row) => row.associationId);
+}
+
+export async function listManagerIds({ db }: Context, associationId: string): Promise<string[]> {
+  const rows = await db.select().from(managers).where(eq(managers.associationId, associationId));
+  return rows.map((row) => row.userId);
+}
+
+export function listUnits({ db }: Context, associationId: string): Promise<UnitRow[]> {
+  return db.select().from(units).where(eq(units.associationId, associationId));
+}
+
+export async function findUnitOfHome(
+  { db }: Context,
+  homeId: string,
+): Promise<UnitMembership | undefined> {
+  const [membership] = await db
+    .select({ unit: units, association: associations })
+    .from(units)
+    .innerJoin(associations, eq(associations.id, units.associationId))
+    .where(eq(units.homeId, homeId));
+  return membership;
+}
+
+/** Newest first. */
+export function listOngoingAlarms(
+  { db }: Context,
+  associationId: string,
+): Promise<ForwardedAlarmRow[]> {
+  return db
+    .select()
+    .from(forwardedAlarms)
+    .where(and(eq(forwardedAlarms.associationId, associationId), eq(forwardedAlarms.isOver, false)))
+    .orderBy(desc(forwardedAlarms.id));
+}

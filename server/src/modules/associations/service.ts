@@ -1,0 +1,2 @@
+export { getBuildingNotices } from './buildingAlarm.js';
+export { listManagedAssociationIds } from './queries.js';

@@ -1,0 +1,2 @@
+export { executeCommandRequest } from './execution.js';
+export { validateCommand } from './validation.js';

@@ -1,0 +1,9 @@
+export {
+  findDevice,
+  findDeviceLabel,
+  getDevice,
+  listDeviceConfigs,
+  listDevices,
+} from './queries.js';
+export { getRemovalImpact, prepareRemoval } from './removal.js';
+export { storeDeviceReports, storeTestResult } from './reports.js';

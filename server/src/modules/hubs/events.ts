@@ -1,0 +1,80 @@
+import { sql } from 'drizzle-orm';
+import { z } from 'zod';
+import { MINUTE_MS } from '../../clock.js';
+import type { Context } from '../../context.js';
+import { LIMITS } from '../../contract/constants.js';
+import { HubEventSchema, type HubEvent } from '../../contract/hubEvents.js';
+import { isDataError } from '../../db/errors.js';
+import { runInTransaction } from '../../db/transaction.js';
+import { ProblemError } from '../../http/problemError.js';
+import type { HubEventHandlers, HubEventOf } from '../../serverModule.js';
+import type { Home } from '../homes/schemas.js';
+import { lockHome } from '../homes/service.js';
+import { hubEventReceipts, hubs } from './tables.js';
+
+const MAX_CLOCK_SKEW_MS = MINUTE_MS;
+
+/** Events are parsed one by one, so that a malformed one does not block the rest. */
+const EventBatchSchema = z.object({ events: z.array(z.unknown()) }).catch({ events: [] });
+const EventIdSchema = z.object({ id: z.string() });
+
+/** A time in the future comes from a wrong hub clock and would stay at the top of the history. */
+function clampEventTime(event: HubEvent, now: Date): HubEvent {
+  const isInFuture = Date.parse(event.occurredAt) > now.getTime() + MAX_CLOCK_SKEW_MS;
+  return isInFuture ? { ...event, occurredAt: now.toISOString() } : event;
+}
+
+async function dispatchEvent<Type extends HubEvent['type']>(
+  transaction: Context,
+  home: Home,
+  type: Type,
+  event: HubEventOf<Type>,
+): Promise<void> {
+  for (const module of transaction.modules) {
+    const handleEvent: HubEventHandlers[Type] = module.hubEvents?.[type];
+    if (handleEvent) await handleEvent(transaction, home, event);
+  }
+}
+
+/** The events of an unclaimed hub are discarded. */
+function applyEvent(context: Context, serial: string, event: HubEvent): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    const homeId = sql`(select ${hubs.homeId} from ${hubs} where ${hubs.serial} = ${serial})`;
+    const home = await lockHome(transaction, homeId);
+    if (!home) return;
+    const receivedAt = transaction.clock.now();
+    const [receipt] = await transaction.db
+      .insert(hubEventReceipts)
+      .ignore()
+      .values({ serial, eventId: event.id, receivedAt });
+    if (receipt.affectedRows === 0) return;
+    await dispatchEvent(transaction, home, event.type, clampEventTime(event, receivedAt));
+  });
+}
+
+/** Any other failure, such as a lost connection or a full disk, can succeed on a retry. */
+function isPermanentFailure(error: unknown): boolean {
+  const errorClasses = [z.ZodError, ProblemError, TypeError, RangeError];
+  return isDataError(error) || errorClasses.some((errorClass) => error instanceof errorClass);
+}
+
+/** Applies the events in order, and returns the ids of those that the hub need not send again. */
+export async function applyHubEvents(
+  context: Context,
+  serial: string,
+  payload: unknown,
+): Promise<string[]> {
+  const eventIds: string[] = [];
+  for (const input of EventBatchSchema.parse(payload).events.slice(0, LIMITS.hubEventsPerBatch)) {
+    const eventId = EventIdSchema.safeParse(input).data?.id;
+    try {
+      await applyEvent(context, serial, HubEventSchema.parse(input));
+    } catch (error) {
+      const isDiscarded = isPermanentFailure(error);
+      context.logger.error({ err: error, serial, eventId, isDiscarded }, 'Hub event failed');
+      if (!isDiscarded) break;
+    }
+    if (eventId !== undefined) eventIds.push(eventId);
+  }
+  return eventIds;
+}

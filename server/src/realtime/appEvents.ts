@@ -1,0 +1,87 @@
+/** Inside a transaction, these events and room changes take effect after the commit. */
+import type { Context } from '../context.js';
+import type { HomeResource, ServerToAppEvents } from '../contract/appSocket.js';
+import { runAfterCommit } from '../db/transaction.js';
+import type { PushMessage } from '../modules/notifications/schemas.js';
+
+const PUSH_ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
+
+export type SocketRoom = `${'home' | 'association' | 'user' | 'session'}:${string}`;
+
+/** While Redis is down its client would queue every broadcast and replay it when it is stale. */
+function selectSockets({ realtime }: Context, room: SocketRoom) {
+  const sockets = realtime.appNamespace.in(room);
+  return realtime.isClusterReachable() ? sockets : sockets.local;
+}
+
+export function emitToRoom<Name extends keyof ServerToAppEvents>(
+  context: Context,
+  room: SocketRoom,
+  name: Name,
+  payload: ServerToAppEvents[Name],
+): void {
+  runAfterCommit(context, () => selectSockets(context, room).emit<string>(name, payload));
+}
+
+export function emitToHome<Name extends keyof ServerToAppEvents>(
+  context: Context,
+  homeId: string,
+  name: Name,
+  payload: ServerToAppEvents[Name],
+): void {
+  emitToRoom(context, `home:${homeId}`, name, payload);
+}
+
+export function emitHomeChanged(context: Context, homeId: string, resources: HomeResource[]): void {
+  emitToHome(context, homeId, 'home:changed', { homeId, resources });
+}
+
+export function emitUserChanged(context: Context, userId: string): void {
+  emitToRoom(context, `user:${userId}`, 'user:changed', { userId });
+}
+
+export function emitAssociationChanged(context: Context, associationId: string): void {
+  emitToRoom(context, `association:${associationId}`, 'association:changed', { associationId });
+}
+
+/** The Redis adapter changes even local sockets only after a round trip, so they go first. */
+function updateSockets(
+  context: Context,
+  room: SocketRoom,
+  applyUpdate: (sockets: ReturnType<typeof selectSockets>) => void,
+): void {
+  runAfterCommit(context, () => {
+    const sockets = selectSockets(context, room);
+    applyUpdate(sockets.local);
+    if (context.realtime.isClusterReachable()) applyUpdate(sockets);
+  });
+}
+
+export function addUserToRoom(context: Context, userId: string, room: SocketRoom): void {
+  updateSockets(context, `user:${userId}`, (sockets) => sockets.socketsJoin(room));
+  emitUserChanged(context, userId);
+}
+
+export function removeUserFromRoom(context: Context, userId: string, room: SocketRoom): void {
+  updateSockets(context, `user:${userId}`, (sockets) => sockets.socketsLeave(room));
+  emitUserChanged(context, userId);
+}
+
+export function disconnectRoom(context: Context, room: SocketRoom): void {
+  updateSockets(context, room, (sockets) => sockets.disconnectSockets(true));
+}
+
+/** Resolves to whether any of the user's sockets acknowledged the message. */
+export function pushToSockets(
+  context: Context,
+  userId: string,
+  message: PushMessage,
+): Promise<boolean> {
+  return new Promise((resolve) => {
+    selectSockets(context, `user:${userId}`)
+      .timeout(PUSH_ACKNOWLEDGEMENT_TIMEOUT_MS)
+      .emit('push:message', message, (_timeoutError: unknown, acknowledgements: unknown[]) =>
+        resolve(acknowledgements.length > 0),
+      );
+  });
+}
