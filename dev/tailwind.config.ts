@@ -1,0 +1,6 @@
+import rootConfig from '../tailwind.config';
+
+export default {
+  ...rootConfig,
+  content: ['../src/**/*.{ts,tsx}', './index.tsx', './{fakes,panel}/**/*.tsx'],
+};
