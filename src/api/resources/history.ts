@@ -1,0 +1,11 @@
+import type { RequestQuery } from '../client';
+import { usePagedQuery } from '../hooks';
+import { getHomeKey } from '../queryKeys';
+import { useHomeId } from '../snapshot';
+
+export function useHistory(filter: Omit<RequestQuery<'listHistory'>, 'cursor'>) {
+  const id = useHomeId();
+  return usePagedQuery([...getHomeKey(id, 'history'), filter], (api, cursor) =>
+    api.GET('/homes/{id}/history', { params: { path: { id }, query: { ...filter, cursor } } }),
+  );
+}
