@@ -1,0 +1,48 @@
+import { AppText } from './AppText';
+import { Icon, type IconName } from './Icon';
+import { Spinner } from './Spinner';
+import { Touchable, type Action } from './Touchable';
+
+const VARIANTS = {
+  primary: { surfaceClass: 'border-primary bg-primary', color: 'onPrimary' },
+  outline: { surfaceClass: 'border-primary', color: 'link' },
+  danger: { surfaceClass: 'border-danger', color: 'danger' },
+  alarm: { surfaceClass: 'border-white bg-white', color: 'alarm' },
+  alarmOutline: { surfaceClass: 'border-white', color: 'onGradient' },
+} as const;
+
+interface Props extends Action {
+  variant?: keyof typeof VARIANTS;
+  icon?: IconName;
+  isLarge?: boolean;
+  accessibilityLabel?: string;
+  className?: string;
+}
+
+export function Button({
+  label,
+  variant = 'primary',
+  icon,
+  isLarge,
+  accessibilityLabel = label,
+  className = '',
+  ...controlProps
+}: Props) {
+  const { surfaceClass, color } = VARIANTS[variant];
+  return (
+    <Touchable
+      aria-label={accessibilityLabel}
+      className={`flex-row items-center justify-center gap-2 rounded-full border px-4 py-2 ${isLarge ? 'min-h-14' : 'min-h-12'} ${surfaceClass} ${className}`}
+      {...controlProps}
+    >
+      {controlProps.isPending ? (
+        <Spinner color={color} />
+      ) : (
+        icon && <Icon name={icon} size={19} color={color} />
+      )}
+      <AppText variant={isLarge ? 'section' : 'label'} color={color} className="shrink text-center">
+        {label}
+      </AppText>
+    </Touchable>
+  );
+}

@@ -1,0 +1,22 @@
+import { View } from 'react-native';
+import type { ColorName } from '@/theme/colors';
+import { AppText } from './AppText';
+
+interface Props {
+  stats: { value: string; label: string; color?: ColorName }[];
+}
+
+export function StatRow({ stats }: Props) {
+  return (
+    <View className="flex-row flex-wrap gap-2">
+      {stats.map(({ value, label, color }) => (
+        <View key={label} accessible className="min-w-[30%] max-w-full grow">
+          <AppText variant="title" color={color} numberOfLines={1}>
+            {value}
+          </AppText>
+          <AppText variant="caption">{label}</AppText>
+        </View>
+      ))}
+    </View>
+  );
+}

@@ -1,0 +1,40 @@
+import { useNavigation } from '@react-navigation/native';
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { AppText } from '../AppText';
+import { IconButton } from '../IconButton';
+import { TextButton } from '../TextButton';
+import type { Action } from '../Touchable';
+
+interface Props {
+  title: string;
+  action?: Action;
+}
+
+export function StackHeader({ title, action }: Props) {
+  const { t } = useTranslation();
+  const navigation = useNavigation();
+  const insets = useSafeAreaInsets();
+  // Read once: `canGoBack` is also true for the first screen while another one covers it.
+  const [hasBackButton] = useState(() => navigation.canGoBack());
+  return (
+    <View className="border-b border-border bg-header" style={{ paddingTop: insets.top }}>
+      <View className="min-h-[58px] flex-row items-center px-5">
+        {hasBackButton && (
+          <IconButton
+            icon="arrow-back"
+            label={t('common.back')}
+            onPress={navigation.goBack}
+            className="-ml-2.5 mr-0.5"
+          />
+        )}
+        <AppText variant="title" role="heading" numberOfLines={1} className="flex-1">
+          {title}
+        </AppText>
+        {action && <TextButton {...action} isLarge className="ml-3" />}
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,1 @@
+export const homes = { title: 'Homes', accessLost: 'You no longer have access to that home.' };

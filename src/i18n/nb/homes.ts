@@ -1,0 +1,1 @@
+export const homes = { title: 'Hjem', accessLost: 'Du har ikke lenger tilgang til det hjemmet.' };
