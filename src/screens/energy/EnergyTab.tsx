@@ -1,0 +1,5 @@
+import { Screen } from '@/components';
+
+export function EnergyTab() {
+  return <Screen isRefreshable />;
+}
