@@ -40,6 +40,7 @@ export function createHub(dependencies: HubDependencies): Hub {
     },
     async stop() {
       for (const feature of startedFeatures.toReversed()) feature.stop?.();
+      writeQueue.commitAllWrites();
       // Reports are handled until the driver has stopped, since it acknowledges them to the broker.
       await driver.stop();
       clock.stopTimers();

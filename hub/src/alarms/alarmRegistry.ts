@@ -7,7 +7,8 @@ import { classifySensorReport, type SensorTransition } from './classifySensorRep
 export interface AlarmRecord {
   alarmType: AlarmType;
   deviceId: string | null;
-  isCausePresent: boolean;
+  /** Null for an inherited alarm, until its sensor reports. */
+  isCausePresent: boolean | null;
   /** The time of the latest trigger while the cause is present, else of the clear. */
   changedAt: number;
   /** The latest trigger, until a user resolves it. */
@@ -44,7 +45,7 @@ export class AlarmRegistry {
   /** An alarm that no user can resolve is open only while its cause is present. */
   isAlarmOpen({ deviceId, triggerId, isCausePresent }: AlarmRecord): boolean {
     const isRetained = deviceId !== null && this.context.home.isRetainedDevice(deviceId);
-    return isRetained ? isCausePresent : triggerId !== null;
+    return isRetained ? isCausePresent === true : triggerId !== null;
   }
 
   hasOpenAlarm(alarmType: 'leak' | 'smoke'): boolean {
@@ -60,7 +61,7 @@ export class AlarmRegistry {
   /** Undefined while the cause is present. */
   getClearedForMs(alarmType: AlarmType, deviceId: string | null): number | undefined {
     const record = this.findAlarm(alarmType, deviceId);
-    if (!record || record.isCausePresent) return undefined;
+    if (record?.isCausePresent !== false) return undefined;
     return Math.max(0, Math.round(this.getMsSinceChange(record)));
   }
 
@@ -73,7 +74,7 @@ export class AlarmRegistry {
     return classifySensorReport({
       value,
       isCached,
-      isCausePresent: record?.isCausePresent,
+      isCausePresent: record?.isCausePresent ?? null,
       msSinceTrigger: record ? this.getMsSinceChange(record) : Infinity,
     });
   }
@@ -91,7 +92,8 @@ export class AlarmRegistry {
   clearAlarm(alarmType: AlarmType, deviceId: string | null): void {
     const key = { alarmType, deviceId };
     const record = this.findAlarm(alarmType, deviceId);
-    if (record?.isCausePresent) this.context.outbox.appendEvent({ type: 'alarmCleared', ...key });
+    if (record?.isCausePresent === false) return;
+    if (record) this.context.outbox.appendEvent({ type: 'alarmCleared', ...key });
     this.saveCauseChange({
       ...key,
       triggerId: null,
@@ -126,16 +128,13 @@ export class AlarmRegistry {
     if (isResolved && record?.triggerId === triggerId) {
       this.saveRecord({ ...record, triggerId: null });
     } else if (!isResolved && !record?.triggerId) {
-      // A replaced hub, or one that lost its database, inherits the home's open alarms. The cause
-      // counts as present, so that the sensor's next report either clears or triggers anew.
-      this.changeUptimes.delete(getRecordKey({ alarmType, deviceId }));
-      this.saveRecord({
+      // A replacement hub, or one that lost its database, inherits the home's open alarms.
+      this.saveCauseChange({
         alarmType,
         deviceId,
         triggerId,
-        isCausePresent: true,
-        changedAt: 0,
-        isSilenced: true,
+        isCausePresent: null,
+        isSilenced: false,
       });
     }
   }

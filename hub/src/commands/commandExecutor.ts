@@ -14,13 +14,7 @@ import { PendingCommands } from './pendingCommands.js';
 import { validateAction } from './validateAction.js';
 
 type Signal = Extract<DriverCommand, { command: 'setSiren' | 'setOutputs' }>;
-type OutcomeCallback = (outcome: CommandOutcome) => void;
-
-const REFUSAL_REASONS = new Set<CommandFailureReason | undefined>([
-  'leakAlarmOpen',
-  'notPermitted',
-  'powerLimit',
-]);
+type OutcomeCallback = (outcome: CommandOutcome, loggedStatus?: 'refused') => void;
 
 /** The one path from any source to a device: checks, interlocks, confirmation and logging. */
 export class CommandExecutor {
@@ -52,15 +46,13 @@ export class CommandExecutor {
   executeCommand(action: DeviceAction, options: CommandOptions): Promise<CommandOutcome> {
     const command = { ...action, ...options };
     return new Promise((resolve) => {
-      const onFinish = (outcome: CommandOutcome) => {
-        this.logCommand(command, outcome);
+      const onFinish: OutcomeCallback = (outcome, loggedStatus) => {
+        this.logCommand(command, outcome, loggedStatus);
         this.context.bus.emitEvent('commandFinished', command, outcome);
         resolve(outcome);
       };
       try {
-        const failure = this.checkCommand(command);
-        if (failure) onFinish(failure);
-        else this.startCommand(command, onFinish);
+        this.dispatchCommand(command, onFinish);
       } catch (error) {
         this.context.logger.error({ err: error, command: action.command }, 'Command failed');
         onFinish(createFailure('internalError'));
@@ -105,17 +97,18 @@ export class CommandExecutor {
     for (const command of this.pending.listCommands()) this.unloggedCommands.add(command);
   }
 
-  private checkCommand(command: Command): CommandOutcome | undefined {
+  private dispatchCommand(command: Command, onFinish: OutcomeCallback): void {
     const device = this.context.home.findDevice(command.deviceId);
-    if (!device) return createFailure('deviceNotFound');
+    if (!device) return onFinish(createFailure('deviceNotFound'));
     const capabilities = this.context.driver.findDiscoveredDevice(device.externalId)?.capabilities;
     const validationFailure = validateAction(command, device.type, capabilities);
-    if (validationFailure) return validationFailure;
-    const reason =
-      runGuards(this.interlocks, command) ??
-      this.checkReachability(command, device) ??
-      runGuards(this.preparations, command);
-    return reason && createFailure(reason);
+    if (validationFailure) return onFinish(validationFailure);
+    const refusalReason = runGuards(this.interlocks, command);
+    if (refusalReason) return onFinish(createFailure(refusalReason), 'refused');
+    const failureReason =
+      this.checkReachability(command, device) ?? runGuards(this.preparations, command);
+    if (failureReason) return onFinish(createFailure(failureReason));
+    this.startCommand(command, onFinish);
   }
 
   private checkReachability(
@@ -145,7 +138,11 @@ export class CommandExecutor {
     this.pending.supersedeConflictingCommands(command);
   }
 
-  private logCommand(command: Command, { status, reason }: CommandOutcome): void {
+  private logCommand(
+    command: Command,
+    { status, reason }: CommandOutcome,
+    loggedStatus?: 'refused',
+  ): void {
     if (this.unloggedCommands.has(command)) return;
     if (status === 'failed' && command.shouldLogFailure === false) return;
     this.context.outbox.appendEvent({
@@ -157,7 +154,7 @@ export class CommandExecutor {
       command: command.command,
       value: command.value ?? null,
       source: command.source,
-      status: REFUSAL_REASONS.has(reason) ? 'refused' : status,
+      status: loggedStatus ?? status,
       reason: reason ?? null,
     });
   }

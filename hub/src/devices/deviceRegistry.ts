@@ -1,5 +1,5 @@
 import { isDeepStrictEqual } from 'node:util';
-import type { DeviceReport, DeviceType } from '../contract/schema.js';
+import type { DeviceConfig, DeviceReport, DeviceType } from '../contract/schema.js';
 import type {
   DeviceAvailability,
   DeviceHealth,
@@ -8,7 +8,7 @@ import type {
 } from '../drivers/deviceDriver.js';
 import type { HubContext } from '../hubContext.js';
 import { formatInstant } from '../time.js';
-import { UNKNOWN_HEALTH, UNKNOWN_STATES } from './deviceTypes.js';
+import { UNKNOWN_HEALTH, UNKNOWN_STATES, type DeviceStates } from './deviceTypes.js';
 
 export type AppliedReport = {
   [Type in DeviceType]: Extract<DriverReport, { type: Type }> & {
@@ -50,9 +50,13 @@ export class DeviceRegistry {
   }
 
   /** What the device reported, without derived values. */
-  getState<Type extends DeviceType>(deviceId: string, type: Type): DeviceState<Type> {
-    const unknownState: DeviceState<Type> = UNKNOWN_STATES[type];
-    return Object.assign({}, unknownState, this.getRecord(deviceId).state);
+  getState<Type extends DeviceType>(deviceId: string, type: Type): DeviceStates[Type] {
+    return { ...UNKNOWN_STATES[type], ...this.getRecord(deviceId).state };
+  }
+
+  /** What users see: the reported state with the derived values over it. */
+  getEffectiveState<Type extends DeviceType>(deviceId: string, type: Type): DeviceStates[Type] {
+    return { ...this.getState(deviceId, type), ...this.derivedStates.get(deviceId) };
   }
 
   getHealth(deviceId: string): DeviceHealth {
@@ -80,7 +84,7 @@ export class DeviceRegistry {
     return {
       deviceId,
       type,
-      state: { ...this.getState(deviceId, type), ...this.derivedStates.get(deviceId) },
+      state: this.getEffectiveState(deviceId, type),
       online: this.isOnline(deviceId),
       lastSeen: lastSeenAt === null ? null : formatInstant(lastSeenAt),
       ...this.getHealth(deviceId),
@@ -106,6 +110,13 @@ export class DeviceRegistry {
     return { ...report, previousState, previousHealth: previous.health } as AppliedReport;
   }
 
+  /** Makes the state unknown until the device reports again. */
+  resetState(deviceId: string): void {
+    const record = this.records.get(deviceId);
+    if (!record || Object.keys(record.state).length === 0) return;
+    this.saveRecord(deviceId, { ...record, state: {} }, { isDurable: true });
+  }
+
   setAvailability(deviceId: string, availability: Availability): void {
     const record = this.records.get(deviceId);
     if (!record || record.availability === availability) return;
@@ -124,7 +135,7 @@ export class DeviceRegistry {
   }
 
   /** Adds and removes records to match the configuration. */
-  syncDevices(): void {
+  syncDevices(previousDevices: readonly DeviceConfig[]): void {
     const { home, store } = this.context;
     for (const deviceId of this.records.keys()) {
       if (home.findDevice(deviceId)) continue;
@@ -133,6 +144,10 @@ export class DeviceRegistry {
       store.stageValue(getStoreKey(deviceId), undefined);
     }
     for (const { id } of home.listDevices()) this.records.set(id, this.getRecord(id));
+    for (const previous of previousDevices) {
+      const isInverted = home.findDevice(previous.id)?.polarity === 'inverted';
+      if (isInverted !== (previous.polarity === 'inverted')) this.resetState(previous.id);
+    }
   }
 
   private getRecord(deviceId: string): DeviceRecord {

@@ -2,9 +2,11 @@ import { SAFETY_DEVICE_TYPES } from '../contract/constants.js';
 import type { DeviceType } from '../contract/schema.js';
 import type { DeviceHealth, DeviceState } from '../drivers/deviceDriver.js';
 
+export type DeviceStates = { [Type in DeviceType]: DeviceState<Type> };
+
 const UNKNOWN_HEATING_STATE = { setpoint: null, current: null, heating: null, powerW: null };
 
-export const UNKNOWN_STATES: { [Type in DeviceType]: DeviceState<Type> } = {
+export const UNKNOWN_STATES: DeviceStates = {
   valve: { position: null },
   leakSensor: { wet: null },
   smoke: { smoke: null, test: null, sounding: null },

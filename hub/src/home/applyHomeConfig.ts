@@ -7,13 +7,14 @@ export function applyHomeConfig(context: HubContext, config: HomeConfig | null):
   const { home, devices, driver, commands, bus } = context;
   const previousConfig = home.getConfig();
   if (isDeepStrictEqual(config, previousConfig)) return;
+  const previousDevices = home.listDevices();
   const isRelease = previousConfig !== null && previousConfig.id !== config?.id;
   if (isRelease) releaseHome(context);
   if (config) home.setConfig(config);
   const hasDeviceListChanged =
     isRelease || !isDeepStrictEqual(config?.devices, previousConfig?.devices);
   if (hasDeviceListChanged) {
-    devices.syncDevices();
+    devices.syncDevices(previousDevices);
     driver.setDevices(home.listDevices());
     commands.failCommandsOfRemovedDevices();
   }

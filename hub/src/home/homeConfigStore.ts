@@ -70,6 +70,6 @@ export class HomeConfigStore {
 }
 
 /** A device that is added again has a new id. */
-function isSameDevice(first: DeviceConfig, second: DeviceConfig): boolean {
+export function isSameDevice(first: DeviceConfig, second: DeviceConfig): boolean {
   return first.externalId === second.externalId && first.type === second.type;
 }

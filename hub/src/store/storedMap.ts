@@ -11,6 +11,10 @@ export class StoredMap<Value> {
     return this.readEntries()[key];
   }
 
+  listEntries(): [string, Value][] {
+    return Object.entries(this.readEntries());
+  }
+
   listKeys(): string[] {
     return Object.keys(this.readEntries());
   }

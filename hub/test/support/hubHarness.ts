@@ -1,6 +1,8 @@
 import { randomUUID } from 'node:crypto';
 import { onTestFinished, vi } from 'vitest';
-import { startSimulatedHome } from '../../dev/simulator/simulatedHome.js';
+import type { ModelName } from '../../dev/simulator/catalogue/index.js';
+import type { SimulatedDevice } from '../../dev/simulator/simulatedDevice.js';
+import { startSimulatedHome, type SimulatedHome } from '../../dev/simulator/simulatedHome.js';
 import { loadConfig } from '../../src/config.js';
 import type {
   CommandOutcome,
@@ -17,9 +19,6 @@ import { buildHomeConfig } from './homeConfig.js';
 import { ManualClock } from './manualClock.js';
 
 export const USER_ID = '5b1f0c52-7d0e-4a53-9c1b-2f6a8e4d7c30';
-
-type SimulatedHome = Awaited<ReturnType<typeof startSimulatedHome>>;
-type Model = Parameters<SimulatedHome['addDevice']>[0];
 
 export function waitUntil(condition: () => unknown) {
   return vi.waitUntil(condition, { timeout: 20_000, interval: 2 });
@@ -75,7 +74,8 @@ export class HubHarness {
       OCPP_PORT: '0',
     });
     this.hub = createHub({ config, clock: this.clock, logger: this.logger });
-    await this.hub.start();
+    const { broker } = this.simulator;
+    await Promise.all([broker.isOnline && broker.waitForSubscription(), this.hub.start()]);
     if (this.server.isAcceptingConnections) await this.awaitServerConnection();
     await this.flushTraffic();
   }
@@ -117,7 +117,7 @@ export class HubHarness {
   }
 
   /** Adds a device to the simulator and to the configuration. `id` is its Varde device id. */
-  async addDevice(model: Model, type: DeviceType, overrides: Partial<DeviceConfig> = {}) {
+  async addDevice(model: ModelName, type: DeviceType, overrides: Partial<DeviceConfig> = {}) {
     const device = this.simulator.addDevice(model, { room: overrides.roomId ?? 'Hall' });
     await this.flushTraffic();
     const id = await this.configureDevice({ externalId: device.externalId, type, ...overrides });
@@ -132,6 +132,17 @@ export class HubHarness {
 
   async removeDevice(device: { id: string }) {
     await this.updateConfig({ devices: this.home.devices.filter(({ id }) => id !== device.id) });
+  }
+
+  async runAction(device: SimulatedDevice, name: string, value?: unknown) {
+    device.runAction(name, value);
+    await this.flushTraffic();
+  }
+
+  /** Publishes on the device's state topic without changing the simulated device. */
+  async publishReport(device: SimulatedDevice, payload: object) {
+    this.simulator.publishRaw(`zigbee2mqtt/${device.friendlyName}`, payload);
+    await this.flushTraffic();
   }
 
   async addRoom() {

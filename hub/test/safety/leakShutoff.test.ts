@@ -1,0 +1,187 @@
+import { describe, expect, it } from 'vitest';
+import { VALVE_TRAVEL_MS } from '../../dev/simulator/catalogue/water.js';
+import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/time.js';
+import { blockDatabaseWrites } from '../support/dataDirectory.js';
+import { startHubHarness } from '../support/hubHarness.js';
+import { listShutoffStatuses, listTriggers, startLeakingHome, startWaterHome } from './support.js';
+
+describe('leak shut-off', () => {
+  it('closes every valve, whatever its protocol and polarity', async () => {
+    const { harness, valve, sensor } = await startWaterHome();
+    const invertedValve = await harness.addDevice('invertedValve', 'valve', {
+      polarity: 'inverted',
+    });
+    const openCloseValve = await harness.addDevice('openCloseValve', 'valve');
+
+    await harness.runAction(sensor, 'setWet', true);
+    await harness.advanceTime(VALVE_TRAVEL_MS);
+
+    expect([valve, invertedValve, openCloseValve].filter(({ state }) => state.isOpen)).toEqual([]);
+    expect(listTriggers(harness, 'leak')).toMatchObject([
+      { deviceId: sensor.id, shutoffStatus: 'closing' },
+    ]);
+    expect(listShutoffStatuses(harness)).toEqual(['closed']);
+  });
+
+  it('closes a valve on a report from its built-in sensor', async () => {
+    const harness = await startHubHarness();
+    const valve = await harness.addDevice('valveWithLeakSensor', 'valve');
+    await harness.configureDevice({ externalId: valve.externalId, type: 'leakSensor' });
+
+    await harness.runAction(valve, 'setWet', true);
+    await harness.advanceTime(VALVE_TRAVEL_MS);
+
+    expect(valve.state.isOpen).toBe(false);
+  });
+
+  it('sends close to a valve that last reported closed', async () => {
+    const { harness, valve, sensor } = await startWaterHome();
+    await harness.runAction(valve, 'setOpen', false);
+
+    await harness.runAction(sensor, 'setWet', true);
+
+    expect(valve.receivedCommands).toEqual([{ state: 'OFF' }]);
+  });
+
+  it('reports noValve in a home without one', async () => {
+    const harness = await startHubHarness();
+    const sensor = await harness.addDevice('leakSensor', 'leakSensor');
+
+    await harness.runAction(sensor, 'setWet', true);
+
+    expect(listTriggers(harness, 'leak')).toMatchObject([{ shutoffStatus: 'noValve' }]);
+  });
+
+  it('closes a valve that reopens while the alarm is open', async () => {
+    const { harness, valve, sensor } = await startLeakingHome();
+    await harness.runAction(sensor, 'setWet', false);
+
+    await harness.runAction(valve, 'setOpen', true);
+    await harness.advanceTime(VALVE_TRAVEL_MS);
+
+    expect(valve.state.isOpen).toBe(false);
+  });
+
+  it('closes a valve that a power cut reopened while the hub was down', async () => {
+    const { harness, valve } = await startLeakingHome();
+    await harness.stopHub();
+    valve.state.isOpen = true;
+
+    await harness.startHub();
+    await harness.advanceTime(VALVE_TRAVEL_MS);
+
+    expect(valve.state.isOpen).toBe(false);
+  });
+
+  it('closes a valve whose polarity is corrected during the leak', async () => {
+    const { harness } = await startLeakingHome();
+    const valve = await harness.addDevice('invertedValve', 'valve');
+
+    await harness.updateConfig({
+      devices: harness.home.devices.map((device) =>
+        device.id === valve.id ? { ...device, polarity: 'inverted' } : device,
+      ),
+    });
+    await harness.advanceTime(VALVE_TRAVEL_MS);
+
+    expect(valve.state.isOpen).toBe(false);
+  });
+
+  it('protects with the server down after a restart, and delivers the alarm once', async () => {
+    const { harness, valve, sensor } = await startWaterHome();
+    await harness.stopServer();
+    await harness.restartHub();
+
+    await harness.runAction(sensor, 'setWet', true);
+    await harness.advanceTime(VALVE_TRAVEL_MS);
+    expect(valve.state.isOpen).toBe(false);
+
+    await harness.restartHub();
+    await harness.startServer();
+    const sentEvents = harness.server.eventBatches.flat();
+    expect(sentEvents.filter(({ type }) => type === 'alarmTriggered')).toHaveLength(1);
+  });
+
+  it('closes the valve and sends the alarm when commits fail', async () => {
+    const { harness, valve, sensor } = await startWaterHome();
+    blockDatabaseWrites(harness.dataDirectory);
+
+    await harness.runAction(sensor, 'setWet', true);
+    await harness.advanceTime(VALVE_TRAVEL_MS);
+
+    expect(harness.logger.error).toHaveBeenCalledWith(expect.anything(), 'Commit failed');
+    expect(valve.state.isOpen).toBe(false);
+    expect(listTriggers(harness, 'leak')).toHaveLength(1);
+  });
+});
+
+describe('a valve that does not close', () => {
+  async function startLeakWithFault(action: 'setJammed' | 'setUnresponsive') {
+    const home = await startWaterHome();
+    await home.harness.runAction(home.valve, action, true);
+    await home.harness.runAction(home.sensor, 'setWet', true);
+    return home;
+  }
+
+  it.each([0, -400 * 24 * HOUR_MS, 400 * 24 * HOUR_MS])(
+    'is retried every 5 s and fails at 30 s when the clock jumps by %i ms',
+    async (clockOffsetMs) => {
+      const { harness, valve } = await startLeakWithFault('setJammed');
+      harness.clock.shiftWallClock(clockOffsetMs);
+
+      await harness.advanceTime(30 * SECOND_MS - 1);
+      expect(valve.receivedCommands).toHaveLength(6);
+      expect(listShutoffStatuses(harness)).toEqual([]);
+
+      await harness.advanceTime(1);
+      expect(valve.receivedCommands).toHaveLength(7);
+      expect(listShutoffStatuses(harness)).toEqual(['failed']);
+    },
+  );
+
+  it('withdraws the failure when it closes later, and logs one failed command', async () => {
+    const { harness, valve } = await startLeakWithFault('setJammed');
+    await harness.advanceTime(2 * MINUTE_MS);
+
+    await harness.runAction(valve, 'setJammed', false);
+    await harness.advanceTime(10 * SECOND_MS);
+
+    expect(listShutoffStatuses(harness)).toEqual(['failed', 'closed']);
+    expect(harness.server.listEvents('commandFinished')).toMatchObject([
+      { source: 'safety', status: 'failed', reason: 'timeout' },
+      { source: 'safety', status: 'done' },
+    ]);
+  });
+
+  it('fails at 30 s although the sensor flaps', async () => {
+    const { harness, sensor } = await startLeakWithFault('setJammed');
+    await harness.advanceTime(20 * SECOND_MS);
+
+    await harness.runAction(sensor, 'setWet', false);
+    await harness.runAction(sensor, 'setWet', true);
+    await harness.advanceTime(10 * SECOND_MS);
+
+    expect(listShutoffStatuses(harness)).toEqual(['failed']);
+  });
+
+  it('does not report the failure again after a restart', async () => {
+    const { harness } = await startLeakWithFault('setJammed');
+    await harness.advanceTime(30 * SECOND_MS);
+
+    await harness.restartHub();
+    await harness.advanceTime(MINUTE_MS);
+
+    expect(listShutoffStatuses(harness)).toEqual(['failed']);
+  });
+
+  it.each([
+    ['setJammed', 'open'],
+    ['setUnresponsive', null],
+  ] as const)('after %s is shown as %s, not as moving', async (action, position) => {
+    const { harness, valve } = await startLeakWithFault(action);
+
+    await harness.advanceTime(40 * SECOND_MS);
+
+    expect(harness.server.getDeviceReport(valve)?.state).toEqual({ position });
+  });
+});
