@@ -32,6 +32,7 @@ export interface DeviceIdentity {
   modelName: string;
   room?: string;
   externalId?: string;
+  friendlyName?: string;
 }
 
 export class SimulatedDevice {
@@ -51,11 +52,11 @@ export class SimulatedDevice {
   constructor(
     readonly host: DeviceHost,
     readonly model: DeviceModel,
-    { modelName, room = 'Hallway', externalId }: DeviceIdentity,
+    { modelName, room = 'Hallway', externalId, friendlyName }: DeviceIdentity,
   ) {
     this.modelName = modelName;
     this.externalId = externalId ?? `0x${randomBytes(8).toString('hex')}`;
-    this.friendlyName = this.externalId;
+    this.friendlyName = friendlyName ?? this.externalId;
     this.room = host.building.getRoom(room);
     this.state = { ...model.initialState, isUnresponsive: false };
     this.timers = new TimerMap(host.clock);

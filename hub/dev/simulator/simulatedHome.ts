@@ -1,8 +1,10 @@
 import type { CancelTimeout, Clock } from '../../src/clock.js';
+import type { Actions } from './actions.js';
 import { Broker, type PublishOptions } from './broker.js';
 import { Building } from './building.js';
 import { CATALOGUE, type ModelName } from './catalogue/index.js';
 import { FakeBridge } from './fakeBridge.js';
+import type { ChargerOptions, SimulatedCharger } from './ocpp/simulatedCharger.js';
 import {
   CHECK_IN_INTERVAL_MS,
   SimulatedDevice,
@@ -26,6 +28,7 @@ export class SimulatedHome implements DeviceHost {
   readonly building: Building;
   readonly network: FakeBridge;
   readonly devices: SimulatedDevice[] = [];
+  readonly chargers: SimulatedCharger[] = [];
   private cancelStep: CancelTimeout | undefined;
 
   constructor(
@@ -33,7 +36,7 @@ export class SimulatedHome implements DeviceHost {
     readonly mqttUrl: string,
     { clock, isDynamic = false }: HomeOptions,
   ) {
-    const listEffects = () => this.devices.map((device) => device.getEffect());
+    const listEffects = () => this.listAllDevices().map((device) => device.getEffect());
     this.clock = clock;
     this.building = new Building(listEffects, isDynamic, clock.getTime());
     this.network = new FakeBridge(broker, clock, this.devices);
@@ -67,6 +70,38 @@ export class SimulatedHome implements DeviceHost {
     return device;
   }
 
+  /** The charger keeps trying to connect until the hub accepts it. */
+  async connectCharger(options: ChargerOptions): Promise<SimulatedCharger> {
+    // Imported on demand, since ocpp-rpc is slow to load and most tests have no charger.
+    const { SimulatedCharger } = await import('./ocpp/simulatedCharger.js');
+    const existing = this.chargers.find((charger) => charger.options.identity === options.identity);
+    if (existing) return existing;
+    const charger = new SimulatedCharger(this.clock, options);
+    this.chargers.push(charger);
+    return charger;
+  }
+
+  listAllDevices(): (SimulatedDevice | SimulatedCharger)[] {
+    return [...this.devices, ...this.chargers];
+  }
+
+  createActions(): Actions {
+    return {
+      setBridgeOnline: {
+        kind: 'toggle',
+        label: 'Zigbee2MQTT running',
+        value: this.network.isOnline,
+        run: (isOnline) => this.network.setOnline(isOnline),
+      },
+      setBrokerOnline: {
+        kind: 'toggle',
+        label: 'Broker running',
+        value: this.broker.isOnline,
+        run: (isOnline) => void this.setBrokerOnline(isOnline),
+      },
+    };
+  }
+
   renameDevice(device: SimulatedDevice, friendlyName: string): void {
     this.network.renameDevice(device, friendlyName);
   }
@@ -76,7 +111,7 @@ export class SimulatedHome implements DeviceHost {
   }
 
   updateMeasurements(): void {
-    for (const device of this.devices) device.updateMeasurements();
+    for (const device of this.listAllDevices()) device.updateMeasurements();
   }
 
   async setBridgeOnline(isOnline: boolean, options?: { isCrash: boolean }): Promise<void> {
@@ -95,6 +130,7 @@ export class SimulatedHome implements DeviceHost {
 
   async stop(): Promise<void> {
     this.cancelStep?.();
+    await Promise.all(this.chargers.map((charger) => charger.setConnectionEnabled(false)));
     await this.broker.stopListening();
     for (const device of this.devices) device.timers.cancelAllTimers();
   }

@@ -60,7 +60,7 @@ export interface DeviceDriver {
   start(listener: DriverListener): void;
   stop(): Promise<void>;
   ownsExternalId(externalId: string): boolean;
-  /** For the network of `externalId`; without it, whether every network is online. */
+  /** For the network of `externalId`; without it, for the network of the safety devices. */
   isNetworkOnline(externalId?: string): boolean;
   /** Replaces the set of devices to report on. Valve polarity is applied inside the driver. */
   setDevices(devices: readonly DeviceConfig[]): void;

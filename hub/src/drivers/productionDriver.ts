@@ -1,9 +1,47 @@
 import type { DeviceDriver, DriverDependencies } from './deviceDriver.js';
+import type { OcppConfig } from './ocpp/centralSystem.js';
+import { OcppDriver } from './ocpp/ocppDriver.js';
 import type { ZigbeeConfig } from './zigbee/bridgeConnection.js';
 import { ZigbeeDriver } from './zigbee/zigbeeDriver.js';
 
+/** Zigbee2MQTT and OCPP behind one driver. */
 export function createProductionDriver(
-  dependencies: DriverDependencies<ZigbeeConfig>,
+  dependencies: DriverDependencies<ZigbeeConfig & OcppConfig>,
 ): DeviceDriver {
-  return new ZigbeeDriver(dependencies);
+  const zigbee = new ZigbeeDriver(dependencies);
+  const ocpp = new OcppDriver(dependencies);
+  const drivers: DeviceDriver[] = [zigbee, ocpp];
+  const selectDriver = (externalId = '') => (ocpp.ownsExternalId(externalId) ? ocpp : zigbee);
+
+  return {
+    start: (listener) => drivers.forEach((driver) => driver.start(listener)),
+    async stop() {
+      await Promise.all(drivers.map((driver) => driver.stop()));
+    },
+    ownsExternalId: (externalId) => selectDriver(externalId).ownsExternalId(externalId),
+    isNetworkOnline: (externalId) => selectDriver(externalId).isNetworkOnline(),
+    setDevices(devices) {
+      for (const driver of drivers) {
+        driver.setDevices(devices.filter(({ externalId }) => driver.ownsExternalId(externalId)));
+      }
+    },
+    findDiscoveredDevice: (externalId) => selectDriver(externalId).findDiscoveredDevice(externalId),
+    listDiscoveredDevices: () => drivers.flatMap((driver) => driver.listDiscoveredDevices()),
+    sendCommand: (deviceId, command) =>
+      drivers.some((driver) => driver.sendCommand(deviceId, command)),
+    async startInclusion(type, durationMs) {
+      const zigbeeInclusion = zigbee.startInclusion(type, durationMs);
+      if (type !== 'evCharger') return zigbeeInclusion;
+      // A charger can use either protocol, so one working network is enough.
+      const [ocppResult] = await Promise.allSettled([
+        ocpp.startInclusion(type, durationMs),
+        zigbeeInclusion,
+      ]);
+      return ocppResult.status === 'fulfilled' ? ocppResult.value : zigbeeInclusion;
+    },
+    async stopInclusion() {
+      await Promise.all(drivers.map((driver) => driver.stopInclusion()));
+    },
+    removeFromNetwork: (externalId) => selectDriver(externalId).removeFromNetwork(externalId),
+  };
 }

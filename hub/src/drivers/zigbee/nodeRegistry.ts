@@ -61,20 +61,18 @@ export class NodeRegistry {
     this.configs = configs;
   }
 
-  /** A node that is not in `descriptors` has left the network, and its name is free for another. */
   setDescriptors(descriptors: DeviceDescriptor[]): void {
+    const unlistedNodes = new Set(this.listNodes());
     this.nodesByName.clear();
     for (const descriptor of descriptors) {
       const node = this.findNode(descriptor.externalId) ?? new ZigbeeNode(descriptor);
       node.setDescriptor(descriptor);
+      if (node.availability === 'leftNetwork') node.availability = 'available';
       this.nodesByExternalId.set(descriptor.externalId, node);
       this.nodesByName.set(descriptor.friendlyName, node);
+      unlistedNodes.delete(node);
     }
-    const listedIds = new Set(descriptors.map(({ externalId }) => externalId));
-    for (const [externalId, node] of this.nodesByExternalId) {
-      if (!listedIds.has(externalId)) node.availability = 'leftNetwork';
-      else if (node.availability === 'leftNetwork') node.availability = 'available';
-    }
+    for (const node of unlistedNodes) this.markAsLeft(node);
   }
 
   /** Applies the current configs to the current descriptors and returns the new bindings. */
@@ -89,6 +87,16 @@ export class NodeRegistry {
     }
     this.storeDescriptors();
     return newBindings;
+  }
+
+  /** The node is still heard, in case the list is wrong, unless another device has taken its name. */
+  private markAsLeft(node: ZigbeeNode): void {
+    const { descriptor } = node;
+    node.availability = 'leftNetwork';
+    if (this.nodesByName.has(descriptor.friendlyName)) {
+      node.setDescriptor({ ...descriptor, friendlyName: descriptor.externalId });
+    }
+    this.nodesByName.set(node.descriptor.friendlyName, node);
   }
 
   private getAvailability(config: DeviceConfig): DeviceAvailability {

@@ -87,6 +87,19 @@ describe('names', () => {
       expect(harness.listener.getState(light)).toEqual({ on: true });
     },
   );
+
+  it('sends no command to a device that has taken the name of one that left', async () => {
+    const harness = await startDriverHarness();
+    const valve = await harness.addDevice('valve');
+    harness.home.renameDevice(valve, 'Kitchen');
+    await harness.runAction(valve, 'leaveNetwork');
+    const light = harness.home.addDevice('lightSwitch', { friendlyName: 'Kitchen' });
+    await harness.home.flush();
+
+    await harness.sendCommand(valve, { command: 'closeValve' });
+
+    expect(light.receivedCommands).toEqual([]);
+  });
 });
 
 describe('availability', () => {

@@ -1,0 +1,9 @@
+import { loadConfig } from '../src/config.js';
+import { createHub } from '../src/createHub.js';
+import { createLogger } from '../src/logger.js';
+import { attachToParent, createProcessClock } from './parentProcess.js';
+
+const clock = createProcessClock();
+const hub = createHub({ config: loadConfig(process.env), clock, logger: createLogger('warn') });
+await hub.start();
+attachToParent({ clock, stopServices: () => hub.stop() });
