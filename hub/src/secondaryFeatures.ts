@@ -1,7 +1,7 @@
-import { createAutomationsFeature } from './automations/automationsFeature.js';
-import { createClimateFeature } from './climate/climateFeature.js';
+import { AutomationsFeature } from './automations/automationsFeature.js';
+import { ClimateFeature } from './climate/climateFeature.js';
 import { Pairing } from './devices/pairing.js';
-import { createEnergyFeature } from './energy/energyFeature.js';
+import { EnergyFeature } from './energy/energyFeature.js';
 import type { Feature } from './feature.js';
 import type { HubContext } from './hubContext.js';
 import { ServerLink } from './sync/serverLink.js';
@@ -10,9 +10,9 @@ import { ServerLink } from './sync/serverLink.js';
 export function createSecondaryFeatures(context: HubContext): Feature[] {
   return [
     new Pairing(context),
-    createClimateFeature(context),
-    createEnergyFeature(context),
-    createAutomationsFeature(context),
+    new ClimateFeature(context),
+    new EnergyFeature(context),
+    new AutomationsFeature(context),
     // Last, so that every request has its handler before the first connection.
     new ServerLink(context),
   ];
