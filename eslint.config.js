@@ -40,7 +40,7 @@ module.exports = defineConfig([
   ]),
   expoConfig,
   {
-    settings: { 'import/resolver': { typescript: true } },
+    settings: { 'import/resolver': { typescript: true }, 'import/internal-regex': '^@(test)?/' },
     rules: {
       ...restrictImports(OTHER_PARTS),
       'import/no-extraneous-dependencies': ['error', { packageDir: __dirname }],

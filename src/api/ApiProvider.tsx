@@ -4,7 +4,7 @@ import { useEffect, useState, type PropsWithChildren } from 'react';
 import { AppState } from 'react-native';
 import { useServices } from '@/services/useServices';
 import { useStore } from '@/utils/store';
-import { SocketContext } from './connection';
+import { SocketContext, useTaskOnConnect } from './connection';
 import { createPersistOptions, createQueryClient } from './queryCache';
 import { queryKeys } from './queryKeys';
 import { SessionContext, useSession, type Session } from './session';
@@ -12,6 +12,11 @@ import { synchronizeCache } from './socketEvents';
 
 function RestoredCacheGate({ children }: PropsWithChildren) {
   return useIsRestoring() ? null : children;
+}
+
+function TokenRenewal() {
+  useTaskOnConnect(useSession().renewTokenIfDue);
+  return null;
 }
 
 function SignedInProvider({ children }: PropsWithChildren) {
@@ -45,6 +50,7 @@ function SignedInProvider({ children }: PropsWithChildren) {
   return (
     <PersistQueryClientProvider client={queryClient} persistOptions={persistOptions}>
       <SocketContext value={socket}>
+        <TokenRenewal />
         <RestoredCacheGate>{children}</RestoredCacheGate>
       </SocketContext>
     </PersistQueryClientProvider>

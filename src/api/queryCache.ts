@@ -2,7 +2,7 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, type Query } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '@/services/types';
-import { isSnapshotKey, queryKeys } from './queryKeys';
+import { getOwnerId, isSnapshotKey, queryKeys } from './queryKeys';
 import { STORAGE_KEYS, type Session } from './session';
 
 /** Increment when the shape of a cached response changes; older caches are then discarded. */
@@ -15,6 +15,17 @@ export function createQueryClient(): QueryClient {
     defaultOptions: {
       queries: { networkMode: 'always', retry: false, gcTime: Infinity },
       mutations: { networkMode: 'always', gcTime: 0 },
+    },
+  });
+}
+
+/** Drops the cached data of every home and association that is not in `accessibleIds`. */
+export function removeInaccessibleQueries(queryClient: QueryClient, accessibleIds: string[]): void {
+  queryClient.removeQueries({
+    type: 'inactive',
+    predicate({ queryKey }) {
+      const ownerId = getOwnerId(queryKey);
+      return ownerId !== undefined && !accessibleIds.includes(ownerId);
     },
   });
 }

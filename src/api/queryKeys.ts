@@ -24,3 +24,8 @@ export function isSnapshotKey(queryKey: readonly unknown[]): boolean {
 export function getAssociationKey(associationId: string) {
   return ['association', associationId];
 }
+
+/** The home or association that a query belongs to, if any. */
+export function getOwnerId([root, id]: readonly unknown[]): string | undefined {
+  return root === 'home' || root === 'association' ? String(id) : undefined;
+}

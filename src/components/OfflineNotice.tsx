@@ -31,13 +31,13 @@ function HomeOfflineNotice({ isOffline }: { isOffline: boolean }) {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
   const isLive = useIsHomeLive();
-  const { data: serverTime, isError } = useQuery({
+  const { data: serverTime, failureCount } = useQuery({
     ...useSnapshotOptions(useHomeId()),
     select: (snapshot) => snapshot.serverTime,
     refetchOnMount: false,
   });
 
-  const isOutdated = isOffline || (isError && !isLive);
+  const isOutdated = isOffline || (failureCount > 0 && !isLive);
   if (!isOutdated || !serverTime) return null;
   return (
     <ReconnectNotice

@@ -2,6 +2,10 @@ import { useFocusEffect } from '@react-navigation/native';
 import { useCallback } from 'react';
 import { useSession } from '@/api/session';
 import { DashboardScreen } from '@/screens/dashboard/DashboardScreen';
+import { ReplaceHubScreen } from '@/screens/homes/ReplaceHubScreen';
+import { HomeDetailsScreen } from '@/screens/settings/HomeDetailsScreen';
+import { HomeSettingsScreen } from '@/screens/settings/HomeSettingsScreen';
+import { SettingsScreen } from '@/screens/settings/SettingsScreen';
 import { deviceScreens } from './areas/devices';
 import { energyScreens } from './areas/energy';
 import { peopleScreens } from './areas/people';
@@ -19,6 +23,10 @@ export function HomeNavigator({ route }: ScreenProps<'Home'>) {
     <HomeProvider homeId={homeId}>
       <Stack.Navigator screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Dashboard" component={DashboardScreen} />
+        <Stack.Screen name="Settings" component={SettingsScreen} />
+        <Stack.Screen name="HomeSettings" component={HomeSettingsScreen} />
+        <Stack.Screen name="HomeDetails" component={HomeDetailsScreen} />
+        <Stack.Screen name="ReplaceHub" component={ReplaceHubScreen} />
         {safetyScreens}
         {deviceScreens}
         {energyScreens}

@@ -1,15 +1,19 @@
-import { DefaultTheme, NavigationContainer } from '@react-navigation/native';
-import { useEffect, useMemo, useState } from 'react';
+import { NavigationContainer } from '@react-navigation/native';
+import { useEffect, useState } from 'react';
 import { AlarmPresenter } from '@/screens/alarms/AlarmPresenter';
+import { AddHubScreen } from '@/screens/homes/AddHubScreen';
+import { HomeListScreen } from '@/screens/homes/HomeListScreen';
+import { NotificationSettingsScreen } from '@/screens/settings/NotificationSettingsScreen';
+import { ProfileScreen } from '@/screens/settings/ProfileScreen';
+import { AccountSettingsScreen } from '@/screens/settings/SettingsScreen';
 import { usePushNotifications } from '@/services/usePushNotifications';
 import { useServices } from '@/services/useServices';
-import { useColors } from '@/theme/useColors';
 import { managerScreens } from './areas/people';
 import { HomeNavigator } from './HomeNavigator';
 import type { InitialRoute } from './initialRoute';
-import { PendingScreen } from './PendingScreen';
 import { Stack } from './stack';
 import { useHomeNavigation } from './useHomeNavigation';
+import { useNavigationTheme } from './useNavigationTheme';
 
 function NotificationRouter() {
   const { notifications } = useServices();
@@ -23,11 +27,7 @@ interface Props {
 }
 
 export function RootNavigator({ initialRoute }: Props) {
-  const { background } = useColors();
-  const theme = useMemo(
-    () => ({ ...DefaultTheme, colors: { ...DefaultTheme.colors, background } }),
-    [background],
-  );
+  const theme = useNavigationTheme();
   const [isReady, setIsReady] = useState(false);
   usePushNotifications();
 
@@ -39,8 +39,12 @@ export function RootNavigator({ initialRoute }: Props) {
       onReady={() => setIsReady(true)}
     >
       <Stack.Navigator screenOptions={{ headerShown: false }}>
-        <Stack.Screen name="HomeList" component={PendingScreen} />
+        <Stack.Screen name="HomeList" component={HomeListScreen} />
         <Stack.Screen name="Home" component={HomeNavigator} />
+        <Stack.Screen name="AddHub" component={AddHubScreen} />
+        <Stack.Screen name="AccountSettings" component={AccountSettingsScreen} />
+        <Stack.Screen name="Profile" component={ProfileScreen} />
+        <Stack.Screen name="NotificationSettings" component={NotificationSettingsScreen} />
         {managerScreens}
       </Stack.Navigator>
       {isReady && (

@@ -5,8 +5,10 @@ import { useLanguage } from '@/i18n';
 import { createDateFormatters } from './dateFormatters';
 import { createNumberFormatters } from './numberFormatters';
 
+export const PHONE_TIMEZONE = getCalendars()[0].timeZone ?? 'Europe/Oslo';
+
 /** The open home's timezone; outside a home, the phone's. */
-export const TimezoneContext = createContext(getCalendars()[0].timeZone ?? 'Europe/Oslo');
+export const TimezoneContext = createContext(PHONE_TIMEZONE);
 
 export function createFormatters(language: Language, timezone: string) {
   return { ...createDateFormatters(language, timezone), ...createNumberFormatters(language) };

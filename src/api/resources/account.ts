@@ -1,6 +1,8 @@
-import type { RequestBody } from '../client';
+import { queryOptions, useQuery, useSuspenseQuery } from '@tanstack/react-query';
+import { readResponse, type RequestBody } from '../client';
 import { useApiMutation, useApiQuery } from '../hooks';
 import { queryKeys } from '../queryKeys';
+import { useSession } from '../session';
 
 export function useRequestSignInCode() {
   return useApiMutation([], (api, body: RequestBody<'requestSignInCode'>) =>
@@ -18,8 +20,18 @@ export function useRevokeSession() {
   return useApiMutation([], (api) => api.POST('/auth/sign-out'));
 }
 
+function useUserOptions() {
+  const { api } = useSession();
+  return queryOptions({ queryKey: queryKeys.user, queryFn: () => readResponse(api.GET('/me')) });
+}
+
 export function useCurrentUser() {
-  return useApiQuery(queryKeys.user, (api) => api.GET('/me'));
+  return useQuery(useUserOptions());
+}
+
+/** Never suspends: `SessionRouter` renders screens only when the user is cached. */
+export function useSignedInUser() {
+  return useSuspenseQuery({ ...useUserOptions(), refetchOnMount: false }).data;
 }
 
 export function useUpdateCurrentUser() {

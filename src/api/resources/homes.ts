@@ -1,6 +1,7 @@
 import type { RequestBody } from '../client';
 import { useApiMutation, useApiQuery, useHomeMutation } from '../hooks';
 import { queryKeys } from '../queryKeys';
+import { useHomeId } from '../snapshot';
 
 export function useHomes() {
   return useApiQuery(queryKeys.homeList, (api) => api.GET('/homes'));
@@ -19,7 +20,10 @@ export function useUpdateHome() {
 }
 
 export function useDeleteHome() {
-  return useHomeMutation([], (api, id) => api.DELETE('/homes/{id}', { params: { path: { id } } }));
+  const id = useHomeId();
+  return useApiMutation([queryKeys.homeList], (api) =>
+    api.DELETE('/homes/{id}', { params: { path: { id } } }),
+  );
 }
 
 export function useReplaceHub() {

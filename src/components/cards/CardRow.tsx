@@ -22,6 +22,8 @@ interface Props {
   control?: ReactNode;
   onPress?: () => void;
   isDisabled?: boolean;
+  /** Removes the vertical padding, for a row inside a `Card`. */
+  isFlush?: boolean;
 }
 
 export function CardRow({
@@ -34,6 +36,7 @@ export function CardRow({
   control,
   onPress,
   isDisabled,
+  isFlush,
 }: Props) {
   const content = (
     <>
@@ -49,7 +52,7 @@ export function CardRow({
     </>
   );
   return (
-    <View className="flex-row flex-wrap items-center gap-x-2 gap-y-3 py-3">
+    <View className={`flex-row flex-wrap items-center gap-x-2 gap-y-3 ${isFlush ? '' : 'py-3'}`}>
       {onPress ? (
         <Touchable onPress={onPress} isDisabled={isDisabled} className={CONTENT_CLASS}>
           {content}

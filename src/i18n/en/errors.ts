@@ -35,7 +35,7 @@ export const errors = {
     valveTestRunning: 'A valve test is already running.',
     alreadyMember: 'This person is already a member or has been invited.',
     memberNotActive: 'This person hasn’t accepted the invitation yet.',
-    adminHandoverRequired: 'Hand over the admin role or remove the hub first.',
+    adminHandoverRequired: 'First hand over the admin role or remove the hub: {{names}}.',
     alreadyManager: 'This person is already a manager.',
     lastManager: 'An association needs a manager. Add another one or delete the association first.',
     unitNameTaken: 'Another home in the association already uses this unit name.',

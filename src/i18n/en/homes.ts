@@ -1,1 +1,64 @@
-export const homes = { title: 'Homes', accessLost: 'You no longer have access to that home.' };
+export const homes = {
+  title: 'Homes',
+  account: 'Account',
+  yourHomes: 'Your homes',
+  accessLost: 'You no longer have access to that home.',
+  empty: {
+    title: 'No homes yet',
+    message: 'Add your hub, or ask the home’s admin to invite you. Invitations show up here.',
+  },
+  roles: { admin: 'Admin', member: 'Member' },
+  status: {
+    smoke: 'Smoke',
+    leak: 'Water leak',
+    motion: 'Motion',
+    noHub: 'No hub',
+    hubOffline: 'Hub offline',
+    warning: 'Needs attention',
+    unknown: 'Status unknown',
+    noAlarms: 'No alarms',
+  },
+  invitation: {
+    title: 'Invitations',
+    invitedBy: '{{name}} invited you',
+    accept: 'Accept',
+    decline: 'Decline',
+    declineTitle: 'Decline the invitation?',
+    declineMessage: 'You’ll need a new invitation to join {{homeName}} later.',
+  },
+  associations: {
+    title: 'Housing associations',
+    manager: 'You are a manager',
+    create: 'Create an association',
+    createHint: 'For boards and caretakers',
+  },
+  addHub: { title: 'Add hub', skip: 'Not now', managerLink: 'I manage a housing association' },
+  serial: {
+    introTitle: 'Plug in the hub',
+    introMessage: 'Connect it to power and your network. The serial is on its label.',
+    label: 'Hub serial',
+    scan: 'Scan the label',
+    scanHint: 'Point the camera at the QR code on the hub.',
+  },
+  fields: {
+    name: 'Home name',
+    address: 'Address',
+    addressHint: 'Sent to your emergency contacts if there is smoke.',
+    priceArea: 'Price area',
+  },
+  priceAreas: {
+    NO1: { name: 'Eastern Norway', cities: 'Oslo, Drammen, Hamar' },
+    NO2: { name: 'Southern Norway', cities: 'Kristiansand, Stavanger, Skien' },
+    NO3: { name: 'Central Norway', cities: 'Trondheim, Ålesund, Molde' },
+    NO4: { name: 'Northern Norway', cities: 'Tromsø, Bodø, Alta' },
+    NO5: { name: 'Western Norway', cities: 'Bergen, Voss' },
+  },
+  replaceHub: {
+    title: 'Replace hub',
+    hint: 'Rooms, members, rules and history are kept. Each device comes back when it joins the new hub.',
+    confirmTitle: 'Replace the hub?',
+    confirmMessage:
+      'The old hub can never connect to Varde again. To pass it on to someone else, use Remove hub instead.',
+    done: 'The new hub is connected.',
+  },
+};

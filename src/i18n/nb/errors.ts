@@ -35,7 +35,7 @@ export const errors: Translations['errors'] = {
     valveTestRunning: 'En ventiltest pågår allerede.',
     alreadyMember: 'Personen er allerede medlem eller invitert.',
     memberNotActive: 'Personen har ikke godtatt invitasjonen ennå.',
-    adminHandoverRequired: 'Overfør administratorrollen eller fjern huben først.',
+    adminHandoverRequired: 'Overfør administratorrollen eller fjern huben først: {{names}}.',
     alreadyManager: 'Personen er allerede forvalter.',
     lastManager:
       'Et boligselskap må ha en forvalter. Legg til en ny eller slett boligselskapet først.',

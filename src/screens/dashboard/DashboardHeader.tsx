@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
-import { useCurrentUser } from '@/api/resources/account';
+import { useSignedInUser } from '@/api/resources/account';
 import { useHome, useHomeSnapshot } from '@/api/snapshot';
 import { AppText, Icon, IconTile, Touchable } from '@/components';
 import { useAppNavigation } from '@/navigation/stack';
@@ -17,7 +17,7 @@ function getDayPeriod(hour: number) {
 function Greeting() {
   const { t } = useTranslation();
   const hour = useFormatters().getZonedDate(useCurrentTime()).getHours();
-  const firstName = useCurrentUser().data?.displayName.split(' ')[0];
+  const firstName = useSignedInUser().displayName.split(' ')[0];
   return (
     <AppText variant="secondary" numberOfLines={1} maxFontSizeMultiplier={1.3}>
       {t(`dashboard.greeting.${getDayPeriod(hour)}`, { name: firstName })}

@@ -1,0 +1,48 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { useRequestSignInCode } from '@/api/resources/account';
+import { AppText, showErrorToast, showToast, TextButton } from '@/components';
+import { useLanguage } from '@/i18n';
+import { getCurrentTime, useCurrentTime } from '@/utils/serverClock';
+import { formatCountdown } from '@/utils/text';
+
+const RESEND_DELAY_MS = 30_000;
+
+interface Props {
+  email: string;
+  onCodeSent: () => void;
+}
+
+export function ResendButton({ email, onCodeSent }: Props) {
+  const { t } = useTranslation();
+  const language = useLanguage();
+  const requestCode = useRequestSignInCode();
+  const [sentAt, setSentAt] = useState(getCurrentTime);
+  const elapsedMs = Math.max(0, useCurrentTime(500).getTime() - sentAt.getTime());
+
+  function restartCountdown() {
+    setSentAt(getCurrentTime());
+    showToast(t('signIn.code.resent'));
+    onCodeSent();
+  }
+
+  if (elapsedMs < RESEND_DELAY_MS) {
+    return (
+      <AppText variant="secondary">
+        {t('signIn.code.resendIn', { time: formatCountdown(RESEND_DELAY_MS - elapsedMs) })}
+      </AppText>
+    );
+  }
+  return (
+    <TextButton
+      label={t('signIn.code.resend')}
+      isPending={requestCode.isPending}
+      onPress={() =>
+        requestCode.mutate(
+          { email, language },
+          { onSuccess: restartCountdown, onError: showErrorToast },
+        )
+      }
+    />
+  );
+}
