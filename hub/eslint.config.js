@@ -20,7 +20,7 @@ export default defineConfig(
         {
           basePath: packageDirectory,
           zones: [
-            { target: 'src', from: ['dev', 'test'] },
+            { target: 'src', from: ['bench', 'dev', 'test'] },
             { target: 'dev', from: 'test' },
           ],
         },
@@ -28,7 +28,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['src/**/*.ts', 'dev/**/*.ts'],
+    files: ['src/**/*.ts', 'dev/**/*.ts', 'bench/**/*.ts'],
     extends: [typescriptEslint.configs.recommendedTypeCheckedOnly],
     languageOptions: { parserOptions: { projectService: true } },
   },

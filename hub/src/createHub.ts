@@ -1,4 +1,5 @@
 import { createDriverListener } from './devices/driverListener.js';
+import { createProductionDriver } from './drivers/productionDriver.js';
 import type { Feature } from './feature.js';
 import { createHubContext, type HubDependencies } from './hubContext.js';
 import { createSafetyFeatures } from './safety/safetyFeatures.js';
@@ -15,7 +16,7 @@ export interface Hub {
 
 export function createHub(dependencies: HubDependencies): Hub {
   const database = openDatabase(dependencies.config.dataDirectory, dependencies.logger);
-  const context = createHubContext(dependencies, database);
+  const context = createHubContext(dependencies, database, createProductionDriver);
   const { bus, clock, driver, home, logger, writeQueue } = context;
   const startedFeatures: Feature[] = [];
 

@@ -19,12 +19,15 @@ interface BusEvents {
   alarmsChanged: [alarmType: AlarmType];
   /** The hub is leaving its home. The old configuration and stored values are still readable. */
   homeReleasing: [];
+  /** The home's new configuration lacks the device, which can still be sent a last command. */
+  deviceRemoving: [deviceId: string];
   configChanged: [];
   /** Follows `configChanged` when the home or any of its devices differs. */
   deviceListChanged: [];
   statusChanged: [];
   livePowerChanged: [];
   outboxChanged: [];
+  serverConnected: [];
 }
 
 type EventName = keyof BusEvents;

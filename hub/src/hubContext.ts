@@ -4,8 +4,7 @@ import type { Clock } from './clock.js';
 import { CommandExecutor } from './commands/commandExecutor.js';
 import type { Config } from './config.js';
 import { DeviceRegistry } from './devices/deviceRegistry.js';
-import type { DeviceDriver } from './drivers/deviceDriver.js';
-import { createProductionDriver } from './drivers/productionDriver.js';
+import type { DeviceDriver, DriverDependencies } from './drivers/deviceDriver.js';
 import { EventBus } from './eventBus.js';
 import { HomeConfigStore } from './home/homeConfigStore.js';
 import { HomeStatusStore } from './home/homeStatusStore.js';
@@ -43,6 +42,7 @@ export interface HubContext {
 export function createHubContext(
   dependencies: HubDependencies,
   database: Database.Database,
+  createDriver: (dependencies: DriverDependencies<Config>) => DeviceDriver,
 ): HubContext {
   const { config, logger } = dependencies;
   const clock = new HubClock(dependencies.clock, logger);
@@ -51,7 +51,7 @@ export function createHubContext(
   const store = new ValueStore(database, writeQueue);
   const home = new HomeConfigStore(store);
   const outbox = new Outbox(database, writeQueue, { bus, clock, home });
-  const driver = createProductionDriver({
+  const driver = createDriver({
     config,
     clock,
     logger,

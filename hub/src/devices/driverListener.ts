@@ -1,8 +1,10 @@
 import type { DriverListener } from '../drivers/deviceDriver.js';
 import type { HubContext } from '../hubContext.js';
+import { isSafetyDevice } from './deviceTypes.js';
 
 export function createDriverListener(context: HubContext): DriverListener {
   const { bus, commands, devices, home, logger, status } = context;
+  const deviceIdsWithAvailability = new Set<string>();
   return {
     onReport(report) {
       if (home.findDevice(report.deviceId)?.type !== report.type) return;
@@ -12,9 +14,12 @@ export function createDriverListener(context: HubContext): DriverListener {
       if (!report.isCached) devices.setAvailability(report.deviceId, 'available');
     },
     onAvailabilityChange(deviceId, availability) {
-      // Only a report ends `unresponsive`: an availability message can be a retained one.
-      const isUnresponsive = devices.getAvailability(deviceId) === 'unresponsive';
-      if (isUnresponsive && availability === 'available') return;
+      const device = home.findDevice(deviceId);
+      const isInitialValue = !deviceIdsWithAvailability.has(deviceId);
+      deviceIdsWithAvailability.add(deviceId);
+      // A driver starts by assuming `available`, which must not clear a stored offline alarm.
+      if (isInitialValue && availability === 'available' && device && isSafetyDevice(device))
+        return;
       devices.setAvailability(deviceId, availability);
     },
     onNetworkChange(isOnline) {

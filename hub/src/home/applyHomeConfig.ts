@@ -10,6 +10,7 @@ export function applyHomeConfig(context: HubContext, config: HomeConfig | null):
   const previousDevices = home.listDevices();
   const isRelease = previousConfig !== null && previousConfig.id !== config?.id;
   if (isRelease) releaseHome(context);
+  else if (config) announceRemovedDevices(context, config);
   if (config) home.setConfig(config);
   const hasDeviceListChanged =
     isRelease || !isDeepStrictEqual(config?.devices, previousConfig?.devices);
@@ -21,6 +22,13 @@ export function applyHomeConfig(context: HubContext, config: HomeConfig | null):
   bus.emitEvent('configChanged');
   if (hasDeviceListChanged) bus.emitEvent('deviceListChanged');
   if (isRelease) context.writeQueue.commitAllWrites();
+}
+
+function announceRemovedDevices({ bus, home }: HubContext, config: HomeConfig): void {
+  const remainingIds = new Set(config.devices.map(({ id }) => id));
+  for (const { id } of home.getConfig()?.devices ?? []) {
+    if (!remainingIds.has(id)) bus.emitEvent('deviceRemoving', id);
+  }
 }
 
 function releaseHome(context: HubContext): void {

@@ -34,6 +34,7 @@ export class ServerLink implements Feature {
       this.failedAttemptCount = 0;
       this.lastFailureReason = undefined;
       this.context.logger.info('Connected to server');
+      this.context.bus.emitEvent('serverConnected');
     });
     this.socket.on('connect_error', (error) => this.scheduleReconnect(error.message));
     this.socket.on('disconnect', (reason) => this.scheduleReconnect(reason));

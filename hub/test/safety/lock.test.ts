@@ -90,6 +90,15 @@ describe('relock', () => {
     },
   );
 
+  it('is sent at once when the lock is removed', async () => {
+    const { harness, lock } = await startLockHome();
+    await harness.sendCommand(lock, { command: 'unlockDoor' });
+
+    await harness.removeDevice(lock);
+
+    expect(lock.state.isLocked).toBe(true);
+  });
+
   it('fails the unlock when the deadline cannot be committed', async () => {
     const { harness, lock } = await startLockHome();
     blockDatabaseWrites(harness.dataDirectory);

@@ -30,10 +30,9 @@ export class Relock implements Feature {
     const { bus, commands, home } = this.context;
     commands.addPreparation((command) => this.prepareUnlock(command));
     bus.addListener('homeReleasing', () => {
-      for (const { id } of home.listDevices('lock')) {
-        if (this.deadlines.hasDeadline(id)) this.startRelock(id);
-      }
+      for (const { id } of home.listDevices('lock')) this.relockBeforeRemoval(id);
     });
+    bus.addListener('deviceRemoving', (deviceId) => this.relockBeforeRemoval(deviceId));
     for (const { id } of home.listDevices('lock')) this.updateCountdown(id);
     for (const lockId of this.dueRelocks.listKeys()) void this.attemptRelock(lockId);
   }
@@ -52,6 +51,10 @@ export class Relock implements Feature {
     if (hadRelock) this.startRelock(deviceId);
     else this.deadlines.cancelDeadline(deviceId);
     return 'internalError';
+  }
+
+  private relockBeforeRemoval(deviceId: string): void {
+    if (this.deadlines.hasDeadline(deviceId)) this.startRelock(deviceId);
   }
 
   private startRelock(lockId: string): void {

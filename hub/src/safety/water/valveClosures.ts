@@ -1,9 +1,14 @@
 import type { Command } from '../../commands/command.js';
-import type { CommandSource } from '../../contract/schema.js';
+import { DURATIONS_MS } from '../../contract/constants.js';
+import type { CommandOutcome, CommandSource } from '../../contract/schema.js';
 import type { AppliedReport } from '../../devices/deviceRegistry.js';
 import type { Feature } from '../../feature.js';
 import type { HubContext } from '../../hubContext.js';
 import { StoredMap } from '../../store/storedMap.js';
+import { SECOND_MS } from '../../time.js';
+
+/** An older `open` at the timeout leaves time for the valve to have closed unheard. */
+const MAX_REPORT_AGE_MS = 5 * SECOND_MS;
 
 /** The sources that close a valve with the intent to reopen it. */
 type TemporarySource = 'away' | 'valveTest';
@@ -14,9 +19,11 @@ type TemporarySource = 'away' | 'valveTest';
  */
 export class ValveClosures implements Feature {
   private readonly owners: StoredMap<CommandSource>;
+  private readonly startUptime: number;
 
   constructor(private readonly context: HubContext) {
     this.owners = new StoredMap(context.store, 'protection/valveClosureOwners');
+    this.startUptime = context.clock.getUptime();
   }
 
   start(): void {
@@ -27,11 +34,7 @@ export class ValveClosures implements Feature {
       return isOwner ? undefined : 'notPermitted';
     });
     bus.addListener('commandStarted', (command) => this.recordCommand(command));
-    bus.addListener('commandFinished', (command, { reason }) => {
-      const wasNotSent = reason === 'deviceNetworkOffline' || reason === 'deviceOffline';
-      const hasOwner = this.getOwner(command.deviceId) !== undefined;
-      if (command.command === 'closeValve' && wasNotSent && hasOwner) this.recordCommand(command);
-    });
+    bus.addListener('commandFinished', (command, outcome) => this.handleOutcome(command, outcome));
     bus.addListener('deviceReported', (report) => this.handleReport(report));
   }
 
@@ -56,16 +59,34 @@ export class ValveClosures implements Feature {
     }
   }
 
-  /** A valve that reports open while nothing is closing it has no closure left to own. */
+  private handleOutcome(command: Command, { reason }: CommandOutcome): void {
+    const { clock, devices } = this.context;
+    const owner = this.getOwner(command.deviceId);
+    if (command.command !== 'closeValve' || owner === undefined) return;
+    if (reason === 'deviceNetworkOffline' || reason === 'deviceOffline') {
+      // The command was never sent, but it still cancels a pending reopening.
+      this.recordCommand(command);
+    } else if (reason === 'timeout' && !isTemporarySource(owner)) {
+      const reportAgeMs = clock.getTime() - (devices.getLastSeenAt(command.deviceId) ?? 0);
+      if (Math.abs(reportAgeMs) <= MAX_REPORT_AGE_MS) this.releaseIfOpen(command.deviceId);
+    }
+  }
+
   private handleReport(report: AppliedReport): void {
     if (report.type !== 'valve' || report.isCached || report.state.position !== 'open') return;
-    const { alarms, commands } = this.context;
-    const { deviceId } = report;
-    if (alarms.hasOpenAlarm('leak') || commands.listPendingCommands(deviceId).length > 0) return;
-    // After a restart, a temporary closure can be in progress with no pending command.
-    const mayBeClosing = report.previousState.position === 'open';
-    if (mayBeClosing && isTemporarySource(this.getOwner(deviceId))) return;
-    this.owners.deleteEntry(deviceId);
+    const { deviceId, previousState } = report;
+    // A close command from before a restart can still be in progress, and a valve test resumes.
+    const mayBeClosing =
+      this.context.clock.getUptime() - this.startUptime < DURATIONS_MS.commandTimeout ||
+      isTemporarySource(this.getOwner(deviceId));
+    if (previousState.position === 'closed' || !mayBeClosing) this.releaseIfOpen(deviceId);
+  }
+
+  /** A valve that is open while nothing is closing it has no closure left to own. */
+  private releaseIfOpen(valveId: string): void {
+    const { alarms, commands, devices } = this.context;
+    if (alarms.hasOpenAlarm('leak') || commands.listPendingCommands(valveId).length > 0) return;
+    if (devices.getState(valveId, 'valve').position === 'open') this.owners.deleteEntry(valveId);
   }
 }
 

@@ -50,10 +50,9 @@ export class ValveTest implements Feature {
     this.updateStatus();
   }
 
-  /** Unlike a user's test, it also skips a valve whose last close command went unconfirmed. */
   startScheduledTest(valveId: string): void {
-    const isSkipped = this.closures.getOwner(valveId) ?? this.startTest(valveId);
-    if (isSkipped) this.reportOutcome(valveId, 'skipped', null);
+    const refusalCode = this.startTest(valveId);
+    if (refusalCode) this.reportOutcome(valveId, 'skipped', null);
   }
 
   /** Returns the reason if the test cannot start. */
@@ -79,8 +78,8 @@ export class ValveTest implements Feature {
     if (this.tests.getEntry(valveId)) return 'valveTestRunning';
     if (alarms.hasOpenAlarm('leak')) return 'leakAlarmOpen';
     if (!driver.isNetworkOnline()) return 'deviceNetworkOffline';
-    if (devices.getEffectiveState(valveId, 'valve').position !== 'open') return 'valveNotOpen';
-    return undefined;
+    const isOpen = devices.getEffectiveState(valveId, 'valve').position === 'open';
+    return isOpen && !this.closures.getOwner(valveId) ? undefined : 'valveNotOpen';
   }
 
   private resumeTests(): void {
