@@ -20,6 +20,7 @@ CREATE TABLE `alarms` (
 	`trigger_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
 	`triggered_at` datetime(3) NOT NULL,
 	`cleared_at` datetime(3),
+	`is_stale` boolean NOT NULL,
 	`silenced_at` datetime(3),
 	`ack_by` varchar(36) character set ascii collate ascii_bin,
 	`acknowledged_at` datetime(3),
@@ -34,6 +35,15 @@ CREATE TABLE `alarms` (
 	`open_source` varchar(36) character set ascii collate ascii_bin GENERATED ALWAYS AS (if(resolved_at is null, coalesce(device_id, offline_cause, type), null)) STORED,
 	CONSTRAINT `alarms_id` PRIMARY KEY(`id`),
 	CONSTRAINT `alarms_open` UNIQUE(`home_id`,`open_source`,`type`)
+);
+--> statement-breakpoint
+CREATE TABLE `escalations` (
+	`home_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`alerted_contacts` mediumtext character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`is_alarm_centre_alerted` boolean NOT NULL,
+	`completed_at` datetime(3),
+	CONSTRAINT `escalations_home_id` PRIMARY KEY(`home_id`)
 );
 --> statement-breakpoint
 CREATE TABLE `associations` (
@@ -73,6 +83,7 @@ CREATE TABLE `units` (
 	`joined_at` datetime(3) NOT NULL,
 	`silenced_through_id` varchar(36) character set ascii collate ascii_bin,
 	`smoke_notified_at` datetime(3),
+	`are_managers_alerted` boolean NOT NULL DEFAULT false,
 	`water_check_requested_at` datetime(3),
 	CONSTRAINT `units_id` PRIMARY KEY(`id`),
 	CONSTRAINT `units_home` UNIQUE(`home_id`)
@@ -94,6 +105,19 @@ CREATE TABLE `sign_in_codes` (
 	CONSTRAINT `sign_in_codes_email` PRIMARY KEY(`email`)
 );
 --> statement-breakpoint
+CREATE TABLE `automations` (
+	`id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`home_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`name` varchar(80) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`enabled` boolean NOT NULL,
+	`trigger` mediumtext character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`actions` mediumtext character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`disabled_reason` varchar(36) character set ascii collate ascii_bin,
+	`last_run` datetime(3),
+	`last_outcome` varchar(36) character set ascii collate ascii_bin,
+	CONSTRAINT `automations_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
 CREATE TABLE `building_links` (
 	`home_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
 	`valve_cmd` boolean NOT NULL DEFAULT false,
@@ -101,6 +125,26 @@ CREATE TABLE `building_links` (
 	`status_read` boolean NOT NULL DEFAULT false,
 	`last_command` mediumtext character set utf8mb4 collate utf8mb4_bin,
 	CONSTRAINT `building_links_home_id` PRIMARY KEY(`home_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `climate_samples` (
+	`room_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`at` datetime(3) NOT NULL,
+	`device_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`device_type` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`temp_c` double,
+	`co2` double,
+	`humidity` double,
+	CONSTRAINT `climate_samples_room_id_at_device_id_pk` PRIMARY KEY(`room_id`,`at`,`device_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `contacts` (
+	`id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`home_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`name` varchar(80) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`phone` varchar(20) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`order` int NOT NULL,
+	CONSTRAINT `contacts_id` PRIMARY KEY(`id`)
 );
 --> statement-breakpoint
 CREATE TABLE `devices` (
@@ -116,6 +160,48 @@ CREATE TABLE `devices` (
 	`last_report` mediumtext character set utf8mb4 collate utf8mb4_bin,
 	CONSTRAINT `devices_id` PRIMARY KEY(`id`),
 	CONSTRAINT `devices_external_id` UNIQUE(`home_id`,`external_id`,`type`)
+);
+--> statement-breakpoint
+CREATE TABLE `energy_plans` (
+	`home_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`plan` mediumtext character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`schedule` mediumtext character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`replan_at` datetime(3),
+	CONSTRAINT `energy_plans_home_id` PRIMARY KEY(`home_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `energy_rules` (
+	`id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`home_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`device_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`hours_needed` int NOT NULL,
+	`deadline` varchar(5) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`enabled` boolean NOT NULL,
+	`load_kw` double NOT NULL,
+	`priority` int NOT NULL,
+	`run_now_until` datetime(3),
+	CONSTRAINT `energy_rules_id` PRIMARY KEY(`id`),
+	CONSTRAINT `energy_rules_device` UNIQUE(`device_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `live_power_reports` (
+	`home_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`power` mediumtext character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	CONSTRAINT `live_power_reports_home_id` PRIMARY KEY(`home_id`)
+);
+--> statement-breakpoint
+CREATE TABLE `load_runs` (
+	`home_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`device_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`started_at` datetime(3) NOT NULL,
+	`ended_at` datetime(3) NOT NULL,
+	CONSTRAINT `load_runs_home_id_device_id_started_at_pk` PRIMARY KEY(`home_id`,`device_id`,`started_at`)
+);
+--> statement-breakpoint
+CREATE TABLE `power_limits` (
+	`home_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`max_kw` double,
+	CONSTRAINT `power_limits_home_id` PRIMARY KEY(`home_id`)
 );
 --> statement-breakpoint
 CREATE TABLE `history_events` (
@@ -178,6 +264,52 @@ CREATE TABLE `memberships` (
 	CONSTRAINT `memberships_home_email` UNIQUE(`home_id`,`email`)
 );
 --> statement-breakpoint
+CREATE TABLE `meter_readings` (
+	`home_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`hour_start` datetime(3) NOT NULL,
+	`kwh` double NOT NULL,
+	`is_estimated` boolean NOT NULL,
+	CONSTRAINT `meter_readings_home_id_hour_start_pk` PRIMARY KEY(`home_id`,`hour_start`)
+);
+--> statement-breakpoint
+CREATE TABLE `deliveries` (
+	`id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`alarm_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`audience` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`user_id` varchar(36) character set ascii collate ascii_bin,
+	`recipient_name` varchar(254) character set utf8mb4 collate utf8mb4_bin,
+	`channel` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`status` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`at` datetime(3) NOT NULL,
+	CONSTRAINT `deliveries_id` PRIMARY KEY(`id`)
+);
+--> statement-breakpoint
+CREATE TABLE `push_registrations` (
+	`token` varchar(255) character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	`session_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`user_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	CONSTRAINT `push_registrations_token` PRIMARY KEY(`token`)
+);
+--> statement-breakpoint
+CREATE TABLE `price_fetch_attempts` (
+	`area` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`day` date NOT NULL,
+	CONSTRAINT `price_fetch_attempts_area_day_pk` PRIMARY KEY(`area`,`day`)
+);
+--> statement-breakpoint
+CREATE TABLE `spot_prices` (
+	`area` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`hour_start` datetime(3) NOT NULL,
+	`price_per_kwh` double NOT NULL,
+	CONSTRAINT `spot_prices_area_hour_start_pk` PRIMARY KEY(`area`,`hour_start`)
+);
+--> statement-breakpoint
+CREATE TABLE `tariffs` (
+	`home_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
+	`tariff` mediumtext character set utf8mb4 collate utf8mb4_bin NOT NULL,
+	CONSTRAINT `tariffs_home_id` PRIMARY KEY(`home_id`)
+);
+--> statement-breakpoint
 CREATE TABLE `protection_settings` (
 	`home_id` varchar(36) character set ascii collate ascii_bin NOT NULL,
 	`settings` mediumtext character set utf8mb4 collate utf8mb4_bin NOT NULL,
@@ -213,6 +345,7 @@ CREATE TABLE `users` (
 );
 --> statement-breakpoint
 ALTER TABLE `alarms` ADD CONSTRAINT `alarms_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `escalations` ADD CONSTRAINT `escalations_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `forwarded_alarms` ADD CONSTRAINT `forwarded_alarms_association_id_associations_id_fk` FOREIGN KEY (`association_id`) REFERENCES `associations`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `forwarded_alarms` ADD CONSTRAINT `forwarded_alarms_unit_id_units_id_fk` FOREIGN KEY (`unit_id`) REFERENCES `units`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `managers` ADD CONSTRAINT `managers_association_id_associations_id_fk` FOREIGN KEY (`association_id`) REFERENCES `associations`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
@@ -220,14 +353,28 @@ ALTER TABLE `managers` ADD CONSTRAINT `managers_user_id_users_id_fk` FOREIGN KEY
 ALTER TABLE `units` ADD CONSTRAINT `units_association_id_associations_id_fk` FOREIGN KEY (`association_id`) REFERENCES `associations`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `units` ADD CONSTRAINT `units_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `sessions` ADD CONSTRAINT `sessions_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `automations` ADD CONSTRAINT `automations_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `building_links` ADD CONSTRAINT `building_links_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `climate_samples` ADD CONSTRAINT `climate_samples_room_id_rooms_id_fk` FOREIGN KEY (`room_id`) REFERENCES `rooms`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `contacts` ADD CONSTRAINT `contacts_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `devices` ADD CONSTRAINT `devices_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `devices` ADD CONSTRAINT `devices_room_id_rooms_id_fk` FOREIGN KEY (`room_id`) REFERENCES `rooms`(`id`) ON DELETE set null ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `energy_plans` ADD CONSTRAINT `energy_plans_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `energy_rules` ADD CONSTRAINT `energy_rules_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `energy_rules` ADD CONSTRAINT `energy_rules_device_id_devices_id_fk` FOREIGN KEY (`device_id`) REFERENCES `devices`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `load_runs` ADD CONSTRAINT `load_runs_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `power_limits` ADD CONSTRAINT `power_limits_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `history_events` ADD CONSTRAINT `history_events_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `homes` ADD CONSTRAINT `homes_owner_id_users_id_fk` FOREIGN KEY (`owner_id`) REFERENCES `users`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `hubs` ADD CONSTRAINT `hubs_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE no action ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `memberships` ADD CONSTRAINT `memberships_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `memberships` ADD CONSTRAINT `memberships_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `meter_readings` ADD CONSTRAINT `meter_readings_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `deliveries` ADD CONSTRAINT `deliveries_alarm_id_alarms_id_fk` FOREIGN KEY (`alarm_id`) REFERENCES `alarms`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `deliveries` ADD CONSTRAINT `deliveries_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `push_registrations` ADD CONSTRAINT `push_registrations_session_id_sessions_id_fk` FOREIGN KEY (`session_id`) REFERENCES `sessions`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `push_registrations` ADD CONSTRAINT `push_registrations_user_id_users_id_fk` FOREIGN KEY (`user_id`) REFERENCES `users`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
+ALTER TABLE `tariffs` ADD CONSTRAINT `tariffs_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `protection_settings` ADD CONSTRAINT `protection_settings_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 ALTER TABLE `rooms` ADD CONSTRAINT `rooms_home_id_homes_id_fk` FOREIGN KEY (`home_id`) REFERENCES `homes`(`id`) ON DELETE cascade ON UPDATE no action;--> statement-breakpoint
 CREATE INDEX `jobs_due` ON `jobs` (`run_at`,`type`);--> statement-breakpoint
@@ -237,6 +384,9 @@ CREATE INDEX `alarms_device` ON `alarms` (`home_id`,`device_id`,`type`,`id`);-->
 CREATE INDEX `forwarded_alarms_feed` ON `forwarded_alarms` (`association_id`,`raised_at`,`id`);--> statement-breakpoint
 CREATE INDEX `forwarded_alarms_ongoing` ON `forwarded_alarms` (`association_id`,`is_over`);--> statement-breakpoint
 CREATE INDEX `forwarded_alarms_alarm` ON `forwarded_alarms` (`alarm_id`);--> statement-breakpoint
+CREATE INDEX `climate_samples_age` ON `climate_samples` (`at`);--> statement-breakpoint
+CREATE INDEX `energy_plans_due` ON `energy_plans` (`replan_at`);--> statement-breakpoint
+CREATE INDEX `load_runs_age` ON `load_runs` (`ended_at`);--> statement-breakpoint
 CREATE INDEX `history_events_time` ON `history_events` (`home_id`,`at`,`id`);--> statement-breakpoint
 CREATE INDEX `history_events_category` ON `history_events` (`home_id`,`category`,`at`,`id`);--> statement-breakpoint
 CREATE INDEX `history_events_device` ON `history_events` (`home_id`,`device_id`,`at`,`id`,`category`);--> statement-breakpoint

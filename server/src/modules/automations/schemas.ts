@@ -80,3 +80,4 @@ export const AutomationInputSchema = z
     actions: ActionListSchema,
   })
   .meta({ id: 'AutomationInput' });
+export type AutomationInput = z.infer<typeof AutomationInputSchema>;

@@ -29,6 +29,7 @@ export const EnergyRuleInputSchema = z.object({
   enabled: z.boolean(),
   loadKw: acceptNumericText(createNumberSchema(RANGES.loadKw)).optional(),
 });
+export type EnergyRuleInput = z.infer<typeof EnergyRuleInputSchema>;
 
 const PlannedLoadSchema = z
   .object({
@@ -48,6 +49,7 @@ const PlannedLoadSchema = z
     cost: z.number().nullable(),
   })
   .meta({ id: 'PlannedLoad' });
+export type PlannedLoad = z.infer<typeof PlannedLoadSchema>;
 
 export const EnergyPlanSchema = z
   .object({
@@ -90,6 +92,7 @@ export const PowerLimitSchema = z
       .describe('What the live limit did in the last 24 hours, newest first.'),
   })
   .meta({ id: 'PowerLimit' });
+export type PowerLimit = z.infer<typeof PowerLimitSchema>;
 
 export const LivePowerSchema = z
   .object({

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { InstantSchema, LocalDateSchema } from '../../contract/primitives.js';
-import { PriceBasisSchema } from '../prices/schemas.js';
+import { DayInputSchema, PriceBasisSchema } from '../prices/schemas.js';
 
 export const MeterReadingSchema = z
   .object({ hourStart: InstantSchema, kWh: z.number().min(0).max(1000), isEstimated: z.boolean() })
@@ -9,8 +9,9 @@ export type MeterReading = z.infer<typeof MeterReadingSchema>;
 
 export const ConsumptionQuerySchema = z.object({
   period: z.enum(['day', 'week', 'month']).default('day'),
-  day: LocalDateSchema.optional().describe('Any day of the period; today by default.'),
+  day: DayInputSchema.optional().describe('Any day of the period; today by default.'),
 });
+export type ConsumptionQuery = z.infer<typeof ConsumptionQuerySchema>;
 
 const ConsumptionBucketSchema = z
   .object({
@@ -40,3 +41,4 @@ export const ConsumptionSchema = z
     basis: PriceBasisSchema,
   })
   .meta({ id: 'Consumption' });
+export type Consumption = z.infer<typeof ConsumptionSchema>;

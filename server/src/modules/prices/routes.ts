@@ -1,7 +1,6 @@
 import { z } from 'zod';
-import { LocalDateSchema } from '../../contract/primitives.js';
 import { defineRoute } from '../../http/defineRoute.js';
-import { DayPricesSchema, TariffInputSchema, TariffSchema } from './schemas.js';
+import { DayInputSchema, DayPricesSchema, TariffInputSchema, TariffSchema } from './schemas.js';
 
 export const priceRoutes = {
   listPrices: defineRoute({
@@ -9,7 +8,7 @@ export const priceRoutes = {
     path: '/homes/{id}/prices',
     summary: 'List the hourly prices of a day, today by default',
     access: 'member',
-    query: z.object({ day: LocalDateSchema.optional() }),
+    query: z.object({ day: DayInputSchema.optional() }),
     response: DayPricesSchema,
   }),
   getTariff: defineRoute({

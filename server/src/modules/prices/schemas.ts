@@ -49,6 +49,7 @@ export const PriceBasisSchema = z
     includesVat: z.boolean(),
   })
   .meta({ id: 'PriceBasis', description: 'What an effective price consists of.' });
+export type PriceBasis = z.infer<typeof PriceBasisSchema>;
 
 const HourlyPriceSchema = z
   .object({
@@ -70,3 +71,8 @@ export const DayPricesSchema = z
     basis: PriceBasisSchema,
   })
   .meta({ id: 'DayPrices' });
+export type DayPrices = z.infer<typeof DayPricesSchema>;
+
+export const DayInputSchema = LocalDateSchema.refine((day) => day.startsWith('20'), {
+  error: (issue) => `must be in the years 2000 to 2099, received ${String(issue.input)}`,
+});

@@ -1,0 +1,86 @@
+/** Converts the planner's result to the app's plan and the hub's schedule. */
+import { floorTime, formatTimestamp, type Interval } from '../../calendar.js';
+import { HOUR_MS } from '../../clock.js';
+import { roundNumber } from '../../numbers.js';
+import type { PriceBasis } from '../prices/schemas.js';
+import { getPublicationTime, type PriceByHour } from '../prices/service.js';
+import { suggestOrder } from './orderSuggestion.js';
+import { getPlanCost, getSaving } from './planCosts.js';
+import type { LoadPlan, PlannerInput } from './planner.js';
+import type { EnergyPlan, EnergySchedule, PlannedLoad } from './schemas.js';
+
+function roundCost(cost: number | null): number | null {
+  return cost === null ? null : roundNumber(cost, 2);
+}
+
+function formatRunNowUntil({ runNowUntilMs }: LoadPlan): string | null {
+  return runNowUntilMs === null ? null : formatTimestamp(runNowUntilMs);
+}
+
+function serializeLoadPlan(plan: LoadPlan, priceByHour: PriceByHour): PlannedLoad {
+  const { load, runs, status, shortfallMs, displacedByRuleIds } = plan;
+  const hourStarts = new Set(runs.map((run) => floorTime(run.startMs, HOUR_MS)));
+  return {
+    ruleId: load.ruleId,
+    deviceId: load.deviceId,
+    hourStarts: [...hourStarts].map(formatTimestamp),
+    status,
+    deadlineAt: formatTimestamp(load.deadlineMs),
+    hoursRun: roundNumber(load.completedMs / HOUR_MS, 2),
+    shortfallHours: roundNumber(shortfallMs / HOUR_MS, 2),
+    displacedByRuleIds,
+    runNowUntil: formatRunNowUntil(plan),
+    cost: roundCost(getPlanCost([plan], priceByHour)),
+  };
+}
+
+export function createEnergyPlan(
+  input: PlannerInput & { basis: PriceBasis },
+  plans: LoadPlan[],
+): EnergyPlan {
+  const isProvisional = plans.some((plan) => plan.status === 'provisional');
+  const suggestion = suggestOrder(input, plans);
+  return {
+    loads: plans.map((plan) => serializeLoadPlan(plan, input.priceByHour)),
+    saving: roundCost(getSaving(input, plans)),
+    updatesAt: isProvisional ? formatTimestamp(getPublicationTime(input.nowMs)) : null,
+    suggestedOrder: suggestion && {
+      ruleIds: suggestion.loads.map((load) => load.ruleId),
+      saving: suggestion.saving,
+    },
+    basis: input.basis,
+  };
+}
+
+function mergeAdjacentRuns(runs: Interval[]): Interval[] {
+  const mergedRuns: Interval[] = [];
+  for (const run of runs) {
+    const previousRun = mergedRuns.at(-1);
+    if (previousRun?.endMs === run.startMs) previousRun.endMs = run.endMs;
+    else mergedRuns.push({ ...run });
+  }
+  return mergedRuns;
+}
+
+export function createScheduleContent(
+  { maxKw, priceByHour }: PlannerInput,
+  plans: LoadPlan[],
+): Omit<EnergySchedule, 'homeId' | 'version'> {
+  return {
+    maxKw,
+    prices: [...priceByHour].map(([startMs, pricePerKwh]) => ({
+      hourStart: formatTimestamp(startMs),
+      pricePerKwh,
+    })),
+    loads: plans.map((plan) => ({
+      deviceId: plan.load.deviceId,
+      loadKw: plan.load.loadKw,
+      runIntervals: mergeAdjacentRuns([...plan.runs, ...plan.nextRuns]).map((run) => ({
+        start: formatTimestamp(run.startMs),
+        end: formatTimestamp(run.endMs),
+      })),
+      runNowUntil: formatRunNowUntil(plan),
+      validUntil: formatTimestamp(plan.load.nextDeadlineMs),
+    })),
+  };
+}

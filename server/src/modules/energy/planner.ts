@@ -1,0 +1,101 @@
+/** Plans all loads of a home together. It reads no clock and no database. */
+import { floorTime, getOverlapMs, listHourStarts, type Interval } from '../../calendar.js';
+import { HOUR_MS } from '../../clock.js';
+import { getPriceStatus, type KnownPrices } from '../prices/service.js';
+import type { PlannedLoad } from './schemas.js';
+import { Timeline, type Allocation, type Demand } from './timeline.js';
+
+const PLAN_STATUS_BY_PRICE_STATUS = {
+  available: 'planned',
+  notPublished: 'provisional',
+  missing: 'pricesMissing',
+} as const;
+
+export interface Load {
+  ruleId: string;
+  deviceId: string;
+  loadKw: number;
+  /** The run time that each period needs. */
+  neededMs: number;
+  /** The run time since the previous deadline. */
+  completedMs: number;
+  deadlineMs: number;
+  nextDeadlineMs: number;
+  runNowUntilMs: number | null;
+}
+
+export interface PlannerInput extends KnownPrices {
+  nowMs: number;
+  maxKw: number | null;
+  /** In priority order. */
+  loads: Load[];
+}
+
+export interface LoadPlan extends Allocation {
+  load: Load;
+  status: PlannedLoad['status'];
+  /** Null also when the requested run does not fit under `maxKw`. */
+  runNowUntilMs: number | null;
+  /** The runs of the following period, with which the hub continues across the deadline. */
+  nextRuns: Interval[];
+}
+
+interface PlannerState {
+  input: PlannerInput;
+  timeline: Timeline;
+  strategy: Demand['strategy'];
+}
+
+function planPeriod(
+  { input, timeline, strategy }: PlannerState,
+  { ruleId, loadKw }: Load,
+  period: Interval & { durationMs: number },
+  runNow: Interval,
+) {
+  const hourStarts = listHourStarts({ ...period, startMs: floorTime(period.startMs, HOUR_MS) });
+  const status = PLAN_STATUS_BY_PRICE_STATUS[getPriceStatus(input, hourStarts)];
+  const allocation = timeline.allocateDemand({
+    ruleId,
+    loadKw,
+    startMs: Math.max(period.startMs, runNow.endMs),
+    endMs: period.endMs,
+    durationMs: period.durationMs - getOverlapMs(period, runNow),
+    strategy: status === 'pricesMissing' ? 'earliest' : strategy,
+  });
+  return { ...allocation, status };
+}
+
+function planLoad(state: PlannerState, load: Load, immediateRuns: Interval[]): LoadPlan {
+  const { nowMs } = state.input;
+  const { neededMs, completedMs, deadlineMs, nextDeadlineMs } = load;
+  const runNowUntilMs = immediateRuns.at(-1)?.endMs ?? null;
+  const runNow = { startMs: nowMs, endMs: runNowUntilMs ?? nowMs };
+  const period = { startMs: nowMs, endMs: deadlineMs, durationMs: neededMs - completedMs };
+  const nextPeriod = { startMs: deadlineMs, endMs: nextDeadlineMs, durationMs: neededMs };
+  const periodPlan = planPeriod(state, load, period, runNow);
+  return {
+    ...periodPlan,
+    load,
+    runNowUntilMs,
+    runs: [...immediateRuns, ...periodPlan.runs],
+    nextRuns: planPeriod(state, load, nextPeriod, runNow).runs,
+  };
+}
+
+/** Loads under "Run now" reserve their time first; then each load chooses in priority order. */
+export function planLoads(
+  input: PlannerInput,
+  strategy: Demand['strategy'] = 'cheapest',
+): LoadPlan[] {
+  const { nowMs, maxKw, priceByHour, loads } = input;
+  const endMs = Math.max(
+    nowMs,
+    ...loads.map((load) => Math.max(load.nextDeadlineMs, load.runNowUntilMs ?? 0)),
+  );
+  const timeline = new Timeline({ startMs: nowMs, endMs }, priceByHour, maxKw ?? Infinity);
+  const reservations = loads.map((load) => ({
+    load,
+    runs: timeline.reserveInterval({ startMs: nowMs, endMs: load.runNowUntilMs ?? nowMs }, load),
+  }));
+  return reservations.map(({ load, runs }) => planLoad({ input, timeline, strategy }, load, runs));
+}

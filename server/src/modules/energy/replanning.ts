@@ -1,0 +1,76 @@
+import { isDeepStrictEqual } from 'node:util';
+import { eq } from 'drizzle-orm';
+import { floorTime, QUARTER_HOUR_MS } from '../../calendar.js';
+import { HOUR_MS } from '../../clock.js';
+import type { Context } from '../../context.js';
+import { defineJob } from '../../jobs/defineJob.js';
+import { enqueueJob } from '../../jobs/queue.js';
+import { emitHomeChanged } from '../../realtime/appEvents.js';
+import type { Home } from '../homes/schemas.js';
+import { changeHome } from '../homes/service.js';
+import { sendToHomeHub } from '../hubs/service.js';
+import { planLoads, type LoadPlan } from './planner.js';
+import { loadPlannerInput } from './plannerInput.js';
+import { createEnergyPlan, createScheduleContent } from './planOutput.js';
+import { findSchedule } from './queries.js';
+import type { EnergyPlan } from './schemas.js';
+import { energyPlans } from './tables.js';
+
+/** How long after a quarter hour the hub's run time report can take to arrive. */
+const RUN_REPORT_TIMEOUT_MS = 30_000;
+
+export const deliverScheduleJob = defineJob({
+  type: 'deliverEnergySchedule',
+  concurrency: 16,
+  async runJob(context, { homeId }: { homeId: string }) {
+    const schedule = await findSchedule(context, homeId);
+    if (schedule) await sendToHomeHub(context, homeId, 'applyEnergySchedule', schedule);
+  },
+});
+
+/**
+ * A plan is renewed at each deadline, each hour, and when a run time report is overdue: an
+ * unplugged or paused load sends none.
+ */
+function getReplanTime(nowMs: number, plans: LoadPlan[]): Date | null {
+  if (plans.length === 0) return null;
+  const reportTimes = plans
+    .flatMap((plan) => plan.runs.slice(0, 1))
+    .map((run) => floorTime(run.startMs, QUARTER_HOUR_MS) + QUARTER_HOUR_MS);
+  const nextHourMs = floorTime(nowMs, HOUR_MS) + HOUR_MS;
+  const deadlines = plans.map((plan) => plan.load.deadlineMs);
+  return new Date(Math.min(nextHourMs, ...reportTimes, ...deadlines) + RUN_REPORT_TIMEOUT_MS);
+}
+
+/** Stores a new plan, and sends the hub its schedule if that changed. The home must be locked. */
+export async function replanHome(transaction: Context, home: Home): Promise<EnergyPlan> {
+  const homeId = home.id;
+  const input = await loadPlannerInput(transaction, home);
+  const loadPlans = planLoads(input);
+  const previousSchedule = await findSchedule(transaction, homeId);
+  const version = previousSchedule?.version ?? 0;
+  const schedule = { homeId, version, ...createScheduleContent(input, loadPlans) };
+  if (!isDeepStrictEqual(schedule, previousSchedule)) {
+    schedule.version += 1;
+    await enqueueJob(transaction, deliverScheduleJob, { homeId });
+  }
+  const plan = createEnergyPlan(input, loadPlans);
+  const fields = { plan, schedule, replanAt: getReplanTime(input.nowMs, loadPlans) };
+  await transaction.db
+    .insert(energyPlans)
+    .values({ homeId, ...fields })
+    .onDuplicateKeyUpdate({ set: fields });
+  emitHomeChanged(transaction, homeId, ['energy']);
+  return plan;
+}
+
+/** Replans first if a deadline has passed, since no timer does so while the hub is offline. */
+export async function getEnergyPlan(context: Context, homeId: string): Promise<EnergyPlan> {
+  const [row] = await context.db
+    .select({ plan: energyPlans.plan })
+    .from(energyPlans)
+    .where(eq(energyPlans.homeId, homeId));
+  const cutoffMs = context.clock.now().getTime() - RUN_REPORT_TIMEOUT_MS;
+  const isCurrent = row?.plan.loads.every((load) => Date.parse(load.deadlineAt) > cutoffMs);
+  return row && isCurrent ? row.plan : changeHome(context, homeId, replanHome);
+}

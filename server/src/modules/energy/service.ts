@@ -1,0 +1,2 @@
+export { replanHome } from './replanning.js';
+export { createAreaReplanJobs } from './replanTriggers.js';

@@ -1,0 +1,1 @@
+export { listMonthPeaks } from './peaks.js';
