@@ -77,7 +77,7 @@ export const en = {
     body: 'Smoke was detected in another unit of {{association}} on {{time}}.',
   },
   waterCheck: {
-    title: 'Please check for water at {{home}}',
+    title: 'Please check for water',
     body: '{{association}} is tracing a leak. Look for water on your ceilings, walls and floors.',
   },
   deviceFailure: {

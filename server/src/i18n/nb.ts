@@ -78,7 +78,7 @@ export const nb: typeof en = {
     body: 'Det ble oppdaget røyk i en annen bolig i {{association}} {{time}}.',
   },
   waterCheck: {
-    title: 'Se etter vann: {{home}}',
+    title: 'Sjekk boligen for vann',
     body: '{{association}} leter etter en lekkasje. Se etter vann i tak, på vegger og på gulv.',
   },
   deviceFailure: {

@@ -24,9 +24,17 @@ export function getTranslator(language: Language): Translator {
 }
 
 /** For example `11 January at 14:05` or `11. januar kl. 14:05`. */
-export function formatDateTime(t: Translator, instant: Date | string, timeZone: string): string {
+export function formatDateTime(t: Translator, instant: Date, timeZone: string): string {
   return t('dateTime', {
-    instant: new Date(instant),
+    instant,
     formatParams: { instant: { timeZone, locale: t('locale') } },
   });
+}
+
+/** For example `Under the sink (Kitchen)`. */
+export function formatSource(label: {
+  deviceName: string | null;
+  roomName: string | null;
+}): string {
+  return [label.deviceName, label.roomName && `(${label.roomName})`].filter(Boolean).join(' ');
 }

@@ -1,4 +1,4 @@
-import { and, desc, eq, inArray, isNotNull, max, type SQL } from 'drizzle-orm';
+import { and, desc, eq, inArray, isNotNull, isNull, max, type SQL } from 'drizzle-orm';
 import { formatInstant } from '../../clock.js';
 import type { Context } from '../../context.js';
 import type { HomeConfig } from '../../contract/hubConfig.js';
@@ -9,6 +9,8 @@ import { alarms, type AlarmRow } from './tables.js';
 
 /** The hub holds state for these alarms until a person resolves them. */
 const MANUALLY_RESOLVED_TYPES: AlarmType[] = ['leak', 'smoke', 'motion'];
+
+export type AlarmSource = Pick<AlarmRow, 'deviceId' | 'offlineCause' | 'type'>;
 
 interface AlarmFilter {
   types?: AlarmType[];
@@ -86,12 +88,8 @@ export async function listOpenAlarmRows(
 
 export async function findOpenAlarmRow(
   context: Context,
-  {
-    homeId,
-    deviceId,
-    offlineCause,
-    type,
-  }: Pick<AlarmRow, 'homeId' | 'deviceId' | 'offlineCause' | 'type'>,
+  homeId: string,
+  { deviceId, offlineCause, type }: AlarmSource,
 ): Promise<AlarmRow | undefined> {
   const source = deviceId ?? offlineCause ?? type;
   const [row] = await selectAlarms(
@@ -100,6 +98,17 @@ export async function findOpenAlarmRow(
     and(eq(alarms.openSource, source), eq(alarms.type, type)),
   );
   return row;
+}
+
+export async function findLatestNotifyTime(
+  context: Context,
+  { homeId, deviceId, type }: AlarmRow,
+): Promise<Date | undefined> {
+  const deviceCondition = deviceId ? eq(alarms.deviceId, deviceId) : isNull(alarms.deviceId);
+  const [row] = await selectAlarms(context, homeId, and(deviceCondition, eq(alarms.type, type)))
+    .orderBy(desc(alarms.id))
+    .limit(1);
+  return row?.notifyAt;
 }
 
 export async function listOpenAlarms(context: Context, homeId: string): Promise<Alarm[]> {

@@ -18,6 +18,8 @@ export const alarms = mysqlTable(
     triggerId: idColumn().notNull(),
     triggeredAt: instantColumn().notNull(),
     clearedAt: instantColumn(),
+    /** The latest trigger arrived long after its cause had cleared, so it escalates nothing. */
+    isStale: boolean().notNull(),
     silencedAt: instantColumn(),
     ackBy: idColumn(),
     acknowledgedAt: instantColumn(),
@@ -46,3 +48,14 @@ export const alarms = mysqlTable(
 );
 
 export type AlarmRow = Omit<typeof alarms.$inferSelect, 'openSource'>;
+
+export const escalations = mysqlTable('escalations', {
+  homeId: homeIdColumn().primaryKey(),
+  /** Lets the alarm centre match an all-clear with its alarm. */
+  id: idColumn().notNull(),
+  alertedContacts: jsonColumn<{ name: string; phone: string }[]>().notNull(),
+  isAlarmCentreAlerted: boolean().notNull(),
+  /** When the last contact was messaged. */
+  completedAt: instantColumn(),
+});
+export type EscalationRow = typeof escalations.$inferSelect;

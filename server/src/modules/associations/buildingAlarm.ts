@@ -1,38 +1,17 @@
 /** What each unit hears and sees of smoke in the other units. */
-import { eq } from 'drizzle-orm';
 import { formatInstant } from '../../clock.js';
 import type { Context } from '../../context.js';
-import { runInTransaction } from '../../db/transaction.js';
-import { ProblemError, requireFound } from '../../http/problemError.js';
-import { defineJob } from '../../jobs/defineJob.js';
-import { enqueueJob } from '../../jobs/queue.js';
-import { emitToHome } from '../../realtime/appEvents.js';
 import type { Home } from '../homes/schemas.js';
-import { deliverToHub, listHubAddresses, requestHub, sendToHomeHub } from '../hubs/service.js';
-import {
-  findUnitOfHome,
-  listOngoingAlarms,
-  listUnits,
-  lockAssociation,
-  type UnitMembership,
-} from './queries.js';
+import { findUnitOfHome, listOngoingAlarms, type UnitMembership } from './queries.js';
 import type { BuildingAlarm } from './schemas.js';
-import { units, type ForwardedAlarmRow } from './tables.js';
+import type { ForwardedAlarmRow } from './tables.js';
 
 interface RelayState {
   buildingAlarm: BuildingAlarm | null;
   remainingMs: number;
 }
 
-interface RelayScope {
-  associationId: string;
-  /** Every unit when absent. The home need not be in the association any longer. */
-  homeId?: string;
-}
-
-const NO_RELAY: RelayState = { buildingAlarm: null, remainingMs: 0 };
-
-function getRelayState(
+export function getRelayState(
   { unit, association }: UnitMembership,
   ongoingAlarms: ForwardedAlarmRow[],
   now: Date,
@@ -41,7 +20,7 @@ function getRelayState(
     (alarm) => alarm.type === 'smoke' && alarm.unitId !== unit.id && alarm.relayUntil > now,
   );
   const [latestAlarm] = relayedAlarms;
-  if (!latestAlarm) return NO_RELAY;
+  if (!latestAlarm) return { buildingAlarm: null, remainingMs: 0 };
   const durationsMs = relayedAlarms
     .filter((alarm) => !alarm.isSilenced && alarm.id > (unit.silencedThroughId ?? ''))
     .map((alarm) => alarm.relayUntil.getTime() - now.getTime());

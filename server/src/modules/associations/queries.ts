@@ -1,4 +1,4 @@
-import { and, desc, eq } from 'drizzle-orm';
+import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { requireFound } from '../../http/problemError.js';
 import {
@@ -20,7 +20,7 @@ function selectAssociation({ db }: Context, associationId: string) {
   return db.select().from(associations).where(eq(associations.id, associationId));
 }
 
-export async function getAssociation(
+export async function getAssociationRow(
   context: Context,
   associationId: string,
 ): Promise<AssociationRow> {
@@ -28,7 +28,6 @@ export async function getAssociation(
   return requireFound(association, 'association', associationId);
 }
 
-/** A transaction that also locks a home locks the home first. */
 export async function lockAssociation(
   transaction: Context,
   associationId: string,
@@ -54,8 +53,24 @@ export async function listManagerIds({ db }: Context, associationId: string): Pr
   return rows.map((row) => row.userId);
 }
 
-export function listUnits({ db }: Context, associationId: string): Promise<UnitRow[]> {
-  return db.select().from(units).where(eq(units.associationId, associationId));
+export function listUnits(
+  { db }: Context,
+  associationId: string,
+  condition?: SQL,
+): Promise<UnitRow[]> {
+  return db
+    .select()
+    .from(units)
+    .where(and(eq(units.associationId, associationId), condition));
+}
+
+export async function updateUnits(
+  { db }: Context,
+  targetUnits: UnitRow[],
+  changes: Partial<UnitRow>,
+): Promise<void> {
+  const unitIds = targetUnits.map((unit) => unit.id);
+  await db.update(units).set(changes).where(inArray(units.id, unitIds));
 }
 
 export async function findUnitOfHome(
@@ -68,6 +83,17 @@ export async function findUnitOfHome(
     .innerJoin(associations, eq(associations.id, units.associationId))
     .where(eq(units.homeId, homeId));
   return membership;
+}
+
+/** `findUnitOfHome`, read again under the association's lock. */
+export async function lockUnitOfHome(
+  transaction: Context,
+  homeId: string,
+): Promise<UnitMembership | undefined> {
+  const membership = await findUnitOfHome(transaction, homeId);
+  if (!membership) return undefined;
+  await lockAssociation(transaction, membership.association.id);
+  return findUnitOfHome(transaction, homeId);
 }
 
 /** Newest first. */

@@ -31,6 +31,7 @@ const UnitSchema = z
     alarmType: ForwardedAlarmTypeSchema.nullable(),
   })
   .meta({ id: 'Unit' });
+export type Unit = z.infer<typeof UnitSchema>;
 
 export const ManagerSchema = z
   .object({ userId: IdSchema, email: z.string(), displayName: z.string() })

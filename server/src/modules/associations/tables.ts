@@ -32,6 +32,8 @@ export const units = mysqlTable('units', {
   silencedThroughId: idColumn(),
   /** When its members were last told of smoke in the building; null after the all-clear. */
   smokeNotifiedAt: instantColumn(),
+  /** Managers were told of smoke in this unit and have not had the all-clear. */
+  areManagersAlerted: boolean().notNull().default(false),
   waterCheckRequestedAt: instantColumn(),
 });
 export type UnitRow = typeof units.$inferSelect;

@@ -3,6 +3,7 @@ import { bindRoutes } from '../../http/bindRoutes.js';
 import { defineRetentionJob } from '../../jobs/retention.js';
 import type { ServerModule } from '../../serverModule.js';
 import { releaseHubJob, removeHub, replaceHub } from './lifecycle.js';
+import { offlineAlarmJob } from './offlineAlarms.js';
 import { hubRoutes } from './routes.js';
 import { synchronizeHubJob } from './synchronization.js';
 import { hubEventReceipts } from './tables.js';
@@ -16,5 +17,8 @@ export const hubsModule: ServerModule = {
     removeHub: (context, { home, user }) => removeHub(context, home.id, user.id),
   }),
   jobs: [synchronizeHubJob, releaseHubJob],
-  recurringJobs: [defineRetentionJob(hubEventReceipts.receivedAt, RECEIPT_RETENTION_MS)],
+  recurringJobs: [
+    offlineAlarmJob,
+    defineRetentionJob(hubEventReceipts.receivedAt, RECEIPT_RETENTION_MS),
+  ],
 };

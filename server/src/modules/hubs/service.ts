@@ -11,5 +11,10 @@ export {
   listHubs,
 } from './queries.js';
 export { deliverToHub, requestHub, sendHubCommand, sendToHomeHub } from './requests.js';
-export { announceDiscoveryChange, storeStateMessages, type StateMessage } from './state.js';
+export {
+  announceDiscoveryChange,
+  storeHomeStatuses,
+  storeStateMessages,
+  type StateMessage,
+} from './state.js';
 export { changeHubConfig, confirmHubConfig, synchronizeHub } from './synchronization.js';

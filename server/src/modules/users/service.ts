@@ -19,8 +19,8 @@ export function serializeUser(row: typeof users.$inferSelect): User {
   return { ...row, createdAt: row.createdAt.toISOString() };
 }
 
-/** The email stands in until the user has given a name. */
-export function getUserName(user: Pick<User, 'displayName' | 'email'>): string {
+/** Falls back to the email until the user has given a name. */
+export function getUserName(user: { displayName: string | null; email: string }): string {
   return user.displayName || user.email;
 }
 
