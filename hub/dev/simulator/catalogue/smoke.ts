@@ -10,7 +10,7 @@ const ALARM_PROPERTIES = ['smoke', 'test'];
 interface Siren {
   exposes: Expose[];
   createReport(isSounding: boolean | undefined): Payload;
-  applySet(device: SimulatedDevice, payload: Payload): void;
+  applySet: (device: SimulatedDevice, payload: Payload) => void;
 }
 
 /** The defaults are those that Zigbee2MQTT fills in. */

@@ -19,6 +19,9 @@ const FeatureSchema = z.object({
   values: z.optional(z.array(ScalarSchema)),
 });
 
+/** Only its description says what a switch of a multi-channel device drives. */
+const SwitchFeatureSchema = z.extend(FeatureSchema, { description: z.nullish(z.string()) });
+
 const GroupSchema = z.object({
   type: z.enum(['switch', 'light', 'lock', 'climate', 'fan', 'cover']),
   features: z.array(z.unknown()),
@@ -42,7 +45,7 @@ const DeviceSchema = z.object({
 });
 
 /** One entry of `exposes`. `group` is the type of the group that contained it. */
-export type Feature = z.infer<typeof FeatureSchema> & {
+export type Feature = z.infer<typeof SwitchFeatureSchema> & {
   group?: z.infer<typeof GroupSchema>['type'];
 };
 
@@ -63,14 +66,26 @@ function parseEach<Item>(schema: z.ZodMiniType<Item>, items: unknown[]): Item[] 
   });
 }
 
+/** A composite has `features` too, but unlike a group it has a property of its own. */
+function isGroup(expose: unknown): boolean {
+  return (
+    typeof expose === 'object' && expose !== null && 'features' in expose && !('property' in expose)
+  );
+}
+
 /** Settings are dropped here, so that no mapping can mistake one for a control. */
 function flattenExposes(exposes: unknown[]): Feature[] {
-  const groupedFeatures = parseEach(GroupSchema, exposes).flatMap((group) =>
-    parseEach(FeatureSchema, group.features).map((feature) => ({ ...feature, group: group.type })),
+  const groupedFeatures = parseEach(GroupSchema, exposes.filter(isGroup)).flatMap(
+    ({ type, features }) => {
+      const schema = type === 'switch' ? SwitchFeatureSchema : FeatureSchema;
+      return parseEach<Feature>(schema, features).map((feature) => ({ ...feature, group: type }));
+    },
   );
-  return [...groupedFeatures, ...parseEach(FeatureSchema, exposes)].filter(
-    (feature) => feature.category !== 'config',
+  const otherFeatures = parseEach(
+    FeatureSchema,
+    exposes.filter((expose) => !isGroup(expose)),
   );
+  return [...groupedFeatures, ...otherFeatures].filter(({ category }) => category !== 'config');
 }
 
 /** A malformed entry is skipped, so that it does not hide the other devices. */

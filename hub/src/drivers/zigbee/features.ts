@@ -14,6 +14,7 @@ export interface Flag extends Feature {
 }
 
 const ACCESS_BITS = { published: 1, settable: 2, gettable: 4 };
+const INDICATOR_PROPERTY = /_(backlight|button_light|buzzer|alarm)$/;
 
 export function hasAccess(feature: Feature, access: keyof typeof ACCESS_BITS): boolean {
   return (feature.access & ACCESS_BITS[access]) !== 0;
@@ -51,9 +52,11 @@ export function findControlFlags(features: Feature[], propertyPattern: RegExp): 
 
 /** Matches the property: `switch` groups also wrap settings such as `window_detection`. */
 export function findSwitches(features: Feature[]): Flag[] {
-  return findControlFlags(features, /^state(_|$)|^switch$/).filter(
-    (flag) => flag.group === 'switch' || (!flag.group && ['state', 'switch'].includes(flag.name)),
-  );
+  return findControlFlags(features, /^state(_|$)|^switch$/)
+    .filter(
+      ({ group, name }) => group === 'switch' || (!group && ['state', 'switch'].includes(name)),
+    )
+    .filter(({ property }) => !INDICATOR_PROPERTY.test(property));
 }
 
 /** The features of the first group of that type. */

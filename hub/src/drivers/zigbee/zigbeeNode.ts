@@ -40,6 +40,7 @@ export class ZigbeeNode {
   /** Returns the devices whose binding is new. */
   bindDevices(configs: DeviceConfig[]): BoundDevice[] {
     const previousDevices = this.devices;
+    this.description = undefined;
     this.devices = configs.flatMap(
       (config) =>
         previousDevices.find((device) => isSameBinding(device.config, config)) ??
@@ -50,7 +51,10 @@ export class ZigbeeNode {
   }
 
   getDiscoveredDevice(): DiscoveredDevice {
-    this.description ??= describeDevice(this.descriptor);
+    this.description ??= describeDevice(
+      this.descriptor,
+      this.devices.map(({ config }) => config.type),
+    );
     return { ...this.description, isNewlyJoined: this.isNewlyJoined };
   }
 

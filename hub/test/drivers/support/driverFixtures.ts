@@ -25,11 +25,11 @@ export class RecordingListener implements DriverListener {
   readonly availability = new Map<string, DeviceAvailability>();
   readonly onNetworkChange = vi.fn();
   readonly onDiscoveryChange = vi.fn();
-  handleReport = (_report: DriverReport) => {};
+  handleReport = () => {};
 
   onReport(report: DriverReport) {
     this.reports.push(report);
-    this.handleReport(report);
+    this.handleReport();
   }
 
   onAvailabilityChange(deviceId: string, availability: DeviceAvailability) {

@@ -13,6 +13,9 @@ import { startDriverHarness } from '../support/driverHarness.js';
 
 const SETTABLE = { access: ACCESS.all, ...ON_OFF };
 const COVER = { type: 'cover', features: [createEnum('state', ['OPEN', 'CLOSE', 'STOP'])] };
+const VALVE_CONTROLLER = ['Power', 'Cold water valve', 'Hot water valve'].map(
+  (description, index) => createSwitch({ property: `state_${index + 1}`, description }),
+);
 
 async function addCustomDevice(
   type: DeviceType,
@@ -75,6 +78,8 @@ describe('variants of exposes', () => {
       createBinary('valve_state', { ...SETTABLE, category: 'config' }),
     ],
     ['a child lock', { type: 'lock', features: [createState({ property: 'child_lock' })] }],
+    ['a calibration trigger', createBinary('calibrate_valve', SETTABLE)],
+    ['a backlight', createSwitch({ property: 'state_backlight' })],
     ['a curtain', COVER],
     ['a generic alarm', createBinary('alarm_1')],
     ['a buzzer setting', createBinary('water_leak_buzzer', SETTABLE)],
@@ -117,6 +122,34 @@ describe('variants of exposes', () => {
     await harness.publishMessage('custom', { temperature: 65 });
 
     expect(harness.listener.getLastReport(device)?.health).toEqual({});
+  });
+
+  it('closes every valve output of a controller, and not its power switch', async () => {
+    const { harness, device, sentPayloads } = await addCustomDevice('valve', VALVE_CONTROLLER);
+
+    await harness.sendCommand(device, { command: 'closeValve' });
+
+    expect(sentPayloads).toEqual([{ state_2: 'OFF', state_3: 'OFF' }]);
+  });
+
+  it('reports a controller as closed only when every valve output is', async () => {
+    const { harness } = await addCustomDevice('valve', VALVE_CONTROLLER);
+
+    await harness.publishMessage('custom', { state_2: 'OFF' });
+    await harness.publishMessage('custom', { state_3: 'OFF' });
+
+    expect(harness.listener.reports.map(({ state }) => state)).toEqual([
+      { position: null },
+      { position: 'closed' },
+    ]);
+  });
+
+  it('does not offer a siren with a smoke flag as a detector', async () => {
+    const harness = await startDriverHarness();
+
+    const device = await harness.publishDefinition([createBinary('smoke')], 'Indoor siren');
+
+    expect(device.supportedTypes).toEqual([]);
   });
 
   it('closes a valve that is exposed as a cover', async () => {

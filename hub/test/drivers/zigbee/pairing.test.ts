@@ -17,6 +17,22 @@ describe('discovery', () => {
     }
   });
 
+  it.each([
+    ['valve', 'light'],
+    ['light', 'valve'],
+  ] as const)(
+    'does not offer a switch that is added as a %s as a %s too',
+    async (addedType, otherType) => {
+      const harness = await startDriverHarness();
+
+      const { externalId } = await harness.addDevice('lightSwitch', { type: addedType });
+
+      expect(harness.driver.findDiscoveredDevice(externalId)?.supportedTypes).not.toContain(
+        otherType,
+      );
+    },
+  );
+
   it('lists an unsupported device by name, and not the coordinator', async () => {
     const harness = await startDriverHarness();
 

@@ -13,7 +13,7 @@ export interface Mapping<Type extends DeviceType> {
   /** `lastValues` holds the latest value of every property, those of `payload` included. */
   readState(payload: Payload, lastValues: Payload): Partial<DeviceState<Type>>;
   /** Returns undefined for a command that the device cannot execute. */
-  encodeCommand?(command: DriverCommand): Payload | undefined;
+  encodeCommand?: (command: DriverCommand) => Payload | undefined;
   siren?: SirenProtocol;
   capabilities?: Partial<Omit<DeviceCapabilities, 'hasSiren'>>;
 }

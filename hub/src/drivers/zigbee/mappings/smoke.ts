@@ -4,6 +4,8 @@ import { findSmokeSiren } from '../sirenProtocols.js';
 import type { MapDevice } from './mapping.js';
 
 function findSmokeFlags({ features, description }: DeviceDescriptor): Flag[] {
+  // Some sirens expose a `smoke` flag although they have no sensor.
+  if (/siren/i.test(description) && !/smoke|fire/i.test(description)) return [];
   const flags = [
     ...findSensorFlags(features, /^smoke(_alarm_\d)?$/),
     ...findEnumFlags(features, /^smoke(_sensor)?_state$/, {

@@ -18,38 +18,46 @@ const VALVE_DESCRIPTION = /valve|shut.?off|irrigation|watering|leak protect/i;
 const LEAK_DESCRIPTION = /water.?leak/i;
 const LEAK_NAME = /^(active_)?water_leak(_alarm_\d)?$|^water(_sensor)?$|_leak_detect$/;
 
-function findValveControl({ features, description }: DeviceDescriptor): Flag | undefined {
+/** Every output that is labelled as a valve, such as hot and cold; otherwise the first switch. */
+function findValveControls({ features, description }: DeviceDescriptor): Flag[] {
   // The switch of a thermostat or a radiator valve does not cut the water supply.
-  if (findGroup(features, 'climate').length > 0) return undefined;
+  if (findGroup(features, 'climate').length > 0 || /radiator/i.test(description)) return [];
+  const switches = findSwitches(features);
+  const labelledControls = [
+    ...findControlFlags(features, /^(gas_)?valve(_state|_\d)?$/),
+    ...switches.filter((flag) => /valve/i.test(`${flag.property} ${flag.description}`)),
+  ];
+  if (labelledControls.length > 0) return labelledControls;
   const openCloseControls = findEnumFlags(features, /^state$/, {
     onValues: ['OPEN'],
     offValues: ['CLOSE'],
   }).filter(
     (flag) => hasAccess(flag, 'settable') && (!flag.group || VALVE_DESCRIPTION.test(description)),
   );
-  return [
-    ...findControlFlags(features, /^(\w+_)?valve(_state|_\d)?$/),
-    ...openCloseControls,
-    ...findSwitches(features),
-  ][0];
+  return [...switches, ...openCloseControls].slice(0, 1);
 }
 
 export const mapValve: MapDevice<'valve'> = (descriptor, polarity) => {
-  const control = findValveControl(descriptor);
-  if (!control) return undefined;
-  const isOnWhenOpen = polarity !== 'inverted';
+  const openFlags = findValveControls(descriptor).map((flag) =>
+    polarity === 'inverted'
+      ? { ...flag, onValues: flag.offValues, offValues: flag.onValues }
+      : flag,
+  );
+  if (openFlags.length === 0) return undefined;
   return {
     likelihood: VALVE_DESCRIPTION.test(descriptor.description) ? 'high' : 'low',
-    stateFeatures: [control],
+    stateFeatures: openFlags,
     siren: findWaterSiren(descriptor.features),
-    readState(payload) {
-      const isOn = readFlag(control, payload);
-      if (typeof isOn !== 'boolean') return { position: isOn };
-      return { position: isOn === isOnWhenOpen ? 'open' : 'closed' };
+    readState(payload, lastValues) {
+      if (!openFlags.some((flag) => flag.property in payload)) return {};
+      const readings = openFlags.map((flag) => readFlag(flag, lastValues));
+      if (readings.includes(true)) return { position: 'open' };
+      return { position: readings.every((isOpen) => isOpen === false) ? 'closed' : null };
     },
     encodeCommand({ command }) {
-      if (command === 'closeValve') return encodeFlag(control, !isOnWhenOpen);
-      return command === 'openValve' ? encodeFlag(control, isOnWhenOpen) : undefined;
+      if (command !== 'openValve' && command !== 'closeValve') return undefined;
+      const payloads = openFlags.map((flag) => encodeFlag(flag, command === 'openValve'));
+      return payloads.reduce((merged, payload) => ({ ...merged, ...payload }));
     },
   };
 };
