@@ -5,7 +5,7 @@ import { describeCommandFailure } from '@/i18n/describeError';
 import { useServices } from '@/services/useServices';
 import { useSocket } from './connection';
 import { DURATIONS_MS } from './constants';
-import type { CommandOutcome, DeviceAction } from './schema';
+import type { CommandFailureReason, CommandOutcome, DeviceAction } from './schema';
 import type { ServerSocket } from './socket';
 
 function waitForResult(socket: ServerSocket, commandId: string): Promise<CommandOutcome> {
@@ -37,7 +37,11 @@ export function useDeviceCommand() {
     showToast(message, 'danger');
   }
 
-  async function sendCommand(action: DeviceAction): Promise<CommandOutcome> {
+  /** A failure with `handledReason` shows no toast, because the caller responds to it. */
+  async function sendCommand(
+    action: DeviceAction,
+    { handledReason }: { handledReason?: CommandFailureReason } = {},
+  ): Promise<CommandOutcome> {
     const request = { ...action, commandId: createUuid() };
     if (!socket.emitCommand(request)) {
       reportFailure(i18n.t('errors.commandNotSent'));
@@ -47,7 +51,8 @@ export function useDeviceCommand() {
     setPendingActions((actions) => [...actions, request]);
     const outcome = await waitForResult(socket, request.commandId);
     setPendingActions((actions) => actions.filter((pendingAction) => pendingAction !== request));
-    if (outcome.status === 'failed' && outcome.reason !== 'superseded') {
+    const { status, reason = 'internalError' } = outcome;
+    if (status === 'failed' && reason !== 'superseded' && reason !== handledReason) {
       reportFailure(describeCommandFailure(outcome));
     }
     return outcome;

@@ -1,0 +1,54 @@
+import { useState } from 'react';
+import { useTranslation } from 'react-i18next';
+import { DURATIONS_MS } from '@/api/constants';
+import { useStartDeviceTest } from '@/api/resources/protection';
+import { useCanControl, type DeviceOfType } from '@/api/snapshot';
+import { AppText, Button, Notice, showErrorToast } from '@/components';
+import { getCurrentTime } from '@/utils/serverClock';
+import { formatCountdown } from '@/utils/text';
+import { useFormatters } from '@/utils/useFormatters';
+import { NoSirenNotice } from '../NoSirenNotice';
+import { useRemainingMs } from '../useRemainingMs';
+
+export function SmokePanel({ device }: { device: DeviceOfType<'smoke'> }) {
+  const { t } = useTranslation();
+  const { formatDayAndTime } = useFormatters();
+  const canControl = useCanControl();
+  const startTest = useStartDeviceTest();
+  const [windowEndsAt, setWindowEndsAt] = useState<number | null>(null);
+  const remainingMs = useRemainingMs(windowEndsAt);
+
+  function openTestWindow() {
+    // Counted from the request, so that the countdown never outlasts the hub's window.
+    const endsAt = getCurrentTime().getTime() + DURATIONS_MS.detectorTestWindow;
+    startTest.mutate(device.id, {
+      onSuccess: () => setWindowEndsAt(endsAt),
+      onError: showErrorToast,
+    });
+  }
+
+  return (
+    <>
+      {!device.capabilities.hasSiren && <NoSirenNotice />}
+      {remainingMs > 0 ? (
+        <Notice
+          icon="timer"
+          title={t('devices.smoke.pressButton')}
+          message={t('devices.smoke.testWindow', { countdown: formatCountdown(remainingMs) })}
+        />
+      ) : (
+        <Button
+          label={t('devices.smoke.test')}
+          isPending={startTest.isPending}
+          isDisabled={!canControl}
+          onPress={openTestWindow}
+        />
+      )}
+      <AppText variant="secondary" className="text-center">
+        {device.lastTest
+          ? t('devices.smoke.lastTested', { time: formatDayAndTime(device.lastTest.at) })
+          : t('devices.smoke.untested')}
+      </AppText>
+    </>
+  );
+}
