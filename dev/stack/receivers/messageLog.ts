@@ -1,0 +1,28 @@
+import type { SentMessage } from '../control/types';
+import { formatInstant } from '../time';
+
+const SIGN_IN_CODE = /\b\d{6}\b/;
+
+/** Everything that the server has sent, oldest first. A repeated delivery is listed again. */
+export class MessageLog {
+  private readonly messages: SentMessage[] = [];
+
+  constructor(private readonly getTime: () => number = Date.now) {}
+
+  appendMessage(message: Omit<SentMessage, 'receivedAt'>): void {
+    this.messages.push({ ...message, receivedAt: formatInstant(this.getTime()) });
+  }
+
+  listMessages({ channel, to }: { channel?: string; to?: string } = {}): SentMessage[] {
+    return this.messages.filter(
+      (message) => (!channel || message.channel === channel) && (!to || message.to === to),
+    );
+  }
+
+  listSignInCodes(email?: string) {
+    return this.listMessages({ channel: 'email', to: email }).flatMap((message) => {
+      const code = message.subject?.match(SIGN_IN_CODE)?.[0];
+      return code ? [{ email: message.to, code, receivedAt: message.receivedAt }] : [];
+    });
+  }
+}
