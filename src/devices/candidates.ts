@@ -26,3 +26,12 @@ export function listSetupOffers(candidates: DeviceCandidate[]): CandidateOffer[]
     })
     .sort((first, second) => DEVICE_TYPES.indexOf(first.type) - DEVICE_TYPES.indexOf(second.type));
 }
+
+export function listOffersOfType(
+  candidates: DeviceCandidate[],
+  type: DeviceType,
+): CandidateOffer[] {
+  return candidates
+    .filter((candidate) => listOfferedTypes(candidate).includes(type))
+    .map((candidate) => ({ ...candidate, type }));
+}

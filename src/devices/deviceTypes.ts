@@ -14,6 +14,7 @@ import { SmokePanel } from './panels/SmokePanel';
 import { ValvePanel } from './panels/ValvePanel';
 import { VentilationPanel } from './panels/VentilationPanel';
 import { WaterHeaterPanel } from './panels/WaterHeaterPanel';
+import type { DeviceHardware } from './ranges';
 import * as summaries from './summaries';
 
 export const DEVICE_GROUPS = ['safety', 'energy', 'comfort', 'other'] as const;
@@ -29,7 +30,7 @@ interface DevicePresentation<Type extends DeviceType> {
   Panel: ComponentType<{ device: DeviceOfType<Type> }> | null;
   /** `Panel` shows the state itself, so Device detail omits the summary above it. */
   isSummaryInPanel?: true;
-  listAutomationCommands: ((device: Device) => DeviceCommand[]) | null;
+  listAutomationCommands: ((device: DeviceHardware) => DeviceCommand[]) | null;
 }
 
 const PRESENTATIONS: { [Type in DeviceType]: DevicePresentation<Type> } = {
@@ -147,12 +148,14 @@ export function getDeviceTypeLabel(type: DeviceType): string {
   return i18n.t(`devices.types.${type}`);
 }
 
-export function summarizeDevice({ type, state }: Device, formatters: Formatters) {
+/** An offline device keeps its last reported text and is drawn in grey. */
+export function summarizeDevice({ type, state, online }: Device, formatters: Formatters) {
   const { icon, summarizeState } = getPresentation(type);
-  return { icon, ...summarizeState(state, formatters) };
+  const summary = { icon, ...summarizeState(state, formatters) };
+  return online ? summary : { ...summary, tone: 'neutral' as const, isActive: false };
 }
 
 /** Empty for a device that an automation cannot control. */
-export function listAutomationCommands(device: Device): DeviceCommand[] {
+export function listAutomationCommands(device: DeviceHardware): DeviceCommand[] {
   return PRESENTATIONS[device.type].listAutomationCommands?.(device) ?? [];
 }

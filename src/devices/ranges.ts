@@ -1,6 +1,8 @@
 import { RANGES } from '@/api/constants';
 import type { Device } from '@/api/schema';
 
+export type DeviceHardware = Pick<Device, 'type' | 'capabilities'>;
+
 export interface Range {
   min: number;
   max: number;
@@ -15,10 +17,10 @@ function intersectRanges(range: Range, deviceRange: Range | null): Range {
   return { min: clampToRange(deviceRange.min, range), max: clampToRange(deviceRange.max, range) };
 }
 
-export function getSetpointRange({ capabilities }: Device): Range {
+export function getSetpointRange({ capabilities }: DeviceHardware): Range {
   return intersectRanges(RANGES.setpoint, capabilities.setpointRange);
 }
 
-export function getChargeCurrentRange({ capabilities }: Device): Range {
+export function getChargeCurrentRange({ capabilities }: DeviceHardware): Range {
   return intersectRanges(RANGES.chargeCurrent, capabilities.chargeCurrentRange);
 }

@@ -77,6 +77,7 @@ export const devices = {
   },
   tab: {
     pair: 'Pair device',
+    pairFirst: 'Add your first device',
     noRoom: 'No room',
     empty: 'No devices yet',
     emptyAdmin: 'Start with the water valve and a leak sensor.',

@@ -1,1 +1,109 @@
-export const pairing = {};
+import type { DeviceType } from '@/api/schema';
+
+export const pairing = {
+  adminOnly: 'Only the home’s admin can set up devices',
+  question: 'What are you adding?',
+  groups: { safety: 'Safety', energy: 'Energy', comfort: 'Comfort', other: 'Other' },
+  starting: 'Getting the hub ready',
+  startFailed: 'Couldn’t start pairing',
+  searching: 'Looking for your {{target}}',
+  targets: {
+    valve: 'valve',
+    leakSensor: 'sensor',
+    smoke: 'detector',
+    lock: 'lock',
+    motion: 'sensor',
+    light: 'light',
+    thermostat: 'thermostat',
+    floorHeat: 'thermostat',
+    waterHeater: 'water heater',
+    evCharger: 'charger',
+    ventilation: 'fan',
+    meterReader: 'meter reader',
+    airSensor: 'sensor',
+    ioModule: 'module',
+  } satisfies Record<DeviceType, string>,
+  instruction: 'Hold its button until the light blinks, and keep it near the hub.',
+  chargerInstruction:
+    'Save the settings above in the charger. A Zigbee charger only needs to be put in pairing mode.',
+  secondsLeft_one: '{{count}} second left',
+  secondsLeft_other: '{{count}} seconds left',
+  notFound: 'No device found',
+  notFoundHint: 'Move it closer to the hub, check its battery and reset it as its manual says.',
+  chargerNotFoundHint:
+    'Check the settings, and that the charger is on the same network as the hub.',
+  tryAgain: 'Try again',
+  unknownDevice: 'Unknown device',
+  unsupported: '{{name}} is not supported',
+  unsupportedHint: 'It has joined the hub’s network, but Varde can’t use it.',
+  otherType: 'Another kind of device joined',
+  alreadyOnNetwork: 'Already connected to the hub',
+  ocpp: {
+    title: 'Enter this in the charger',
+    hint: 'Look for OCPP 1.6 in the charger’s own app.',
+    url: 'Address',
+    identity: 'Charger ID',
+    password: 'Password',
+    share: 'Copy or share: {{name}}',
+  },
+  addTitle: 'New device',
+  found: 'Device found',
+  useAs: 'Use it as',
+  add: 'Add device',
+  added: '{{name}} was added',
+  setup: {
+    title: 'Set up devices',
+    introduction: 'These are already connected to your hub. Give each a name and a room.',
+    valveFirst: 'Start with the water valve',
+    ready: 'Ready to add',
+    complete: 'Nothing left to set up',
+    completeHint: 'The hub sees no other device that Varde can use.',
+    pairAnother: 'Pair a new device',
+  },
+  valveCheck: {
+    title: 'Check the valve',
+    stage: 'Step {{stage}} of {{stageCount}}',
+    leakWarning: 'A leak alarm is open, and this check can turn the water on. Wait if you can.',
+    start: {
+      title: 'Open a cold tap',
+      message:
+        'Valves are wired differently, so Varde must learn which way stops the water. Leave the tap open and close the valve.',
+      confirm: 'Close valve',
+    },
+    moving: { title: 'The valve is turning', message: 'This can take up to 30 seconds.' },
+    closed: {
+      title: 'Has the water stopped?',
+      message: 'Give the pipes a few seconds to empty.',
+      confirm: 'Yes, it stopped',
+    },
+    reversed: {
+      title: 'Has it stopped now?',
+      message: 'Some valves work the other way round, so Varde has turned it the opposite way.',
+      confirm: 'Yes, it stopped',
+    },
+    deny: 'No, it’s still running',
+    verified: {
+      title: 'The valve is verified',
+      message: 'Varde now knows how to stop a leak. The water is still off.',
+      confirm: 'Open valve',
+    },
+    finished: {
+      title: 'The water is back on',
+      message: 'Remember to close the tap.',
+      confirm: 'Done',
+    },
+    failed: {
+      title: 'The valve doesn’t stop the water',
+      message:
+        'It can’t protect you from a leak like this. Check that it sits on the pipe to this tap, or call a plumber.',
+      confirm: 'Start again',
+    },
+    leave: {
+      title: 'Leave the check?',
+      message:
+        'The water may be off, and stays off until someone opens the valve. Remember to close the tap.',
+      confirmLabel: 'Leave',
+      cancelLabel: 'Continue the check',
+    },
+  },
+};

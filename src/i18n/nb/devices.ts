@@ -77,6 +77,7 @@ export const devices: Translations['devices'] = {
   },
   tab: {
     pair: 'Koble til enhet',
+    pairFirst: 'Legg til den første enheten',
     noRoom: 'Uten rom',
     empty: 'Ingen enheter ennå',
     emptyAdmin: 'Begynn med vannventilen og en vannsensor.',

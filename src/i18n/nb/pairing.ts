@@ -1,3 +1,109 @@
 import type { Translations } from '../en';
 
-export const pairing: Translations['pairing'] = {};
+export const pairing: Translations['pairing'] = {
+  adminOnly: 'Bare administratoren kan sette opp enheter',
+  question: 'Hva vil du legge til?',
+  groups: { safety: 'Trygghet', energy: 'Strøm', comfort: 'Komfort', other: 'Annet' },
+  starting: 'Gjør huben klar',
+  startFailed: 'Fikk ikke startet søket',
+  searching: 'Leter etter {{target}}',
+  targets: {
+    valve: 'ventilen',
+    leakSensor: 'sensoren',
+    smoke: 'røykvarsleren',
+    lock: 'låsen',
+    motion: 'sensoren',
+    light: 'lyset',
+    thermostat: 'termostaten',
+    floorHeat: 'termostaten',
+    waterHeater: 'berederen',
+    evCharger: 'laderen',
+    ventilation: 'viften',
+    meterReader: 'målerleseren',
+    airSensor: 'sensoren',
+    ioModule: 'modulen',
+  },
+  instruction: 'Hold inne knappen til lyset blinker, og ha enheten nær huben.',
+  chargerInstruction:
+    'Lagre innstillingene over i laderen. En Zigbee-lader trenger du bare å sette i paringsmodus.',
+  secondsLeft_one: '{{count}} sekund igjen',
+  secondsLeft_other: '{{count}} sekunder igjen',
+  notFound: 'Fant ingen enhet',
+  notFoundHint:
+    'Flytt den nærmere huben, sjekk batteriet og nullstill den slik bruksanvisningen sier.',
+  chargerNotFoundHint: 'Sjekk innstillingene, og at laderen er på samme nettverk som huben.',
+  tryAgain: 'Prøv igjen',
+  unknownDevice: 'Ukjent enhet',
+  unsupported: '{{name}} støttes ikke',
+  unsupportedHint: 'Den har koblet seg til huben, men Varde kan ikke bruke den.',
+  otherType: 'En annen type enhet koblet seg til',
+  alreadyOnNetwork: 'Allerede koblet til huben',
+  ocpp: {
+    title: 'Skriv dette inn i laderen',
+    hint: 'Se etter OCPP 1.6 i laderens egen app.',
+    url: 'Adresse',
+    identity: 'Lader-ID',
+    password: 'Passord',
+    share: 'Kopier eller del: {{name}}',
+  },
+  addTitle: 'Ny enhet',
+  found: 'Enheten er funnet',
+  useAs: 'Bruk den som',
+  add: 'Legg til enhet',
+  added: '{{name}} er lagt til',
+  setup: {
+    title: 'Sett opp enheter',
+    introduction: 'Disse er allerede koblet til huben. Gi hver av dem et navn og et rom.',
+    valveFirst: 'Begynn med vannventilen',
+    ready: 'Klare til å legges til',
+    complete: 'Ikke mer å sette opp',
+    completeHint: 'Huben ser ingen flere enheter som Varde kan bruke.',
+    pairAnother: 'Koble til en ny enhet',
+  },
+  valveCheck: {
+    title: 'Kontroller ventilen',
+    stage: 'Trinn {{stage}} av {{stageCount}}',
+    leakWarning: 'En lekkasjealarm er åpen, og kontrollen kan sette på vannet. Vent hvis du kan.',
+    start: {
+      title: 'Åpne en kaldtvannskran',
+      message:
+        'Ventiler er koblet ulikt, så Varde må lære hvilken vei som stopper vannet. La kranen stå åpen, og steng ventilen.',
+      confirm: 'Steng ventil',
+    },
+    moving: { title: 'Ventilen beveger seg', message: 'Det kan ta opptil 30 sekunder.' },
+    closed: {
+      title: 'Har vannet stoppet?',
+      message: 'Gi rørene noen sekunder til å tømmes.',
+      confirm: 'Ja, det har stoppet',
+    },
+    reversed: {
+      title: 'Har det stoppet nå?',
+      message: 'Noen ventiler virker omvendt, så Varde har vridd den motsatt vei.',
+      confirm: 'Ja, det har stoppet',
+    },
+    deny: 'Nei, det renner fortsatt',
+    verified: {
+      title: 'Ventilen er kontrollert',
+      message: 'Nå vet Varde hvordan en lekkasje stoppes. Vannet er fortsatt stengt.',
+      confirm: 'Åpne ventil',
+    },
+    finished: {
+      title: 'Vannet er tilbake',
+      message: 'Husk å skru igjen kranen.',
+      confirm: 'Ferdig',
+    },
+    failed: {
+      title: 'Ventilen stopper ikke vannet',
+      message:
+        'Slik kan den ikke beskytte mot lekkasje. Sjekk at den sitter på røret til denne kranen, eller ring en rørlegger.',
+      confirm: 'Start på nytt',
+    },
+    leave: {
+      title: 'Avbryte kontrollen?',
+      message:
+        'Vannet kan være stengt, og forblir stengt til noen åpner ventilen. Husk å skru igjen kranen.',
+      confirmLabel: 'Avbryt kontrollen',
+      cancelLabel: 'Fortsett kontrollen',
+    },
+  },
+};

@@ -1,3 +1,30 @@
 import type { Translations } from '../en';
 
-export const rooms: Translations['rooms'] = {};
+export const rooms: Translations['rooms'] = {
+  title: 'Rom',
+  empty: 'Ingen rom ennå',
+  emptyMessage: 'Rom samler enhetene dine og viser hvor en alarm går.',
+  new: 'Nytt rom',
+  add: 'Legg til rom',
+  name: 'Navn på rommet',
+  suggestionsLabel: 'Forslag til navn',
+  suggestions: {
+    kitchen: 'Kjøkken',
+    bathroom: 'Bad',
+    livingRoom: 'Stue',
+    bedroom: 'Soverom',
+    hallway: 'Gang',
+    laundryRoom: 'Vaskerom',
+  },
+  deviceCount_zero: 'Ingen enheter',
+  deviceCount_one: '{{count}} enhet',
+  deviceCount_other: '{{count}} enheter',
+  rename: 'Gi {{name}} nytt navn',
+  delete: 'Slett {{name}}',
+  deleteTitle: 'Slette {{name}}?',
+  deleteMessage: 'Enhetene blir værende i hjemmet, uten rom.',
+  frostWarning: 'Frostvarsel',
+  frostWarningLabel: 'Frostvarsel for {{name}}',
+  frostThreshold: 'Når det blir under {{threshold}} °C',
+  noThermometer: 'Ingenting måler temperaturen her',
+};

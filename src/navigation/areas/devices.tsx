@@ -1,5 +1,14 @@
 import type { DeviceType } from '@/api/schema';
-import { PendingScreen } from '../PendingScreen';
+import type { CandidateOffer } from '@/devices/candidates';
+import { AutomationEditorScreen } from '@/screens/automations/AutomationEditorScreen';
+import { AutomationsScreen } from '@/screens/automations/AutomationsScreen';
+import type { TemplateName } from '@/screens/automations/templates';
+import { DeviceDetailScreen } from '@/screens/devices/DeviceDetailScreen';
+import { AddDeviceScreen } from '@/screens/pairing/AddDeviceScreen';
+import { DeviceSetupScreen } from '@/screens/pairing/DeviceSetupScreen';
+import { PairDeviceScreen } from '@/screens/pairing/PairDeviceScreen';
+import { ValveCheckScreen } from '@/screens/pairing/ValveCheckScreen';
+import { RoomsScreen } from '@/screens/rooms/RoomsScreen';
 import { Stack } from '../stack';
 
 export type DeviceParamList = {
@@ -7,20 +16,22 @@ export type DeviceParamList = {
   PairDevice: { type?: DeviceType } | undefined;
   /** Adds the candidates that are already on the hub's network. */
   DeviceSetup: undefined;
+  AddDevice: { offer: CandidateOffer };
   ValveCheck: { deviceId: string };
   Rooms: undefined;
   Automations: undefined;
-  AutomationEditor: { automationId?: string } | undefined;
+  AutomationEditor: { automationId?: string; template?: TemplateName } | undefined;
 };
 
 export const deviceScreens = (
   <>
-    <Stack.Screen name="DeviceDetail" component={PendingScreen} />
-    <Stack.Screen name="PairDevice" component={PendingScreen} />
-    <Stack.Screen name="DeviceSetup" component={PendingScreen} />
-    <Stack.Screen name="ValveCheck" component={PendingScreen} />
-    <Stack.Screen name="Rooms" component={PendingScreen} />
-    <Stack.Screen name="Automations" component={PendingScreen} />
-    <Stack.Screen name="AutomationEditor" component={PendingScreen} />
+    <Stack.Screen name="DeviceDetail" component={DeviceDetailScreen} />
+    <Stack.Screen name="PairDevice" component={PairDeviceScreen} />
+    <Stack.Screen name="DeviceSetup" component={DeviceSetupScreen} />
+    <Stack.Screen name="AddDevice" component={AddDeviceScreen} />
+    <Stack.Screen name="ValveCheck" component={ValveCheckScreen} />
+    <Stack.Screen name="Rooms" component={RoomsScreen} />
+    <Stack.Screen name="Automations" component={AutomationsScreen} />
+    <Stack.Screen name="AutomationEditor" component={AutomationEditorScreen} />
   </>
 );

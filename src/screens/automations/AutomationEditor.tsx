@@ -1,0 +1,97 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/api/connection';
+import type { Automation } from '@/api/schema';
+import { useIsAdmin } from '@/api/snapshot';
+import {
+  FormError,
+  Notice,
+  Screen,
+  SectionHeader,
+  showToast,
+  TextField,
+  useDiscardGuard,
+  useFormSubmit,
+} from '@/components';
+import { HubNotice } from '@/devices/HubNotice';
+import { useAppNavigation } from '@/navigation/stack';
+import { useFormatters } from '@/utils/useFormatters';
+import { ActionsField } from './ActionsField';
+import { createFormValues, type AutomationDefinition } from './automationForm';
+import { AutomationPreview } from './AutomationPreview';
+import { DeleteAutomationRow } from './DeleteAutomationRow';
+import { LastRun } from './LastRun';
+import { TriggerField } from './TriggerField';
+import { useSaveAutomation } from './useSaveAutomation';
+
+interface Props {
+  automation?: Automation;
+  /** The initial values of a new automation. */
+  template?: AutomationDefinition;
+}
+
+export function AutomationEditor({ automation, template }: Props) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const isOnline = useIsOnline();
+  const isReadOnly = !useIsAdmin();
+  const saveAutomation = useSaveAutomation(automation);
+  const form = useForm({
+    defaultValues: createFormValues(automation ?? template, useFormatters()),
+  });
+  const { control, formState } = form;
+  const { allowLeaving } = useDiscardGuard(formState.isDirty);
+
+  function closeEditor() {
+    allowLeaving();
+    navigation.goBack();
+  }
+
+  const { submitForm, isSubmitting } = useFormSubmit(
+    form,
+    async (values) => {
+      await saveAutomation(values);
+      showToast(t('common.saved'));
+      closeEditor();
+    },
+    // An action's row shows the errors of all its properties.
+    { mapFieldPath: (path) => path.replace(/^(actions\.\d+)\..*/, '$1') },
+  );
+  const saveAction = {
+    label: t('common.save'),
+    isPending: isSubmitting,
+    isDisabled: !isOnline,
+    onPress: submitForm,
+  };
+  const editorTitle = t(automation ? 'automations.edit' : 'automations.new');
+
+  return (
+    <Screen
+      title={isReadOnly ? t('automations.view') : editorTitle}
+      headerAction={isReadOnly ? undefined : saveAction}
+      footer={formState.errors.root && <FormError control={control} />}
+    >
+      <HubNotice />
+      {isReadOnly && <Notice tone="neutral" message={t('common.adminOnly')} />}
+      <TextField
+        control={control}
+        name="name"
+        label={t('automations.fields.name')}
+        placeholder={t('automations.fields.namePlaceholder')}
+        rules={{ required: t('automations.errors.name') }}
+        returnKeyType="done"
+        isDisabled={isReadOnly}
+      />
+      <SectionHeader title={t('automations.when')} />
+      <TriggerField control={control} setValue={form.setValue} isReadOnly={isReadOnly} />
+      <SectionHeader title={t('automations.then')} />
+      <ActionsField control={control} isReadOnly={isReadOnly} />
+      <AutomationPreview control={control} isReadOnly={isReadOnly}>
+        {automation && <LastRun automation={automation} className="justify-center" />}
+      </AutomationPreview>
+      {automation && !isReadOnly && (
+        <DeleteAutomationRow automation={automation} onDeleted={closeEditor} />
+      )}
+    </Screen>
+  );
+}

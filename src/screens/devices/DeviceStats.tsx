@@ -1,0 +1,55 @@
+import { useTranslation } from 'react-i18next';
+import type { Device } from '@/api/schema';
+import { useCanControl, useRooms } from '@/api/snapshot';
+import { Card, StatRow } from '@/components';
+import { listReadings } from '@/devices/readings';
+import { useCurrentTime } from '@/utils/serverClock';
+import { useFormatters } from '@/utils/useFormatters';
+import { hasLowBattery } from './deviceProblems';
+
+const RECENT_REPORT_AGE_MS = 60_000;
+
+function useConnectionStat({ online, lastSeen }: Device) {
+  const { t } = useTranslation();
+  const { formatTimestamp } = useFormatters();
+  const currentTime = useCurrentTime();
+  const reportedStatus = online ? 'online' : 'offline';
+  const value = t(`common.${useCanControl() ? reportedStatus : 'unknown'}`);
+
+  if (!lastSeen) return { value, label: t('devices.detail.neverSeen') };
+  const isRecent = currentTime.getTime() - Date.parse(lastSeen) < RECENT_REPORT_AGE_MS;
+  const time = formatTimestamp(lastSeen);
+  return { value, label: t(`devices.detail.${isRecent ? 'seenJustNow' : 'seen'}`, { time }) };
+}
+
+function useBatteryStats(device: Device) {
+  const { t } = useTranslation();
+  const { formatPercent } = useFormatters();
+  if (device.battery === null && device.isBatteryLow === null) return [];
+  const isLow = hasLowBattery(device);
+  const levelText = t(isLow ? 'devices.detail.batteryLow' : 'devices.detail.batteryGood');
+  return [
+    {
+      value: device.battery === null ? levelText : formatPercent(device.battery),
+      label: t('devices.detail.battery'),
+      color: isLow ? 'warning' : 'text',
+    } as const,
+  ];
+}
+
+export function DeviceStats({ device }: { device: Device }) {
+  const { t } = useTranslation();
+  const formatters = useFormatters();
+  const room = useRooms().find(({ id }) => id === device.roomId);
+  const stats = [
+    useConnectionStat(device),
+    ...listReadings(device, formatters),
+    ...useBatteryStats(device),
+    { value: room?.name ?? t('devices.tab.noRoom'), label: t('devices.detail.room') },
+  ];
+  return (
+    <Card>
+      <StatRow stats={stats} />
+    </Card>
+  );
+}

@@ -1,0 +1,47 @@
+import { useEffect, useEffectEvent, useState } from 'react';
+import { useDeviceCandidates, useStartPairing, useStopPairing } from '@/api/resources/devices';
+import type { DeviceType } from '@/api/schema';
+import { useRemainingMs } from '@/devices/useRemainingMs';
+import { getCurrentTime } from '@/utils/serverClock';
+
+/** Runs the hub's inclusion window: at once for `initialType`, and no longer than the screen. */
+export function usePairingSession(initialType: DeviceType | undefined) {
+  const startRequest = useStartPairing();
+  const stopRequest = useStopPairing();
+  const candidatesQuery = useDeviceCandidates();
+  const [endsAt, setEndsAt] = useState<number | null>(null);
+  const remainingMs = useRemainingMs(endsAt);
+  const { variables, data: session, error } = startRequest;
+
+  function startPairing(type: DeviceType) {
+    startRequest.mutate(
+      { type },
+      { onSuccess: ({ durationMs }) => setEndsAt(getCurrentTime().getTime() + durationMs) },
+    );
+  }
+
+  function stopPairing() {
+    // A failure is not shown, because the window also closes by itself.
+    if (startRequest.isPending || remainingMs > 0) stopRequest.mutate();
+    startRequest.reset();
+    setEndsAt(null);
+  }
+
+  const startInitialPairing = useEffectEvent(() => initialType && startPairing(initialType));
+  const stopOnUnmount = useEffectEvent(stopPairing);
+  useEffect(() => {
+    startInitialPairing();
+    return () => stopOnUnmount();
+  }, []);
+
+  return {
+    type: variables?.type,
+    session,
+    error,
+    remainingMs,
+    // Until the window is open, `isNewlyJoined` refers to the previous one.
+    candidates: (session && candidatesQuery.data?.items) ?? [],
+    startPairing,
+    stopPairing,
+  };
+}

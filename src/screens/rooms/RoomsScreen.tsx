@@ -1,0 +1,25 @@
+import { useTranslation } from 'react-i18next';
+import { useIsAdmin, useRooms } from '@/api/snapshot';
+import { EmptyState, ListScreen, Notice } from '@/components';
+import { NewRoomButton } from './NewRoomButton';
+import { RoomCard } from './RoomCard';
+
+export function RoomsScreen() {
+  const { t } = useTranslation();
+  const isAdmin = useIsAdmin();
+  const rooms = useRooms();
+  return (
+    <ListScreen
+      title={t('rooms.title')}
+      isRefreshable
+      items={rooms}
+      getKey={({ id }) => id}
+      renderItem={(room) => <RoomCard room={room} />}
+      listHeader={!isAdmin && <Notice tone="neutral" message={t('common.adminOnly')} />}
+      emptyState={
+        <EmptyState icon="bed" title={t('rooms.empty')} message={t('rooms.emptyMessage')} />
+      }
+      footer={isAdmin && <NewRoomButton />}
+    />
+  );
+}
