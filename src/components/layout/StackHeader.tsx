@@ -1,8 +1,8 @@
 import { useNavigation } from '@react-navigation/native';
-import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useIsFirstScreen } from '@/navigation/useIsFirstScreen';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { TextButton } from '../TextButton';
@@ -17,8 +17,7 @@ export function StackHeader({ title, action }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
-  // Read once: `canGoBack` is also true for the first screen while another one covers it.
-  const [hasBackButton] = useState(() => navigation.canGoBack());
+  const hasBackButton = !useIsFirstScreen();
   return (
     <View className="border-b border-border bg-header" style={{ paddingTop: insets.top }}>
       <View className="min-h-[58px] flex-row items-center px-5">

@@ -1,4 +1,3 @@
-import { useState } from 'react';
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import type { RequestBody } from '@/api/client';
@@ -13,17 +12,17 @@ import {
   useDiscardGuard,
   useFormSubmit,
 } from '@/components';
-import type { ScreenProps } from '@/navigation/stack';
 import { useHomeNavigation } from '@/navigation/useHomeNavigation';
+import { useIsFirstScreen } from '@/navigation/useIsFirstScreen';
 import { HomeFields } from './HomeFields';
 import { InvitationCard } from './InvitationCard';
 import { SERIAL_ERROR_MAPPING, SerialField } from './SerialField';
 
-export function AddHubScreen({ navigation }: ScreenProps<'AddHub'>) {
+export function AddHubScreen() {
   const { t } = useTranslation();
   const isOnline = useIsOnline();
   const { resetToHome, resetToHomeList } = useHomeNavigation();
-  const [isFirstScreen] = useState(() => !navigation.canGoBack());
+  const isFirstScreen = useIsFirstScreen();
   const invitations = useInvitations().data?.items;
   const createHome = useCreateHome();
   const form = useForm<RequestBody<'createHome'>>({
