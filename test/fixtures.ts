@@ -7,6 +7,8 @@ import type {
   HomeStatus,
   HomeSummary,
   Hub,
+  Invitation,
+  Member,
   Problem,
   ProblemCode,
   Room,
@@ -94,6 +96,30 @@ export function buildRoom(overrides: Partial<Room> = {}): Room {
     name: 'Kitchen',
     isFrostWarningEnabled: true,
     ...overrides,
+  };
+}
+
+export function buildMember(overrides: Partial<Member> = {}): Member {
+  return {
+    id: createId('member'),
+    homeId: HOME_ID,
+    userId: createId('user'),
+    email: 'ola@example.com',
+    displayName: 'Ola Berg',
+    role: 'member',
+    status: 'active',
+    invitedAt: NOW,
+    ...overrides,
+  };
+}
+
+export function buildInvitation(): Invitation {
+  return {
+    id: createId('invitation'),
+    homeId: createId('home'),
+    homeName: 'Storgata 5',
+    invitedByName: 'Kari',
+    invitedAt: NOW,
   };
 }
 

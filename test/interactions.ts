@@ -7,7 +7,10 @@ const RENDER_PASS_COUNT = 4;
 /** Lets the fake API answer and React render the result. */
 export async function flushUpdates(): Promise<void> {
   for (let passIndex = 0; passIndex < RENDER_PASS_COUNT; passIndex += 1) {
-    await act(() => setImmediate());
+    await act(async () => {
+      jest.advanceTimersByTime(0);
+      await setImmediate();
+    });
   }
 }
 

@@ -1,4 +1,4 @@
-import { render } from '@testing-library/react-native';
+import { renderAsync } from '@testing-library/react-native';
 import { App } from '@/App';
 import { flushUpdates } from './interactions';
 import { createTestEnvironment, type EnvironmentOptions } from './testEnvironment';
@@ -6,7 +6,7 @@ import { createTestEnvironment, type EnvironmentOptions } from './testEnvironmen
 /** Renders the whole app. It loads every screen, so prefer `renderScreen`. */
 export async function renderApp(options: EnvironmentOptions = {}) {
   const environment = createTestEnvironment(options);
-  render(<App services={environment.services} />);
+  await renderAsync(<App services={environment.services} />);
   await flushUpdates();
   return environment;
 }

@@ -4,9 +4,10 @@ import {
   type ParamListBase,
 } from '@react-navigation/native';
 import { createNativeStackNavigator } from '@react-navigation/native-stack';
-import { render, screen } from '@testing-library/react-native';
-import type { ComponentType, ReactNode } from 'react';
+import { renderAsync, screen } from '@testing-library/react-native';
+import type { ComponentType, PropsWithChildren, ReactNode } from 'react';
 import { View } from 'react-native';
+import { useCurrentUser } from '@/api/resources/account';
 import { AppProviders } from '@/AppProviders';
 import { HomeProvider } from '@/navigation/HomeProvider';
 import type { Services } from '@/services/types';
@@ -24,6 +25,10 @@ interface Options extends EnvironmentOptions {
   /** False for a screen of the root stack. */
   isInHome?: boolean;
   services?: Partial<Services>;
+}
+
+function UserGate({ children }: PropsWithChildren) {
+  return useCurrentUser().isFetched ? children : null;
 }
 
 /**
@@ -47,27 +52,29 @@ export async function renderScreen<Props>(component: ComponentType<Props>, optio
   );
   const routes = [{ name: 'Previous' }, { name: 'Subject', params }];
 
-  render(
+  await renderAsync(
     <AppProviders services={{ ...environment.services, ...options.services }}>
-      <NavigationContainer
-        ref={container}
-        initialState={{ routes: [{ name: 'Root', state: { index: 1, routes } }] }}
-        onUnhandledAction={({ payload }) => (unregisteredRoute = payload)}
-      >
-        <TestStack.Navigator screenOptions={SCREEN_OPTIONS}>
-          <TestStack.Screen name="Root">
-            {() =>
-              isInHome ? (
-                <HomeProvider homeId={snapshot?.home.id ?? HOME_ID}>{stack}</HomeProvider>
-              ) : (
-                stack
-              )
-            }
-          </TestStack.Screen>
-          <TestStack.Screen name="Home">{() => null}</TestStack.Screen>
-          <TestStack.Screen name="HomeList">{() => null}</TestStack.Screen>
-        </TestStack.Navigator>
-      </NavigationContainer>
+      <UserGate>
+        <NavigationContainer
+          ref={container}
+          initialState={{ routes: [{ name: 'Root', state: { index: 1, routes } }] }}
+          onUnhandledAction={({ payload }) => (unregisteredRoute = payload)}
+        >
+          <TestStack.Navigator screenOptions={SCREEN_OPTIONS}>
+            <TestStack.Screen name="Root">
+              {() =>
+                isInHome ? (
+                  <HomeProvider homeId={snapshot?.home.id ?? HOME_ID}>{stack}</HomeProvider>
+                ) : (
+                  stack
+                )
+              }
+            </TestStack.Screen>
+            <TestStack.Screen name="Home">{() => null}</TestStack.Screen>
+            <TestStack.Screen name="HomeList">{() => null}</TestStack.Screen>
+          </TestStack.Navigator>
+        </NavigationContainer>
+      </UserGate>
     </AppProviders>,
   );
   await flushUpdates();

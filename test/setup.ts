@@ -19,3 +19,8 @@ jest.mock('expo-localization', () => ({
 // Cache updates reach components without a timer, so `await act()` covers them under fake timers too.
 notifyManager.setScheduler((notify) => void Promise.resolve().then(notify));
 notifyManager.setNotifyFunction((notify) => act(notify));
+
+// Enabled after the imports have run, because TZDate cannot extend the fake Date.
+beforeEach(() => {
+  jest.useFakeTimers({ doNotFake: ['nextTick', 'queueMicrotask', 'setImmediate'] });
+});

@@ -10,7 +10,7 @@ import type {
   NotificationPermission,
   Services,
 } from '@/services/types';
-import { synchronizeClock } from '@/utils/serverClock';
+import { getCurrentTime, synchronizeClock } from '@/utils/serverClock';
 import { FakeBarcodeScanner } from '../dev/fakes/FakeBarcodeScanner';
 import { createFakeNotifications } from '../dev/fakes/fakeNotifications';
 import { FakeTimePicker } from '../dev/fakes/FakeTimePicker';
@@ -40,7 +40,9 @@ export function buildToken(issuedAt = NOW): string {
 
 function createMemoryStorage(items: Map<string, string>): KeyValueStorage {
   return {
-    getItem: async (key) => items.get(key) ?? null,
+    // The timer makes a read complete inside `flushUpdates`, where React expects state changes.
+    getItem: (key) =>
+      new Promise((resolve) => setTimeout(() => resolve(items.get(key) ?? null), 0)),
     setItem: async (key, value) => void items.set(key, value),
     removeItem: async (key) => void items.delete(key),
   };
@@ -51,7 +53,7 @@ function createDefaultHandlers(snapshot: HomeSnapshot, user: User): ApiHandlers 
   const openAlarmTypes = openAlarms.map(({ type }) => type);
   return {
     getCurrentUser: user,
-    getHomeSnapshot: snapshot,
+    getHomeSnapshot: () => ({ ...snapshot, serverTime: getCurrentTime().toISOString() }),
     listHomes: { items: [buildHomeSummary({ ...home, role, hub, openAlarmTypes })] },
     listInvitations: { items: [] },
     listAssociations: { items: [] },

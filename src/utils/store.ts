@@ -27,6 +27,7 @@ export function createStore<State>(initialState: State): Store<State> {
     subscribe,
     getState: () => state,
     setState(nextState) {
+      if (nextState === state) return;
       state = nextState;
       emit(state);
     },
