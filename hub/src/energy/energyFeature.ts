@@ -71,8 +71,7 @@ export class EnergyFeature implements Feature {
     } else if (report.type === 'meterReader') {
       if (report.isCached || report.deviceId !== this.meter.findDeviceId()) return;
       this.meter.applyReport(report.state);
-      const hasNewPowerSample = typeof report.state.powerW === 'number';
-      this.controller.reconcileLoads({ hasNewPowerSample });
+      if (typeof report.state.powerW === 'number') this.controller.handlePowerSample();
     }
   }
 

@@ -1,7 +1,7 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { LivePower } from '../contract/schema.js';
 import { formatInstant, SECOND_MS } from '../time.js';
-import type { Restriction } from './limit/restriction.js';
+import type { DeviceRestriction } from './limit/restriction.js';
 import { projectHourKwh, type HourUsage } from './metering/hourUsage.js';
 import { roundMeasurement } from './units.js';
 
@@ -11,7 +11,7 @@ const MIN_CHANGE_KW = 0.1;
 export function createLivePower(
   time: number,
   usage: HourUsage | undefined,
-  restrictions: (Restriction & { deviceId: string })[],
+  restrictions: DeviceRestriction[],
 ): LivePower {
   return {
     at: formatInstant(time),

@@ -26,24 +26,28 @@ export class LoadController {
     private readonly registry: LoadRegistry,
     private readonly meter: Meter,
   ) {
-    this.limiter = new PowerLimiter(context);
+    this.limiter = new PowerLimiter(context, registry);
     this.runTime = new RunTimeReporter(context);
     this.sender = new TargetSender(context, 'energy');
   }
 
   /** Idempotent, so it is called whenever any of its inputs may have changed. */
-  reconcileLoads({ hasNewPowerSample = false } = {}): void {
-    const loads = this.registry.listLoads();
+  reconcileLoads(): void {
     const usage = this.meter.findUsage();
-    if (usage && hasNewPowerSample) this.limiter.adjustRestrictions(loads, usage);
-    for (const load of loads) {
+    for (const load of this.registry.listLoads()) {
       this.registry.advanceRecord(load);
       this.runTime.sampleLoad(load);
       this.limiter.liftObsoleteRestriction(load, usage);
       const restriction = this.limiter.findRestriction(load.deviceId);
-      this.sendTarget(load, resolveLoadTarget({ ...load, restriction }));
+      this.sendTarget(load, resolveLoadTarget({ restriction, ...load }));
     }
-    this.publishLivePower(loads, usage);
+    this.publishLivePower(usage);
+  }
+
+  handlePowerSample(): void {
+    const usage = this.meter.findUsage();
+    if (usage && this.limiter.adjustRestrictions(usage)) this.reconcileLoads();
+    else this.publishLivePower(usage);
   }
 
   /** The confirming report follows, and reconciles the loads. */
@@ -80,20 +84,16 @@ export class LoadController {
       if (!this.sender.canSendAction(action)) continue;
       // Without this record on disk, a restarted hub would take a lowered value for the user's.
       this.registry.recordHubCommand(deviceId, command);
-      const isCommitted = this.context.store.commitStagedValues();
+      const isCommitted = this.context.writeQueue.commitStagedWrites();
       const normalValue = normal[SETTING_BY_COMMAND[command.command]];
       const isLowering = Number(command.value) < Number(normalValue);
       if (isCommitted || !isLowering) this.sender.sendAction(action);
     }
   }
 
-  private publishLivePower(loads: Load[], usage: HourUsage | undefined): void {
+  private publishLivePower(usage: HourUsage | undefined): void {
     const { clock, status } = this.context;
-    const restrictions = loads.flatMap(({ deviceId }) => {
-      const restriction = this.limiter.findRestriction(deviceId);
-      return restriction ? { deviceId, ...restriction } : [];
-    });
-    const livePower = createLivePower(clock.getTime(), usage, restrictions);
+    const livePower = createLivePower(clock.getTime(), usage, this.limiter.listRestrictions());
     if (shouldPublishLivePower(status.getLivePower(), livePower)) status.setLivePower(livePower);
   }
 }

@@ -15,7 +15,7 @@ function buildLoad(deviceId: string, drawKw: number): LimitableLoad {
 
 /** The car draws 0.25 kW per ampere. */
 function buildCar(presentA: number): LimitableLoad {
-  const restriction = { action: 'reduced', currentA: presentA, since: 0, demandKw: 8 } as const;
+  const restriction = { action: 'reduced', currentA: presentA, demandKw: 8 } as const;
   return {
     ...buildLoad('car', presentA / 4),
     current: { minA: 6, presentA, normalA: 32 },
@@ -27,7 +27,6 @@ function markPaused(load: LimitableLoad): LimitableLoad {
   const restriction = {
     action: 'paused',
     currentA: null,
-    since: 0,
     demandKw: load.drawKw,
   } as const;
   return { ...load, drawKw: 0, restriction };

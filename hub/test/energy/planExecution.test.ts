@@ -129,6 +129,15 @@ describe('holds', () => {
     expect(heater.state.isOn).toBe(false);
   });
 
+  it('pauses a charger again that started by itself', async () => {
+    const harness = await startHubHarness();
+    const charger = await harness.addDevice('evCharger', 'evCharger');
+    await sendSchedule(harness, { loads: [buildPlan(charger, [[30, 60]])] });
+    charger.updateState({ isOn: true });
+    await harness.flushTraffic();
+    expect(charger.state.isOn).toBe(false);
+  });
+
   it('ends a hold for Run now, which lasts for the hours still needed', async () => {
     const { harness, heater } = await startPlannedHeater([[0, 60]]);
     await harness.sendCommand(heater, SWITCH_OFF);

@@ -134,8 +134,8 @@ describe('live power limit', () => {
   });
 
   it('leaves no preventable hour and no unreported shortfall in three simulated days', async () => {
-    const result = await measureSeed(1, 3);
-    expect(result.overWithPlan).toBeGreaterThan(0);
-    expect(result).toMatchObject({ preventable: 0, shortfallsUnreported: 0 });
+    const { planAlone, liveLimit } = await measureSeed(1, 3);
+    expect(planAlone.preventable).toBeGreaterThan(0);
+    expect(liveLimit).toMatchObject({ preventable: 0, unreported: 0 });
   });
 });

@@ -11,7 +11,7 @@ const MIN_DRAW_W = 50;
 export function isLimitable(load: Load): boolean {
   if (!load.plan && load.type !== 'evCharger') return false;
   if (load.isReheating || load.state.pluggedIn === false) return false;
-  const { on, setpoint } = resolveLoadTarget({ ...load, restriction: undefined });
+  const { on, setpoint } = resolveLoadTarget(load);
   return on ?? (setpoint !== undefined && setpoint === load.normal.setpoint);
 }
 

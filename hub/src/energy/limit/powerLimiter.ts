@@ -1,7 +1,7 @@
 import type { HubContext } from '../../hubContext.js';
 import { StoredMap } from '../../store/storedMap.js';
 import { SECOND_MS } from '../../time.js';
-import type { Load } from '../loads/loadRegistry.js';
+import type { Load, LoadRegistry } from '../loads/loadRegistry.js';
 import { projectHourKwh, type HourUsage } from '../metering/hourUsage.js';
 import { readSchedule } from '../schedule.js';
 import { roundMeasurement } from '../units.js';
@@ -10,8 +10,8 @@ import { estimateDrawKw, findAdjustableCurrent, isLimitable } from './loadPower.
 import { restoreLoad } from './restoreLoad.js';
 import {
   isPaused,
+  type DeviceRestriction,
   type LimitableLoad,
-  type Restriction,
   type RestrictionChange,
 } from './restriction.js';
 import { shedLoads } from './shedLoads.js';
@@ -21,33 +21,43 @@ const SETTLING_TIME_MS = 20 * SECOND_MS;
 
 /** Keeps the clock hour's consumption under `maxKw` by restricting loads. It sends no command. */
 export class PowerLimiter {
-  private readonly restrictions: StoredMap<Restriction>;
+  private readonly restrictions: StoredMap<DeviceRestriction>;
   private readonly switchUptimes = new Map<string, number>();
   private readonly changeUptimes = new Map<string, number>();
   private lastChangeUptime = -Infinity;
 
-  constructor(private readonly context: Pick<HubContext, 'clock' | 'outbox' | 'store'>) {
+  constructor(
+    private readonly context: Pick<HubContext, 'clock' | 'outbox' | 'store'>,
+    private readonly registry: LoadRegistry,
+  ) {
     this.restrictions = new StoredMap(context.store, 'energy/restrictions');
     for (const deviceId of this.restrictions.listKeys()) {
       this.switchUptimes.set(deviceId, context.clock.getUptime());
     }
   }
 
-  findRestriction(deviceId: string): Restriction | undefined {
+  findRestriction(deviceId: string): DeviceRestriction | undefined {
     return this.restrictions.getEntry(deviceId);
   }
 
-  /** Requires a new power sample: an older one does not show the effect of the last change. */
-  adjustRestrictions(loads: Load[], usage: HourUsage): void {
+  listRestrictions(): DeviceRestriction[] {
+    return this.restrictions.listValues();
+  }
+
+  /** Returns whether any changed. `usage` must be new, to show the effect of the last change. */
+  adjustRestrictions(usage: HourUsage): boolean {
     const maxKw = this.getMaxKw();
     const isSettling = this.context.clock.getUptime() - this.lastChangeUptime < SETTLING_TIME_MS;
-    if (maxKw === null || isSettling) return;
-    const limitableLoads = loads
+    if (maxKw === null || isSettling) return false;
+    const budget = calculateHourBudget(usage, maxKw);
+    if (budget.headroomKw >= 0 && this.listRestrictions().length === 0) return false;
+    const loads = this.registry
+      .listLoads()
       .filter((load) => load.isOnline && isLimitable(load))
       .map((load) => this.describeLoad(load));
-    const budget = calculateHourBudget(usage, maxKw);
-    const listChanges = budget.headroomKw < 0 ? shedLoads : restoreLoad;
-    for (const change of listChanges(limitableLoads, budget)) this.applyChange(change, usage);
+    const changes = budget.headroomKw < 0 ? shedLoads(loads, budget) : restoreLoad(loads, budget);
+    for (const change of changes) this.applyChange(change, usage);
+    return changes.length > 0;
   }
 
   /** Postpones the next adjustment until the meter can show what a load has just done. */
@@ -97,7 +107,7 @@ export class PowerLimiter {
     }
     if (restriction) {
       const since = previous?.action === restriction.action ? previous.since : clock.getTime();
-      this.restrictions.setEntry(deviceId, { ...restriction, since });
+      this.restrictions.setEntry(deviceId, { ...restriction, deviceId, since });
     } else {
       this.restrictions.deleteEntry(deviceId);
     }

@@ -3,10 +3,14 @@ export interface Restriction {
   action: 'reduced' | 'paused';
   /** The maximum current of a charger. A paused charger keeps the one that it had. */
   currentA: number | null;
-  /** When `action` began. */
-  since: number;
   /** The estimated power of the load without the restriction. */
   demandKw: number;
+}
+
+export interface DeviceRestriction extends Restriction {
+  deviceId: string;
+  /** When `action` began. */
+  since: number;
 }
 
 /** A load that would run if there were no limit. */
@@ -25,7 +29,7 @@ export interface LimitableLoad {
 /** An undefined `restriction` restores the load. */
 export interface RestrictionChange {
   deviceId: string;
-  restriction: Omit<Restriction, 'since'> | undefined;
+  restriction: Restriction | undefined;
 }
 
 export function isPaused({ restriction }: Pick<RestrictionChange, 'restriction'>): boolean {

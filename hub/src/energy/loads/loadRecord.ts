@@ -70,7 +70,9 @@ export function recordReportedSetting(
     return { ...record, unconfirmed, reported: { ...record.reported, [name]: value } };
   }
   if (record.reported[name] === value) return record;
-  if (record.reported[name] === undefined) return setNormalValue(record, setting);
+  // A charger also starts by itself, after a reboot or when plugged in, and that is no hold.
+  const isManual = record.reported[name] !== undefined && conditions.type !== 'evCharger';
+  if (!isManual) return setNormalValue(record, setting);
   return recordUserSetting(record, setting, { ...conditions, isAutomation: false });
 }
 

@@ -58,7 +58,6 @@ export class LoadRegistry {
     const record = advanceLoadRecord(this.getRecord(deviceId), conditions);
     const capabilities = driver.findDiscoveredDevice(device.externalId)?.capabilities;
     return {
-      ...conditions,
       deviceId,
       normal: record.normal,
       reported: record.reported,
@@ -69,6 +68,7 @@ export class LoadRegistry {
       isOnline: devices.isOnline(deviceId),
       minSetpoint: (capabilities?.setpointRange ?? RANGES.setpoint).min,
       minCurrentA: (capabilities?.chargeCurrentRange ?? RANGES.chargeCurrent).min,
+      ...conditions,
     };
   }
 

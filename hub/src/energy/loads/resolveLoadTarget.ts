@@ -16,7 +16,7 @@ export interface LoadTargetInput {
   isLoweredForAway: boolean;
   /** A water heater that has reached its maximum off time. */
   isReheating: boolean;
-  restriction: Pick<Restriction, 'action' | 'currentA'> | undefined;
+  restriction?: Pick<Restriction, 'action' | 'currentA'>;
 }
 
 /**
