@@ -1,16 +1,21 @@
+import { EventEmitter } from 'node:events';
 import type { SentMessage } from '../control/types';
 import { formatInstant } from '../time';
 
 const SIGN_IN_CODE = /\b\d{6}\b/;
 
 /** Everything that the server has sent, oldest first. A repeated delivery is listed again. */
-export class MessageLog {
+export class MessageLog extends EventEmitter<{ message: [SentMessage] }> {
   private readonly messages: SentMessage[] = [];
 
-  constructor(private readonly getTime: () => number = Date.now) {}
+  constructor(private readonly getTime: () => number = Date.now) {
+    super();
+  }
 
-  appendMessage(message: Omit<SentMessage, 'receivedAt'>): void {
-    this.messages.push({ ...message, receivedAt: formatInstant(this.getTime()) });
+  appendMessage(content: Omit<SentMessage, 'receivedAt'>): void {
+    const message = { ...content, receivedAt: formatInstant(this.getTime()) };
+    this.messages.push(message);
+    this.emit('message', message);
   }
 
   listMessages({ channel, to }: { channel?: string; to?: string } = {}): SentMessage[] {

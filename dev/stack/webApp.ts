@@ -1,0 +1,17 @@
+import path from 'node:path';
+import express from 'express';
+import { startHttpServer } from './network';
+import { DEV_APP_DIRECTORY } from './paths';
+import { runExpo } from './processes/expoCli';
+
+const OUTPUT_DIRECTORY = path.join(DEV_APP_DIRECTORY, 'dist');
+
+/** Bundles the dev entry for a browser. */
+export function exportWebApp(): Promise<void> {
+  return runExpo(DEV_APP_DIRECTORY, ['export', '--platform=web', '--output-dir', OUTPUT_DIRECTORY]);
+}
+
+/** Serves the output of `exportWebApp`. */
+export function serveWebApp() {
+  return startHttpServer(express().use(express.static(OUTPUT_DIRECTORY)));
+}
