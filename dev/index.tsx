@@ -13,6 +13,7 @@ import { FakeTimePicker } from './fakes/FakeTimePicker';
 import { NotificationBanner } from './fakes/NotificationBanner';
 import { pinAuthenticator, PinPrompt } from './fakes/PinPrompt';
 import { createScriptedPushGateway, mergePushGateways } from './fakes/scriptedPushGateway';
+import { recordChargerCredentials } from './panel/chargerCredentials';
 import { DevPanel } from './panel/DevPanel';
 
 const isBrowser = Platform.OS === 'web';
@@ -30,6 +31,7 @@ const notifications = createFakeNotifications(
 const phoneServices = createPhoneServices(apiUrl);
 const services: Services = {
   ...phoneServices,
+  sendHttpRequest: recordChargerCredentials(phoneServices.sendHttpRequest),
   createPushGateway: (api, socket) =>
     mergePushGateways([phoneServices.createPushGateway(api, socket), pushGateway]),
   ...(isBrowser && {

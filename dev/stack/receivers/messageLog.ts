@@ -6,7 +6,7 @@ const SIGN_IN_CODE = /\b\d{6}\b/;
 
 /** Everything that the server has sent, oldest first. A repeated delivery is listed again. */
 export class MessageLog extends EventEmitter<{ message: [SentMessage] }> {
-  private readonly messages: SentMessage[] = [];
+  private messages: SentMessage[] = [];
 
   constructor(private readonly getTime: () => number = Date.now) {
     super();
@@ -16,6 +16,10 @@ export class MessageLog extends EventEmitter<{ message: [SentMessage] }> {
     const message = { ...content, receivedAt: formatInstant(this.getTime()) };
     this.messages.push(message);
     this.emit('message', message);
+  }
+
+  clearMessages(): void {
+    this.messages = [];
   }
 
   listMessages({ channel, to }: { channel?: string; to?: string } = {}): SentMessage[] {

@@ -67,5 +67,7 @@ export async function seedHomes(stack: Stack): Promise<Installation> {
     stack.hubs.provisionHub({ label: 'Spare hub', devices: BASIC_DEVICES }),
     stack.hubs.provisionHub({ label: 'Unplugged hub', isPluggedIn: false }),
   ]);
+  // The sign-in codes sent so far are used up.
+  stack.messages.clearMessages();
   return installation;
 }
