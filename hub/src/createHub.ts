@@ -46,8 +46,7 @@ export function createHub(dependencies: HubDependencies): Hub {
       await driver.stop();
       clock.stopTimers();
       bus.removeAllListeners();
-      writeQueue.commitAllWrites();
-      database.close();
+      await writeQueue.closeDatabase();
     },
   };
 }

@@ -10,6 +10,7 @@ import { HomeConfigStore } from './home/homeConfigStore.js';
 import { HomeStatusStore } from './home/homeStatusStore.js';
 import { HubClock } from './hubClock.js';
 import type { Logger } from './logger.js';
+import { syncWriteAheadLog } from './store/database.js';
 import { Outbox } from './store/outbox.js';
 import { ValueStore } from './store/valueStore.js';
 import { WriteQueue } from './store/writeQueue.js';
@@ -47,7 +48,9 @@ export function createHubContext(
   const { config, logger } = dependencies;
   const clock = new HubClock(dependencies.clock, logger);
   const bus = new EventBus(logger);
-  const writeQueue = new WriteQueue(database, logger);
+  const writeQueue = new WriteQueue(database, logger, () =>
+    syncWriteAheadLog(config.dataDirectory),
+  );
   const store = new ValueStore(database, writeQueue);
   const home = new HomeConfigStore(store);
   const outbox = new Outbox(database, writeQueue, { bus, clock, home });

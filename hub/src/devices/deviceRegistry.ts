@@ -105,7 +105,7 @@ export class DeviceRegistry {
       lastSeenAt: isCached ? previous.lastSeenAt : this.context.clock.getTime(),
     };
     this.saveRecord(deviceId, record, {
-      isDurable: isCritical && !isDeepStrictEqual(record.state, previous.state),
+      isDurable: isCritical && JSON.stringify(record.state) !== JSON.stringify(previous.state),
     });
     return { ...report, previousState, previousHealth: previous.health } as AppliedReport;
   }

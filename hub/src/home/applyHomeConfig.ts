@@ -21,7 +21,7 @@ export function applyHomeConfig(context: HubContext, config: HomeConfig | null):
   }
   bus.emitEvent('configChanged');
   if (hasDeviceListChanged) bus.emitEvent('deviceListChanged');
-  if (isRelease) context.writeQueue.commitAllWrites();
+  if (isRelease) context.writeQueue.checkpointDatabase();
 }
 
 function announceRemovedDevices({ bus, home }: HubContext, config: HomeConfig): void {

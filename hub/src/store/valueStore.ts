@@ -31,7 +31,7 @@ export class ValueStore implements KeyValueStore {
   /** Commits before it returns. */
   writeValue(key: string, value: unknown): boolean {
     this.stageValue(key, value);
-    return this.commitStagedValues();
+    return this.writeQueue.commitStagedWrites();
   }
 
   /** Commits at the end of this event-loop turn, with the turn's outbox events. */
@@ -46,9 +46,9 @@ export class ValueStore implements KeyValueStore {
     this.writeQueue.deferWrite(`value:${key}`, () => this.writeRow(key));
   }
 
-  /** Returns whether every staged value is on disk. */
+  /** Blocks until every staged value survives a power cut, and returns whether it does. */
   commitStagedValues(): boolean {
-    return this.writeQueue.commitStagedWrites();
+    return this.writeQueue.commitDurably();
   }
 
   deletePersonalValues(): void {

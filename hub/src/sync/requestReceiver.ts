@@ -55,7 +55,7 @@ export class RequestReceiver {
     if (version < this.configVersion) return;
     this.configVersion = version;
     applyHomeConfig(this.context, home);
-    // The acknowledgement tells the server that the configuration survives a power cut.
-    this.context.store.commitStagedValues();
+    // The acknowledgement tells the server that the configuration survives a restart.
+    this.context.writeQueue.commitStagedWrites();
   }
 }

@@ -1,18 +1,10 @@
-import { readdirSync, readFileSync } from 'node:fs';
-import { join } from 'node:path';
 import { describe, expect, it } from 'vitest';
 import { VALVE_TRAVEL_MS } from '../../dev/simulator/catalogue/water.js';
 import { MINUTE_MS } from '../../src/time.js';
+import { readDataDirectory } from '../support/dataDirectory.js';
 import { buildHomeConfig } from '../support/homeConfig.js';
-import { startHubHarness, USER_ID, type HubHarness } from '../support/hubHarness.js';
+import { startHubHarness, USER_ID } from '../support/hubHarness.js';
 import { listTriggers, setAway, startLeakingHome, startWaterHome } from './support.js';
-
-function readDataDirectory({ dataDirectory }: HubHarness) {
-  const fileNames = readdirSync(dataDirectory);
-  return fileNames
-    .map((fileName) => readFileSync(join(dataDirectory, fileName), 'latin1'))
-    .join('');
-}
 
 async function startReclaimedHome() {
   const home = await startWaterHome();
@@ -44,7 +36,7 @@ describe('a released hub', () => {
         'away/since',
       ];
       const listValuesOnDisk = () =>
-        personalValues.filter((value) => readDataDirectory(harness).includes(value));
+        personalValues.filter((value) => readDataDirectory(harness.dataDirectory).includes(value));
       expect(listValuesOnDisk()).toEqual(personalValues);
 
       await (ending === 'unclaimed'
@@ -52,7 +44,7 @@ describe('a released hub', () => {
         : harness.updateConfig(buildHomeConfig({ latitude: 63.4 })));
 
       expect(listValuesOnDisk()).toEqual([]);
-      expect(readDataDirectory(harness)).toContain(sensor.externalId);
+      expect(readDataDirectory(harness.dataDirectory)).toContain(sensor.externalId);
     },
   );
 

@@ -1,4 +1,4 @@
-import { mkdtempSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Database from 'libsql';
@@ -9,6 +9,13 @@ export function createDataDirectory() {
   const dataDirectory = mkdtempSync(join(tmpdir(), 'varde-hub-'));
   onTestFinished(() => rmSync(dataDirectory, { recursive: true, force: true }));
   return dataDirectory;
+}
+
+/** The bytes of all files, as one string. */
+export function readDataDirectory(dataDirectory: string) {
+  return readdirSync(dataDirectory)
+    .map((fileName) => readFileSync(join(dataDirectory, fileName), 'latin1'))
+    .join('');
 }
 
 /** Makes every commit fail while reads go on, as on a full disk. Returns the undo function. */
