@@ -7,9 +7,15 @@ import type { Formatters } from '@/utils/useFormatters';
 import * as commands from './automationCommands';
 import { ChargerPanel } from './panels/ChargerPanel';
 import { HeatingPanel } from './panels/HeatingPanel';
-import { IoModulePanel } from './panels/IoModulePanel';
 import { LightPanel } from './panels/LightPanel';
 import { LockPanel } from './panels/LockPanel';
+import {
+  AirSensorPanel,
+  IoModulePanel,
+  LeakSensorPanel,
+  MeterPanel,
+  MotionSensorPanel,
+} from './panels/sensorPanels';
 import { SmokePanel } from './panels/SmokePanel';
 import { ValvePanel } from './panels/ValvePanel';
 import { VentilationPanel } from './panels/VentilationPanel';
@@ -26,8 +32,8 @@ interface DevicePresentation<Type extends DeviceType> {
   /** Its section in the pairing type picker. */
   group: (typeof DEVICE_GROUPS)[number];
   summarizeState: (state: StateByType[Type], formatters: Formatters) => summaries.DeviceSummary;
-  /** The controls in Device detail. Null for a plain sensor. */
-  Panel: ComponentType<{ device: DeviceOfType<Type> }> | null;
+  /** The controls in Device detail. */
+  Panel: ComponentType<{ device: DeviceOfType<Type> }>;
   /** `Panel` shows the state itself, so Device detail omits the summary above it. */
   isSummaryInPanel?: true;
   listAutomationCommands: ((device: DeviceHardware) => DeviceCommand[]) | null;
@@ -45,7 +51,7 @@ const PRESENTATIONS: { [Type in DeviceType]: DevicePresentation<Type> } = {
     icon: 'rainy',
     group: 'safety',
     summarizeState: summaries.summarizeLeakSensor,
-    Panel: null,
+    Panel: LeakSensorPanel,
     listAutomationCommands: null,
   },
   smoke: {
@@ -66,7 +72,7 @@ const PRESENTATIONS: { [Type in DeviceType]: DevicePresentation<Type> } = {
     icon: 'walk',
     group: 'other',
     summarizeState: summaries.summarizeMotionSensor,
-    Panel: null,
+    Panel: MotionSensorPanel,
     listAutomationCommands: null,
   },
   light: {
@@ -117,14 +123,14 @@ const PRESENTATIONS: { [Type in DeviceType]: DevicePresentation<Type> } = {
     icon: 'speedometer',
     group: 'energy',
     summarizeState: summaries.summarizeMeter,
-    Panel: null,
+    Panel: MeterPanel,
     listAutomationCommands: null,
   },
   airSensor: {
     icon: 'leaf',
     group: 'comfort',
     summarizeState: summaries.summarizeAirSensor,
-    Panel: null,
+    Panel: AirSensorPanel,
     listAutomationCommands: null,
   },
   ioModule: {

@@ -11,7 +11,7 @@ import { clampToRange, type Range } from '../ranges';
 import { formatAmperes } from '../units';
 import type { PendingValueControlProps } from './valueControl';
 
-const SLIDER_STYLE = { flex: 1, height: 44 };
+const SLIDER_STYLE = { height: 44 };
 
 interface Props extends PendingValueControlProps {
   label: string;
@@ -41,7 +41,7 @@ function LabeledSlider(props: Props) {
           {capitalizeText(label)}
         </AppText>
         {props.pendingValue !== undefined && <Spinner />}
-        <AppText variant="title">
+        <AppText variant="title" aria-live="polite">
           {displayedValue === null ? t('common.unknown') : formatValue(displayedValue)}
         </AppText>
       </View>
@@ -53,21 +53,23 @@ function LabeledSlider(props: Props) {
           isDisabled={isDisabled || position <= range.min}
           onPress={() => commitValue(position - buttonStep)}
         />
-        <Slider
-          aria-label={capitalizeText(label)}
-          value={position}
-          minimumValue={range.min}
-          maximumValue={range.max}
-          step={1}
-          tapToSeek
-          disabled={isDisabled}
-          onValueChange={setDraggedValue}
-          onSlidingComplete={commitValue}
-          minimumTrackTintColor={accentColor}
-          maximumTrackTintColor={colors.border}
-          thumbTintColor={accentColor}
-          style={SLIDER_STYLE}
-        />
+        {/* A screen reader uses the buttons: its adjustments never fire `onSlidingComplete`. */}
+        <View aria-hidden className="flex-1">
+          <Slider
+            value={position}
+            minimumValue={range.min}
+            maximumValue={range.max}
+            step={1}
+            tapToSeek
+            disabled={isDisabled}
+            onValueChange={setDraggedValue}
+            onSlidingComplete={commitValue}
+            minimumTrackTintColor={accentColor}
+            maximumTrackTintColor={colors.border}
+            thumbTintColor={accentColor}
+            style={SLIDER_STYLE}
+          />
+        </View>
         <IconButton
           icon="add"
           variant="tinted"

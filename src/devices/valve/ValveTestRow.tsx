@@ -1,4 +1,5 @@
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 import { useStartDeviceTest } from '@/api/resources/protection';
 import { useCanControl, useHomeSnapshot, type DeviceOfType } from '@/api/snapshot';
 import { Button, CardRow, confirmAction, showErrorToast } from '@/components';
@@ -35,20 +36,20 @@ export function ValveTestRow({ valve }: { valve: DeviceOfType<'valve'> }) {
   }
 
   return (
-    <CardRow
-      icon="pulse"
-      tone={outcome === 'closeFailed' || outcome === 'openFailed' ? 'danger' : 'primary'}
-      title={t(`devices.valve.outcomes.${outcome}`)}
-      subtitle={describeLastTest()}
-      control={
-        <Button
-          label={t('devices.valve.test.start')}
-          variant="outline"
-          isPending={startTest.isPending || isRunning}
-          isDisabled={!canControl}
-          onPress={confirmTest}
-        />
-      }
-    />
+    <View className="pb-3.5">
+      <CardRow
+        icon="pulse"
+        tone={outcome === 'closeFailed' || outcome === 'openFailed' ? 'danger' : 'primary'}
+        title={t(`devices.valve.outcomes.${outcome}`)}
+        subtitle={describeLastTest()}
+      />
+      <Button
+        label={t('devices.valve.test.start')}
+        variant="outline"
+        isPending={startTest.isPending || isRunning}
+        isDisabled={!canControl}
+        onPress={confirmTest}
+      />
+    </View>
   );
 }

@@ -21,7 +21,7 @@ export const automations = {
   when: 'When',
   then: 'Then',
   chooseTrigger: 'Choose what starts it',
-  chooseTriggerHint: 'A time, motion, the price and more',
+  chooseTriggerHint: 'Time, motion, price and more',
   triggerQuestion: 'What starts it?',
   triggers: {
     time: {
@@ -96,6 +96,7 @@ export const automations = {
     action: 'Action',
   },
   errors: {
+    summary: 'Not saved. Check what is marked in red.',
     name: 'Give the automation a name.',
     trigger: 'Choose what starts the automation.',
     weekdays: 'Choose at least one day.',

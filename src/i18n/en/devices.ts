@@ -59,6 +59,8 @@ export const devices = {
     fanLevel: 'Ventilation level',
     heatWater: 'Heat water',
     allowCharging: 'Allow charging',
+    motionAlarm: 'Motion alarm',
+    motionAlarmHint: 'For all the home’s sensors',
     autoModeHint: 'Follows CO₂ and humidity',
   },
   hub: {
@@ -143,7 +145,22 @@ export const devices = {
     floorHeat: 'Floor is {{temperature}}',
     unknown: 'No reading yet',
   },
-  ioModule: { title: 'Building system link', hint: 'Signals, permissions and the last command' },
+  purposes: {
+    shutoff: {
+      title: 'Shuts off the water',
+      hint: 'As soon as it gets wet, even without internet',
+    },
+    noShutoff: {
+      title: 'Can’t shut off the water',
+      hint: 'It alerts you, but your home has no water valve',
+    },
+    energy: { title: 'Use and cost', hint: 'Hour by hour in the Energy tab' },
+    climate: { title: 'Indoor climate', hint: 'The last 24 hours in the Climate tab' },
+    buildingLink: {
+      title: 'Building system link',
+      hint: 'Signals, permissions and the last command',
+    },
+  },
   valve: {
     openValve: 'Open valve',
     closeValve: 'Close valve',
@@ -163,7 +180,7 @@ export const devices = {
       hint: 'Nobody has checked that closing it stops the water',
     },
     test: {
-      start: 'Test now',
+      start: 'Test valve',
       title: 'Test the valve?',
       message: 'The hub closes the valve and opens it again. The water is off for up to a minute.',
       confirm: 'Start test',

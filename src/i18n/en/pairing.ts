@@ -31,7 +31,7 @@ export const pairing = {
   notFound: 'No device found',
   notFoundHint: 'Move it closer to the hub, check its battery and reset it as its manual says.',
   chargerNotFoundHint:
-    'Check the settings, and that the charger is on the same network as the hub.',
+    'The settings stay the same, so finish entering them and try again. The charger must be on the same network as the hub.',
   tryAgain: 'Try again',
   unknownDevice: 'Unknown device',
   unsupported: '{{name}} is not supported',
@@ -101,7 +101,7 @@ export const pairing = {
     leave: {
       title: 'Leave the check?',
       message:
-        'The water may be off, and stays off until someone opens the valve. Remember to close the tap.',
+        'The water may be off, and Varde won’t turn it back on by itself. Remember to close the tap.',
       confirmLabel: 'Leave',
       cancelLabel: 'Continue the check',
     },

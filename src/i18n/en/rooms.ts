@@ -24,5 +24,5 @@ export const rooms = {
   frostWarning: 'Frost warning',
   frostWarningLabel: 'Frost warning in {{name}}',
   frostThreshold: 'When it falls below {{threshold}} °C',
-  noThermometer: 'Nothing measures the temperature here',
+  noThermometer: 'No thermometer here yet',
 };

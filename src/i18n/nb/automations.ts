@@ -102,6 +102,7 @@ export const automations: Translations['automations'] = {
     action: 'Handling',
   },
   errors: {
+    summary: 'Ikke lagret. Se over det som er merket med rødt.',
     name: 'Gi automasjonen et navn.',
     trigger: 'Velg hva som starter automasjonen.',
     weekdays: 'Velg minst én dag.',

@@ -59,6 +59,8 @@ export const devices: Translations['devices'] = {
     fanLevel: 'Ventilasjonstrinn',
     heatWater: 'Varm opp vann',
     allowCharging: 'Tillat lading',
+    motionAlarm: 'Alarm ved bevegelse',
+    motionAlarmHint: 'Gjelder alle sensorene',
     autoModeHint: 'Følger CO₂ og luftfuktighet',
   },
   hub: {
@@ -113,8 +115,8 @@ export const devices: Translations['devices'] = {
   detail: {
     title: 'Enhet',
     removed: 'Enheten er fjernet',
-    seenJustNow: 'Sett nå nettopp',
-    seen: 'Sett {{time}}',
+    seenJustNow: 'Sist sett nå',
+    seen: 'Sist sett {{time}}',
     neverSeen: 'Ingen melding ennå',
     lastReported: 'Sist meldt',
     battery: 'Batteri',
@@ -142,7 +144,19 @@ export const devices: Translations['devices'] = {
     floorHeat: 'Gulvet har {{temperature}}',
     unknown: 'Ingen måling ennå',
   },
-  ioModule: { title: 'Kobling til SD-anlegg', hint: 'Signaler, tillatelser og siste kommando' },
+  purposes: {
+    shutoff: { title: 'Stenger vannet', hint: 'Så snart den blir våt, også uten internett' },
+    noShutoff: {
+      title: 'Kan ikke stenge vannet',
+      hint: 'Den varsler deg, men hjemmet har ingen vannventil',
+    },
+    energy: { title: 'Forbruk og kostnad', hint: 'Time for time på Strøm-fanen' },
+    climate: { title: 'Inneklima', hint: 'Siste døgn på Klima-fanen' },
+    buildingLink: {
+      title: 'Kobling til SD-anlegg',
+      hint: 'Signaler, tillatelser og siste kommando',
+    },
+  },
   valve: {
     openValve: 'Åpne ventil',
     closeValve: 'Steng ventil',
@@ -163,7 +177,7 @@ export const devices: Translations['devices'] = {
       hint: 'Ingen har sjekket at vannet stopper når den stenger',
     },
     test: {
-      start: 'Test nå',
+      start: 'Test ventilen',
       title: 'Teste ventilen?',
       message: 'Huben stenger ventilen og åpner den igjen. Vannet er borte i opptil ett minutt.',
       confirm: 'Start testen',

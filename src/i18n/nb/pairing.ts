@@ -31,7 +31,8 @@ export const pairing: Translations['pairing'] = {
   notFound: 'Fant ingen enhet',
   notFoundHint:
     'Flytt den nærmere huben, sjekk batteriet og nullstill den slik bruksanvisningen sier.',
-  chargerNotFoundHint: 'Sjekk innstillingene, og at laderen er på samme nettverk som huben.',
+  chargerNotFoundHint:
+    'Innstillingene er de samme, så skriv dem ferdig inn og prøv igjen. Laderen må være på samme nettverk som huben.',
   tryAgain: 'Prøv igjen',
   unknownDevice: 'Ukjent enhet',
   unsupported: '{{name}} støttes ikke',
@@ -101,7 +102,7 @@ export const pairing: Translations['pairing'] = {
     leave: {
       title: 'Avbryte kontrollen?',
       message:
-        'Vannet kan være stengt, og forblir stengt til noen åpner ventilen. Husk å skru igjen kranen.',
+        'Vannet kan være stengt, og Varde setter det ikke på igjen av seg selv. Husk å skru igjen kranen.',
       confirmLabel: 'Avbryt kontrollen',
       cancelLabel: 'Fortsett kontrollen',
     },

@@ -26,5 +26,5 @@ export const rooms: Translations['rooms'] = {
   frostWarning: 'Frostvarsel',
   frostWarningLabel: 'Frostvarsel for {{name}}',
   frostThreshold: 'Når det blir under {{threshold}} °C',
-  noThermometer: 'Ingenting måler temperaturen her',
+  noThermometer: 'Mangler termometer her',
 };

@@ -4,7 +4,7 @@ import { useIsOnline } from '@/api/connection';
 import { useUpdateAutomation } from '@/api/resources/automations';
 import type { Automation } from '@/api/schema';
 import { useIsAdmin } from '@/api/snapshot';
-import { AppText, CardList, Icon, showErrorToast, SwitchRow } from '@/components';
+import { AppText, CardList, Icon, showErrorToast, SwitchRow, Touchable } from '@/components';
 import { useAppNavigation } from '@/navigation/stack';
 import { useFormatters } from '@/utils/useFormatters';
 import type { HomeInventory } from './homeInventory';
@@ -39,16 +39,22 @@ export function AutomationCard({ automation, inventory }: Props) {
   return (
     <View className="pb-3">
       <CardList>
-        <SwitchRow
-          icon={TRIGGER_ICONS[automation.trigger.kind]}
-          title={automation.name}
-          subtitle={joinPhrases(buildSentence(automation, inventory, formatters))}
-          value={automation.enabled}
-          isPending={updateAutomation.isPending}
-          isDisabled={!isOnline || !isAdmin}
-          onChange={setEnabled}
-          onPress={openEditor}
-        />
+        <View>
+          <SwitchRow
+            icon={TRIGGER_ICONS[automation.trigger.kind]}
+            title={automation.name}
+            value={automation.enabled}
+            isPending={updateAutomation.isPending}
+            isDisabled={!isOnline || !isAdmin}
+            onChange={setEnabled}
+            onPress={openEditor}
+          />
+          <Touchable onPress={openEditor} className="-mt-3 min-h-11 justify-center py-2.5">
+            <AppText variant="secondary" color="text">
+              {joinPhrases(buildSentence(automation, inventory, formatters))}
+            </AppText>
+          </Touchable>
+        </View>
         {disabledReason ? (
           <View className="flex-row items-center gap-2 py-2.5">
             <Icon name="warning" size={18} color="warning" />

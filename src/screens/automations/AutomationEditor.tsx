@@ -4,7 +4,6 @@ import { useIsOnline } from '@/api/connection';
 import type { Automation } from '@/api/schema';
 import { useIsAdmin } from '@/api/snapshot';
 import {
-  FormError,
   Notice,
   Screen,
   SectionHeader,
@@ -63,13 +62,16 @@ export function AutomationEditor({ automation, template }: Props) {
     isDisabled: !isOnline,
     onPress: submitForm,
   };
+  // Save is in the header, so the field at fault can be scrolled out of view.
+  const hasErrors = Object.keys(formState.errors).length > 0;
+  const errorSummary = formState.errors.root?.message ?? t('automations.errors.summary');
   const editorTitle = t(automation ? 'automations.edit' : 'automations.new');
 
   return (
     <Screen
       title={isReadOnly ? t('automations.view') : editorTitle}
       headerAction={isReadOnly ? undefined : saveAction}
-      footer={formState.errors.root && <FormError control={control} />}
+      footer={hasErrors && <Notice tone="danger" message={errorSummary} />}
     >
       <HubNotice />
       {isReadOnly && <Notice tone="neutral" message={t('common.adminOnly')} />}

@@ -43,7 +43,7 @@ export function DeviceDetailScreen({ route }: ScreenProps<'DeviceDetail'>) {
     <Screen key={device.id} title={device.name} isRefreshable>
       <DeviceNotices device={device} />
       {!isSummaryInPanel && <DeviceHeadline device={device} />}
-      {Panel && <Panel device={device} />}
+      <Panel device={device} />
       <DeviceStats device={device} />
       {isLoadType(device.type) && <EnergyRuleCard deviceId={device.id} />}
       <DeviceMenu device={device} />

@@ -8,6 +8,7 @@ import { useFormatters } from '@/utils/useFormatters';
 import { hasLowBattery } from './deviceProblems';
 
 const RECENT_REPORT_AGE_MS = 60_000;
+const STATS_PER_CARD = 3;
 
 function useConnectionStat({ online, lastSeen }: Device) {
   const { t } = useTranslation();
@@ -41,15 +42,19 @@ export function DeviceStats({ device }: { device: Device }) {
   const { t } = useTranslation();
   const formatters = useFormatters();
   const room = useRooms().find(({ id }) => id === device.roomId);
-  const stats = [
-    useConnectionStat(device),
-    ...listReadings(device, formatters),
+  const connection = useConnectionStat(device);
+  const readings = listReadings(device, formatters);
+  const properties = [
     ...useBatteryStats(device),
     { value: room?.name ?? t('devices.tab.noRoom'), label: t('devices.detail.room') },
   ];
-  return (
-    <Card>
+  const allStats = [connection, ...readings, ...properties];
+  const statGroups =
+    allStats.length > STATS_PER_CARD ? [readings, [connection, ...properties]] : [allStats];
+
+  return statGroups.map((stats, index) => (
+    <Card key={index}>
       <StatRow stats={stats} />
     </Card>
-  );
+  ));
 }

@@ -57,7 +57,10 @@ export const DeviceTile = memo(function DeviceTile({ deviceId }: { deviceId: str
 
   return (
     <Card className="grow" onPress={() => navigation.navigate('DeviceDetail', { deviceId })}>
-      <IconTile icon={icon} size="small" tone={tone} isFilled={isActive} />
+      <View className="-mr-1.5 flex-row flex-wrap items-start justify-between gap-y-1.5">
+        <IconTile icon={icon} size="small" tone={tone} isFilled={isActive} />
+        <ProblemBadge device={device} />
+      </View>
       <View className="-mt-0.5">
         <AppText variant="label" numberOfLines={2}>
           {device.name}
@@ -65,9 +68,6 @@ export const DeviceTile = memo(function DeviceTile({ deviceId }: { deviceId: str
         <AppText variant="secondary" color={tone === 'danger' ? 'danger' : 'textMuted'}>
           <StatusText device={device} summaryText={text} />
         </AppText>
-      </View>
-      <View className="absolute right-2.5 top-3">
-        <ProblemBadge device={device} />
       </View>
     </Card>
   );

@@ -20,11 +20,16 @@ export function useValveCheck(valve: DeviceOfType<'valve'>, onFinished: () => vo
   const { openValve, closeValve, isPending: isMoving } = useValveCommands(valve.id);
   const setPolarity = useSetValvePolarity();
   const [step, setStep] = useState<ValveCheckStep>('start');
-  // Read once: a save can be stored and still fail, and its retry must not invert it again.
-  const [initialPolarity] = useState(valve.polarity ?? 'normal');
+  // Read at the start: a save can be stored and still fail, and its retry must not invert it again.
+  const [initialPolarity, setInitialPolarity] = useState<ValvePolarity>('normal');
 
   async function moveValve(sendCommand: () => Promise<boolean>, nextStep: ValveCheckStep) {
     if (await sendCommand()) setStep(nextStep);
+  }
+
+  function startCheck() {
+    setInitialPolarity(valve.polarity ?? 'normal');
+    return moveValve(closeValve, 'closed');
   }
 
   function savePolarity(polarity: ValvePolarity) {
@@ -35,7 +40,7 @@ export function useValveCheck(valve: DeviceOfType<'valve'>, onFinished: () => vo
   }
 
   const actionsByStep: Record<ValveCheckStep, StepActions> = {
-    start: { confirmStep: () => moveValve(closeValve, 'closed') },
+    start: { confirmStep: startCheck },
     closed: {
       confirmStep: () => savePolarity(initialPolarity),
       denyStep: () => moveValve(openValve, 'reversed'),
