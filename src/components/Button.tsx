@@ -8,6 +8,7 @@ const VARIANTS = {
   outline: { surfaceClass: 'border-primary', color: 'link' },
   danger: { surfaceClass: 'border-danger', color: 'danger' },
   alarm: { surfaceClass: 'border-white bg-white', color: 'alarm' },
+  white: { surfaceClass: 'border-white bg-white', color: 'onWhite' },
   alarmOutline: { surfaceClass: 'border-white', color: 'onGradient' },
 } as const;
 

@@ -14,6 +14,8 @@ interface Props {
   icon?: IconName;
   tone?: Tone;
   isIconFilled?: boolean;
+  /** Drawn in place of `icon`. */
+  leading?: ReactNode;
   title: string;
   subtitle?: string;
   /** Passive content, such as a badge. Replaces the chevron. */
@@ -30,6 +32,7 @@ export function CardRow({
   icon,
   tone,
   isIconFilled,
+  leading,
   title,
   subtitle,
   trailing,
@@ -40,7 +43,7 @@ export function CardRow({
 }: Props) {
   const content = (
     <>
-      {icon && <IconTile icon={icon} tone={tone} isFilled={isIconFilled} />}
+      {leading ?? (icon && <IconTile icon={icon} tone={tone} isFilled={isIconFilled} />)}
       <View className="flex-1">
         <AppText variant="label" numberOfLines={3}>
           {title}
