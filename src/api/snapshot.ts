@@ -13,20 +13,25 @@ export type DeviceOfType<Type extends DeviceType> = Extract<Device, { type: Type
 
 export const [HomeIdContext, useHomeId] = createRequiredContext<string>('HomeIdContext');
 
-export function useSnapshotOptions(homeId: string) {
+export function useSnapshotOptionsFactory() {
   const { api } = useSession();
   const { connection } = useSocket();
-  return queryOptions({
-    queryKey: getHomeKey(homeId, 'snapshot'),
-    async queryFn(): Promise<CachedSnapshot> {
-      const connectionId = connection.getState().id;
-      const snapshot = await readResponse(
-        api.GET('/homes/{id}', { params: { path: { id: homeId } } }),
-      );
-      synchronizeClock(snapshot.serverTime);
-      return { ...snapshot, connectionId };
-    },
-  });
+  return (homeId: string) =>
+    queryOptions({
+      queryKey: getHomeKey(homeId, 'snapshot'),
+      async queryFn(): Promise<CachedSnapshot> {
+        const connectionId = connection.getState().id;
+        const snapshot = await readResponse(
+          api.GET('/homes/{id}', { params: { path: { id: homeId } } }),
+        );
+        synchronizeClock(snapshot.serverTime);
+        return { ...snapshot, connectionId };
+      },
+    });
+}
+
+export function useSnapshotOptions(homeId: string) {
+  return useSnapshotOptionsFactory()(homeId);
 }
 
 /** Never suspends: `HomeProvider` renders its children only when the snapshot is cached. */

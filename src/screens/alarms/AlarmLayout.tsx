@@ -1,0 +1,118 @@
+import { useIsFocused } from '@react-navigation/native';
+import { StatusBar } from 'expo-status-bar';
+import type { PropsWithChildren, ReactNode } from 'react';
+import { useTranslation } from 'react-i18next';
+import { ScrollView, useWindowDimensions, View } from 'react-native';
+import { useSafeAreaInsets } from 'react-native-safe-area-context';
+import { useHome } from '@/api/snapshot';
+import { AppText, Gradient, IconButton, OfflineNotice, type IconName } from '@/components';
+import { useAppNavigation } from '@/navigation/stack';
+import type { GradientTone } from '@/theme/colors';
+import { AlarmEmblem } from './AlarmEmblem';
+
+const MIN_REGULAR_HEIGHT = 740;
+const EMBLEM_SIZES = { regular: 144, reduced: 100, header: 48 };
+
+interface Props extends PropsWithChildren {
+  tone: GradientTone;
+  icon: IconName;
+  isPulsing: boolean;
+  /** Shrinks the emblem to leave room for more content. */
+  isDense?: boolean;
+  title: string;
+  subtitle?: string;
+  /** Always pinned to the bottom. */
+  actions: ReactNode;
+  /** Pinned too when there is room. On a short screen or with large text they scroll. */
+  secondaryActions?: ReactNode;
+}
+
+function AlarmHeader({ children }: PropsWithChildren) {
+  const { t } = useTranslation();
+  const navigation = useAppNavigation();
+  const { name } = useHome();
+  return (
+    <View className="min-h-14 flex-row items-center gap-2 px-3">
+      <IconButton
+        icon="close"
+        color="onGradient"
+        label={t('common.close')}
+        onPress={navigation.goBack}
+      />
+      <AppText weight="medium" color="onGradient" numberOfLines={1} className="flex-1 text-center">
+        {name}
+      </AppText>
+      <View className="min-w-11">{children}</View>
+    </View>
+  );
+}
+
+export function AlarmLayout({
+  tone,
+  icon,
+  isPulsing,
+  isDense,
+  title,
+  subtitle,
+  actions,
+  secondaryActions,
+  children,
+}: Props) {
+  const isFocused = useIsFocused();
+  const insets = useSafeAreaInsets();
+  const { height, fontScale } = useWindowDimensions();
+  const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const emblemProps = { icon, isPulsing: isPulsing && isFocused, isUrgent: tone === 'danger' };
+
+  return (
+    <Gradient tone={tone} className="flex-1" style={{ paddingTop: insets.top }}>
+      {isFocused && <StatusBar style="light" />}
+      <AlarmHeader>
+        {isCompact && <AlarmEmblem {...emblemProps} size={EMBLEM_SIZES.header} />}
+      </AlarmHeader>
+      <ScrollView
+        indicatorStyle="white"
+        persistentScrollbar
+        contentContainerClassName="gap-3 px-5 pb-3"
+      >
+        <View className="items-center gap-0.5 pb-1">
+          {!isCompact && (
+            <View className="py-2">
+              <AlarmEmblem {...emblemProps} size={EMBLEM_SIZES[isDense ? 'reduced' : 'regular']} />
+            </View>
+          )}
+          <AppText variant="display" color="onGradient" role="heading" className="text-center">
+            {title}
+          </AppText>
+          {!!subtitle && (
+            <AppText color="onGradient" className="max-w-full text-center">
+              {subtitle}
+            </AppText>
+          )}
+        </View>
+        <OfflineNotice />
+        {children}
+        {isCompact && secondaryActions}
+      </ScrollView>
+      <View
+        className={`gap-2.5 px-5 pt-3 ${isCompact ? 'border-t border-white/20' : ''}`}
+        style={{ paddingBottom: Math.max(insets.bottom, isCompact ? 12 : 24) }}
+      >
+        {actions}
+        {!isCompact && secondaryActions}
+      </View>
+    </Gradient>
+  );
+}
+
+export function AlarmPanel({ children }: PropsWithChildren) {
+  return <View className="gap-3 rounded-card bg-black/20 px-4 py-3.5">{children}</View>;
+}
+
+export function AlarmHint({ text }: { text: string }) {
+  return (
+    <AppText variant="secondary" color="onGradient" className="text-center">
+      {text}
+    </AppText>
+  );
+}
