@@ -1,5 +1,5 @@
 /** Instants are epoch milliseconds, and a day is `yyyy-MM-dd` in the given timezone. */
-import { TZDate, tzOffset } from '@date-fns/tz';
+import { tzOffset } from '@date-fns/tz';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './clock.js';
 
 export const QUARTER_HOUR_MS = 15 * MINUTE_MS;
@@ -22,26 +22,28 @@ export function getOverlapMs(first: Interval, second: Interval): number {
   return Math.max(0, Math.min(first.endMs, second.endMs) - Math.max(first.startMs, second.startMs));
 }
 
+function getOffsetMs(timeMs: number, timezone: string): number {
+  return tzOffset(timezone, new Date(timeMs)) * MINUTE_MS;
+}
+
 /** Returns a date whose UTC fields hold the local time. It costs a fraction of a `TZDate`. */
 export function getWallClock(timeMs: number, timezone: string): Date {
-  return new Date(timeMs + tzOffset(timezone, new Date(timeMs)) * MINUTE_MS);
+  return new Date(timeMs + getOffsetMs(timeMs, timezone));
 }
 
 export function getLocalDay(timeMs: number, timezone: string): string {
   return getWallClock(timeMs, timezone).toISOString().slice(0, 10);
 }
 
-/** `timeOfDay` is `HH:mm`. A time that a clock change skips resolves to one hour later. */
+/**
+ * `timeOfDay` is `HH:mm`. A time that a clock change skips resolves to one hour later, and a
+ * repeated one to its second occurrence; `TZDate` would choose by the timezone of the process.
+ */
 export function resolveLocalTime(day: string, timeOfDay: string, timezone: string): number {
-  const fields = new Date(`${day}T${timeOfDay}Z`);
-  return new TZDate(
-    fields.getUTCFullYear(),
-    fields.getUTCMonth(),
-    fields.getUTCDate(),
-    fields.getUTCHours(),
-    fields.getUTCMinutes(),
-    timezone,
-  ).getTime();
+  const wallClockMs = Date.parse(`${day}T${timeOfDay}Z`);
+  const timeMs = wallClockMs - getOffsetMs(wallClockMs + DAY_MS, timezone);
+  if (getWallClock(timeMs, timezone).getTime() === wallClockMs) return timeMs;
+  return wallClockMs - getOffsetMs(wallClockMs - DAY_MS, timezone);
 }
 
 export function shiftDay(day: string, dayCount: number): string {

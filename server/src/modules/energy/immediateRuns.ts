@@ -8,7 +8,6 @@ import type { PlannerInput } from './planner.js';
 import { loadPlannerInput } from './plannerInput.js';
 import { getRule, listRules, type RuleRow } from './queries.js';
 import { replanHome } from './replanning.js';
-import type { EnergyPlan } from './schemas.js';
 import { energyRules } from './tables.js';
 import { RUN_TIME_TOLERANCE_MS } from './timeline.js';
 
@@ -37,24 +36,22 @@ async function storeRunNowUntil(
   runNowUntil: Date | null,
 ) {
   await transaction.db.update(energyRules).set({ runNowUntil }).where(eq(energyRules.id, rule.id));
-  return replanHome(transaction, home);
+  await replanHome(transaction, home);
 }
 
 /** Runs a load for the time that it still needs; a load that needs none runs its hours again. */
-export function startImmediateRun(
-  context: Context,
-  homeId: string,
-  ruleId: string,
-): Promise<EnergyPlan> {
+export function startImmediateRun(context: Context, homeId: string, ruleId: string): Promise<void> {
   return changeHome(context, homeId, async (transaction, home) => {
     const rule = await getRule(transaction, homeId, ruleId);
     const input = await loadPlannerInput(transaction, home);
     const load = input.loads.find((candidate) => candidate.ruleId === ruleId);
     if (!load) throw new ProblemError('energyRuleDisabled', `energy rule ${ruleId} is disabled`);
     assertCapacityAvailable(rule, await listRules(transaction, homeId), input);
+    // A repeated request must not extend the run by the time that the hub has yet to report.
+    if ((load.runNowUntilMs ?? 0) > input.nowMs) return;
     const remainingMs = load.neededMs - load.completedMs;
     const durationMs = remainingMs > RUN_TIME_TOLERANCE_MS ? remainingMs : load.neededMs;
-    return storeRunNowUntil(transaction, home, rule, new Date(input.nowMs + durationMs));
+    await storeRunNowUntil(transaction, home, rule, new Date(input.nowMs + durationMs));
   });
 }
 
@@ -62,7 +59,7 @@ export function cancelImmediateRun(
   context: Context,
   homeId: string,
   ruleId: string,
-): Promise<EnergyPlan> {
+): Promise<void> {
   return changeHome(context, homeId, async (transaction, home) =>
     storeRunNowUntil(transaction, home, await getRule(transaction, homeId, ruleId), null),
   );

@@ -6,12 +6,13 @@ import type { RemovalTarget, ServerModule } from '../../serverModule.js';
 import type { Home } from '../homes/schemas.js';
 import { changeHome } from '../homes/service.js';
 import { sendToHomeHub } from '../hubs/service.js';
+import { getEnergyPlan } from './currentPlan.js';
 import { cancelImmediateRun, startImmediateRun } from './immediateRuns.js';
 import { discardLivePower, findLivePower, storeLivePower } from './livePower.js';
 import { getPowerLimit, setMaxKw } from './powerLimit.js';
 import { priceTimerJob, refreshPricesJob, requestPriceRefresh } from './priceRefresh.js';
 import { findSchedule, listRules, type RuleRow } from './queries.js';
-import { deliverScheduleJob, getEnergyPlan, replanHome } from './replanning.js';
+import { deliverScheduleJob, replanHome } from './replanning.js';
 import { recordLoadRun, replanHomeJob, replanTimerJob } from './replanTriggers.js';
 import { energyRoutes } from './routes.js';
 import { createRule, deleteRule, reorderRules, updateRule } from './rules.js';
@@ -47,11 +48,15 @@ export const energyModule: ServerModule = {
     reorderEnergyRules: async (context, { home, body }) => ({
       items: (await reorderRules(context, home.id, body.ruleIds)).map(serializeRule),
     }),
-    startImmediateRun: (context, { home, params }) =>
-      startImmediateRun(context, home.id, params.ruleId),
-    cancelImmediateRun: (context, { home, params }) =>
-      cancelImmediateRun(context, home.id, params.ruleId),
-    getEnergyPlan: (context, { home }) => getEnergyPlan(context, home.id),
+    async startImmediateRun(context, { home, params }) {
+      await startImmediateRun(context, home.id, params.ruleId);
+      return getEnergyPlan(context, home);
+    },
+    async cancelImmediateRun(context, { home, params }) {
+      await cancelImmediateRun(context, home.id, params.ruleId);
+      return getEnergyPlan(context, home);
+    },
+    getEnergyPlan: (context, { home }) => getEnergyPlan(context, home),
     getPowerLimit: (context, { home }) => getPowerLimit(context, home),
     async setPowerLimit(context, { home, body }) {
       await setMaxKw(context, home.id, body.maxKw);

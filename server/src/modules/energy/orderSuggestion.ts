@@ -3,8 +3,8 @@ import { priceRuns } from './planCosts.js';
 import { planLoads, type Load, type LoadPlan, type PlannerInput } from './planner.js';
 
 const MIN_SAVING_NOK = 0.1;
-/** Bounds the search: the number of orders tried times the number of loads in each. */
-const MAX_LOAD_PLAN_COUNT = 1200;
+/** Bounds the number of orders times the work of planning one, which is the load count squared. */
+const MAX_SEARCH_WORK = 3000;
 
 interface OrderSuggestion {
   loads: Load[];
@@ -27,7 +27,7 @@ function selectMovableLoads(loads: Load[]): Load[] {
   let orderCount = 1;
   for (const load of largestFirst) {
     orderCount *= movableLoads.size + 1;
-    if (orderCount * loads.length > MAX_LOAD_PLAN_COUNT) break;
+    if (orderCount * loads.length ** 2 > MAX_SEARCH_WORK) break;
     movableLoads.add(load);
   }
   return loads.filter((load) => movableLoads.has(load));
@@ -44,11 +44,11 @@ export function listCandidateOrders(loads: Load[]): Load[][] {
 /** A load's next period counts when it competes with the current period of another load. */
 function evaluatePlans({ loads, priceByHour }: PlannerInput, plans: LoadPlan[]) {
   const lastDeadlineMs = Math.max(...loads.map((load) => load.deadlineMs));
-  const totals = plans.map(({ load, runs, nextRuns }) => {
+  const totals = plans.map(({ load, runs, nextRuns, shortfallMs }) => {
     const countedRuns = load.deadlineMs < lastDeadlineMs ? [...runs, ...nextRuns] : runs;
     const { cost, unpricedMs } = priceRuns(countedRuns, load.loadKw, priceByHour);
     const runMs = sumBy(countedRuns, (run) => run.endMs - run.startMs);
-    return { load, cost, runMs, pricedMs: runMs - unpricedMs };
+    return { load, cost, shortfallMs, runMs, pricedMs: runMs - unpricedMs };
   });
   return {
     cost: sumBy(totals, (total) => total.cost),
@@ -60,16 +60,17 @@ type Evaluation = ReturnType<typeof evaluatePlans>;
 
 /** An order must not look cheaper because a load runs less, or runs in hours with no price. */
 function keepsRunTime(current: Evaluation, candidate: Evaluation): boolean {
-  return [...current.totalByLoad].every(([load, { runMs, pricedMs }]) => {
+  return [...current.totalByLoad].every(([load, { shortfallMs, runMs, pricedMs }]) => {
     const total = candidate.totalByLoad.get(load);
-    return total && total.runMs >= runMs && total.pricedMs >= pricedMs;
+    if (!total || total.shortfallMs > shortfallMs) return false;
+    return total.runMs >= runMs && total.pricedMs >= pricedMs;
   });
 }
 
 /** Returns the cheapest priority order found, or null if it saves next to nothing. */
-export function suggestOrder(input: PlannerInput, plans: LoadPlan[]): OrderSuggestion | null {
-  const hasConflict = plans.some((plan) => plan.displacedByRuleIds.length > 0);
-  if (!hasConflict || plans.some((plan) => plan.status === 'pricesMissing')) return null;
+export function suggestOrder(input: PlannerInput): OrderSuggestion | null {
+  const plans = planLoads(input);
+  if (plans.some((plan) => plan.status === 'pricesMissing')) return null;
   const current = evaluatePlans(input, plans);
   let best: OrderSuggestion = { loads: input.loads, saving: 0 };
   for (const loads of listCandidateOrders(input.loads)) {

@@ -4,10 +4,10 @@ import { HOUR_MS } from '../../clock.js';
 import { roundNumber } from '../../numbers.js';
 import type { PriceBasis } from '../prices/schemas.js';
 import { getPublicationTime, type PriceByHour } from '../prices/service.js';
-import { suggestOrder } from './orderSuggestion.js';
 import { getPlanCost, getSaving } from './planCosts.js';
 import type { LoadPlan, PlannerInput } from './planner.js';
-import type { EnergyPlan, EnergySchedule, PlannedLoad } from './schemas.js';
+import type { EnergySchedule, PlannedLoad } from './schemas.js';
+import type { StoredPlan } from './tables.js';
 
 function roundCost(cost: number | null): number | null {
   return cost === null ? null : roundNumber(cost, 2);
@@ -34,20 +34,15 @@ function serializeLoadPlan(plan: LoadPlan, priceByHour: PriceByHour): PlannedLoa
   };
 }
 
-export function createEnergyPlan(
+export function createStoredPlan(
   input: PlannerInput & { basis: PriceBasis },
   plans: LoadPlan[],
-): EnergyPlan {
+): StoredPlan {
   const isProvisional = plans.some((plan) => plan.status === 'provisional');
-  const suggestion = suggestOrder(input, plans);
   return {
     loads: plans.map((plan) => serializeLoadPlan(plan, input.priceByHour)),
     saving: roundCost(getSaving(input, plans)),
     updatesAt: isProvisional ? formatTimestamp(getPublicationTime(input.nowMs)) : null,
-    suggestedOrder: suggestion && {
-      ruleIds: suggestion.loads.map((load) => load.ruleId),
-      saving: suggestion.saving,
-    },
     basis: input.basis,
   };
 }

@@ -46,8 +46,8 @@ export async function loadPlannerInput(
   // Plans use whole minutes, so that transit delays do not move a run by seconds.
   const nowMs = floorTime(context.clock.now().getTime(), MINUTE_MS);
   const today = getDayInterval(getLocalDay(nowMs, home.timezone), home.timezone);
-  // The hub needs the previous hour's price to detect a crossing; the next period ends within 2 days.
-  const priceInterval = { startMs: today.startMs - HOUR_MS, endMs: today.endMs + 2 * DAY_MS };
+  // The next period of a rule ends on the day after tomorrow at the latest.
+  const priceInterval = { startMs: today.startMs, endMs: today.endMs + 2 * DAY_MS };
   const prices = await loadKnownPrices(context, home, priceInterval);
   const maxKw = await getMaxKw(context, home.id);
   const enabledRules = (await listRules(context, home.id)).filter((rule) => rule.enabled);

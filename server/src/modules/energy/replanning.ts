@@ -1,5 +1,4 @@
 import { isDeepStrictEqual } from 'node:util';
-import { eq } from 'drizzle-orm';
 import { floorTime, QUARTER_HOUR_MS } from '../../calendar.js';
 import { HOUR_MS } from '../../clock.js';
 import type { Context } from '../../context.js';
@@ -7,17 +6,15 @@ import { defineJob } from '../../jobs/defineJob.js';
 import { enqueueJob } from '../../jobs/queue.js';
 import { emitHomeChanged } from '../../realtime/appEvents.js';
 import type { Home } from '../homes/schemas.js';
-import { changeHome } from '../homes/service.js';
 import { sendToHomeHub } from '../hubs/service.js';
 import { planLoads, type LoadPlan } from './planner.js';
 import { loadPlannerInput } from './plannerInput.js';
-import { createEnergyPlan, createScheduleContent } from './planOutput.js';
+import { createStoredPlan, createScheduleContent } from './planOutput.js';
 import { findSchedule } from './queries.js';
-import type { EnergyPlan } from './schemas.js';
-import { energyPlans } from './tables.js';
+import { energyPlans, type StoredPlan } from './tables.js';
 
 /** How long after a quarter hour the hub's run time report can take to arrive. */
-const RUN_REPORT_TIMEOUT_MS = 30_000;
+export const RUN_REPORT_TIMEOUT_MS = 30_000;
 
 export const deliverScheduleJob = defineJob({
   type: 'deliverEnergySchedule',
@@ -43,7 +40,7 @@ function getReplanTime(nowMs: number, plans: LoadPlan[]): Date | null {
 }
 
 /** Stores a new plan, and sends the hub its schedule if that changed. The home must be locked. */
-export async function replanHome(transaction: Context, home: Home): Promise<EnergyPlan> {
+export async function replanHome(transaction: Context, home: Home): Promise<StoredPlan> {
   const homeId = home.id;
   const input = await loadPlannerInput(transaction, home);
   const loadPlans = planLoads(input);
@@ -54,7 +51,7 @@ export async function replanHome(transaction: Context, home: Home): Promise<Ener
     schedule.version += 1;
     await enqueueJob(transaction, deliverScheduleJob, { homeId });
   }
-  const plan = createEnergyPlan(input, loadPlans);
+  const plan = createStoredPlan(input, loadPlans);
   const fields = { plan, schedule, replanAt: getReplanTime(input.nowMs, loadPlans) };
   await transaction.db
     .insert(energyPlans)
@@ -62,15 +59,4 @@ export async function replanHome(transaction: Context, home: Home): Promise<Ener
     .onDuplicateKeyUpdate({ set: fields });
   emitHomeChanged(transaction, homeId, ['energy']);
   return plan;
-}
-
-/** Replans first if a deadline has passed, since no timer does so while the hub is offline. */
-export async function getEnergyPlan(context: Context, homeId: string): Promise<EnergyPlan> {
-  const [row] = await context.db
-    .select({ plan: energyPlans.plan })
-    .from(energyPlans)
-    .where(eq(energyPlans.homeId, homeId));
-  const cutoffMs = context.clock.now().getTime() - RUN_REPORT_TIMEOUT_MS;
-  const isCurrent = row?.plan.loads.every((load) => Date.parse(load.deadlineAt) > cutoffMs);
-  return row && isCurrent ? row.plan : changeHome(context, homeId, replanHome);
 }

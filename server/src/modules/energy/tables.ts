@@ -39,12 +39,14 @@ export const loadRuns = mysqlTable(
   ],
 );
 
+export type StoredPlan = Omit<EnergyPlan, 'suggestedOrder'>;
+
 /** The latest planning result, as the app shows it and as the hub executes it. */
 export const energyPlans = mysqlTable(
   'energy_plans',
   {
     homeId: homeIdColumn().primaryKey(),
-    plan: jsonColumn<EnergyPlan>().notNull(),
+    plan: jsonColumn<StoredPlan>().notNull(),
     schedule: jsonColumn<EnergySchedule>().notNull(),
     /** Null when no rule is enabled, and while a replanning job is pending. */
     replanAt: instantColumn(),

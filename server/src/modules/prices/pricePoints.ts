@@ -10,14 +10,21 @@ const DURATIONS_MINUTES = [15, 30, 60];
 const PRICE_RANGE = { min: -20, max: 100 };
 const MAX_QUOTED_LENGTH = 60;
 
+/** Databases and strftime write `2025-01-10 23:00+01` and `2025-01-10T23:00:00+0100`. */
+function normalizeTimestamp(text: string): string {
+  return text
+    .replace(' ', 'T')
+    .replace(/(T\d\d:\d\d)(?=[Z+-])/, '$1:00')
+    .replace(/[+-]\d\d$/, '$&00')
+    .replace(/([+-]\d\d)(\d\d)$/, '$1:$2');
+}
+
 const TimestampSchema = z
   .string()
   .trim()
   .toUpperCase()
-  .overwrite((text) => text.replace(' ', 'T'))
-  .pipe(
-    z.union([z.iso.datetime({ offset: true }), z.iso.datetime({ offset: true, precision: -1 })]),
-  )
+  .overwrite(normalizeTimestamp)
+  .pipe(z.iso.datetime({ offset: true }))
   .refine((text) => text.startsWith('20'))
   .transform(Date.parse);
 
@@ -30,7 +37,8 @@ const PricePointSchema = z.object({
 
 export type PricePoint = z.infer<typeof PricePointSchema> & { rowNumber: number };
 
-const TIMESTAMP_FORMAT = 'an ISO 8601 time with a UTC offset, such as 2025-01-10T23:00:00Z';
+const TIMESTAMP_FORMAT =
+  'an ISO 8601 time in this century with a UTC offset, such as 2025-01-10T23:00:00Z';
 const FORMAT_BY_FIELD: Record<string, string> = {
   area: `one of ${PRICE_AREAS.join(', ')}`,
   start: TIMESTAMP_FORMAT,
@@ -72,7 +80,8 @@ function parseJson(bytes: Uint8Array): unknown {
   try {
     return JSON.parse(new TextDecoder('utf-8', { fatal: true }).decode(bytes));
   } catch (error) {
-    throw new Error(`Prices must be JSON in UTF-8 (${String(error)})`, { cause: error });
+    const reason = String(error).replace(/\s+/g, ' ');
+    throw new Error(`Prices must be JSON in UTF-8 (${reason})`, { cause: error });
   }
 }
 
