@@ -1,1 +1,106 @@
-export const protection = {};
+export const protection = {
+  title: 'Protection check',
+  allCovered: 'Everything is covered',
+  gapCount_one: '{{count}} thing to check',
+  gapCount_other: '{{count}} things to check',
+  passedCount: '{{passedCount}} of {{totalCount}} checks passed.',
+  gaps: 'Needs attention',
+  covered: 'Covered',
+  adminOnly: 'Ask the home’s admin to fix this.',
+  moreDevices: 'And {{remainingCount}} more',
+  checks: {
+    hubOnline: {
+      passed: 'The hub is online',
+      failed: 'No hub is online',
+      advice: 'Alarms can’t reach you without it. Check the hub’s power and network.',
+    },
+    valvePresent: {
+      passed: 'A valve can shut off the water',
+      failed: 'No water valve',
+      advice: 'Varde can warn you of a leak, but can’t stop it.',
+    },
+    valveVerified: {
+      passed: 'The valve is verified',
+      failed: 'The valve is not verified',
+      advice: 'A short check makes sure that closing it really stops the water.',
+    },
+    valveTestPassed: {
+      passed: 'The valve passed its last test',
+      failed: 'The valve needs a test',
+      advice: 'It is untested or failed its last test. A valve that never moves can seize.',
+    },
+    leakSensorPresent: {
+      passed: 'Leak sensors are in place',
+      failed: 'No leak sensors',
+      advice: 'Put one under the sink, and by the dishwasher, washing machine and water heater.',
+    },
+    smokeDetectorPresent: {
+      passed: 'Smoke detectors are in place',
+      failed: 'No smoke detectors',
+      advice: 'Connect at least one on each floor, so smoke reaches your phone.',
+    },
+    detectorsTested: {
+      passed: 'Detectors tested in the last six months',
+      failed: 'Time to test the smoke detectors',
+      advice: 'These have not been tested in the last six months.',
+    },
+    devicesReporting: {
+      passed: 'All safety devices are connected',
+      failed: 'Some devices aren’t reporting',
+      advice: 'Check their power or battery, and their distance from the hub.',
+    },
+    batteriesCharged: {
+      passed: 'No weak batteries',
+      failed: 'Weak batteries',
+      advice: 'Replace them soon, so the devices keep working.',
+    },
+    devicesFaultFree: {
+      passed: 'No faults or tampering',
+      failed: 'A fault or tampering is reported',
+      advice: 'Check that each device is whole, closed and in its mount.',
+    },
+    emergencyContactPresent: {
+      passed: 'You have an emergency contact',
+      failed: 'No emergency contact',
+      advice: 'Add someone to be alerted when nobody at home answers a smoke alarm.',
+    },
+    reachableWhenAppClosed: {
+      passed: 'Alarms reach you when the app is closed',
+      failed: 'You could miss an alarm',
+      advice: 'While the app is closed, nothing but email can reach you.',
+    },
+    notificationsAllowed: {
+      passed: 'Notifications are on',
+      failed: 'Notifications are off',
+      advice: 'This phone won’t alert you to a leak or smoke.',
+    },
+  },
+  fixes: {
+    hubOnline: 'See the hub',
+    valvePresent: 'Add a valve',
+    valveVerified: 'Verify the valve',
+    leakSensorPresent: 'Add a leak sensor',
+    smokeDetectorPresent: 'Add a smoke detector',
+    emergencyContactPresent: 'Add a contact',
+    reachableWhenAppClosed: 'Choose how to be reached',
+    notificationsAllowed: 'Open settings',
+  },
+  settings: {
+    title: 'Valve test and Away',
+    valveTest: 'Valve test',
+    weekly: 'Test every week',
+    weeklyHint: 'The water is off for a moment while the valve closes and reopens.',
+    weekday: 'Day',
+    hour: 'Time',
+    away: 'When you turn on Away',
+    always: 'Always',
+    armMotion: 'Arm motion',
+    lockDoors: 'Lock the doors',
+    closeValve: 'Shut off the water',
+    closeValveHint: 'Also stops a running dishwasher or washing machine',
+    lowerHeating: 'Lower the heating',
+    lowerHeatingHint: 'By {{degrees}} °C',
+    comingHome:
+      'Coming home undoes only what Away did. It never unlocks a door, and the water stays off if there has been a leak.',
+  },
+};

@@ -1,0 +1,110 @@
+import type { PropsWithChildren } from 'react';
+import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
+import type { HomeSnapshot } from '@/api/schema';
+import { useDevicesOfType, useHomeSnapshot, type DeviceOfType } from '@/api/snapshot';
+import { AppText, Card, IconTile, type IconName } from '@/components';
+import { LockButton } from '@/devices/lock/LockButton';
+import { useLockStatus } from '@/devices/lock/useLockStatus';
+import { summarizeLock } from '@/devices/summaries';
+import type { Tone } from '@/theme/colors';
+import { joinDetails } from '@/utils/text';
+import { useAnnouncement } from '@/utils/useAnnouncement';
+import { useFormatters } from '@/utils/useFormatters';
+import { MotionButton } from './MotionButton';
+import { isHubListening } from './safetyStatus';
+
+interface SecurityCardProps extends PropsWithChildren {
+  icon: IconName;
+  tone?: Tone;
+  isFilled?: boolean;
+  title: string;
+  statusText: string;
+}
+
+function SecurityCard({ title, statusText, children, ...iconProps }: SecurityCardProps) {
+  return (
+    <Card className="shrink grow basis-[40%] justify-between">
+      <View accessible className="flex-row flex-wrap items-center gap-x-2.5 gap-y-2">
+        <IconTile {...iconProps} />
+        <View className="shrink grow basis-[76px]">
+          <AppText variant="label" numberOfLines={2} className="-mr-2">
+            {title}
+          </AppText>
+          <AppText variant="secondary">{statusText}</AppText>
+        </View>
+      </View>
+      {children}
+    </Card>
+  );
+}
+
+function DoorCard({ lock, title }: { lock: DeviceOfType<'lock'>; title: string }) {
+  const { t } = useTranslation();
+  const isReporting = useHomeSnapshot(isHubListening) && lock.online;
+  const statusText = useLockStatus(lock);
+  const { icon = 'lock-closed', tone, text } = summarizeLock(lock.state);
+  useAnnouncement(joinDetails(title, text));
+  return (
+    <SecurityCard
+      icon={icon}
+      tone={isReporting ? tone : 'neutral'}
+      title={title}
+      statusText={isReporting ? statusText : t('common.unknown')}
+    >
+      <LockButton lock={lock} variant="outline" />
+    </SecurityCard>
+  );
+}
+
+function hasReportingMotionSensor(snapshot: HomeSnapshot): boolean {
+  return (
+    isHubListening(snapshot) &&
+    snapshot.devices.some(({ type, online }) => type === 'motion' && online)
+  );
+}
+
+function MotionCard() {
+  const { t } = useTranslation();
+  const { formatTime } = useFormatters();
+  const { isMotionArmed, motionSuspendedUntil } = useHomeSnapshot(({ status }) => status);
+  const isReporting = useHomeSnapshot(hasReportingMotionSensor);
+  const armedText = motionSuspendedUntil
+    ? t('safety.motion.suspended', { time: formatTime(motionSuspendedUntil) })
+    : joinDetails(t('safety.motion.armed'), !isReporting && t('safety.sensors.notReporting'));
+  const statusText = isMotionArmed ? armedText : t('safety.motion.disarmed');
+  useAnnouncement(joinDetails(t('safety.motion.title'), statusText));
+  return (
+    <SecurityCard
+      icon="walk"
+      tone={isReporting ? 'primary' : 'neutral'}
+      isFilled={isReporting && isMotionArmed && !motionSuspendedUntil}
+      title={t('safety.motion.title')}
+      statusText={statusText}
+    >
+      <MotionButton variant="outline" />
+    </SecurityCard>
+  );
+}
+
+/** One card per door lock and one for motion, two in a row. */
+export function SecurityCards() {
+  const { t } = useTranslation();
+  const locks = useDevicesOfType('lock');
+  const hasMotionSensor = useHomeSnapshot(({ devices }) =>
+    devices.some(({ type }) => type === 'motion'),
+  );
+  if (locks.length === 0 && !hasMotionSensor) return null;
+  return (
+    <View className="flex-row flex-wrap gap-3">
+      {locks.map((lock) => (
+        <DoorCard
+          key={lock.id}
+          lock={lock}
+          title={locks.length > 1 ? lock.name : t('safety.door')}
+        />
+      ))}
+      {hasMotionSensor && <MotionCard />}
+    </View>
+  );
+}

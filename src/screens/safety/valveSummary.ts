@@ -1,0 +1,42 @@
+import type { HomeSnapshot } from '@/api/schema';
+import type { DeviceOfType } from '@/api/snapshot';
+import { i18n } from '@/i18n';
+import type { Tone } from '@/theme/colors';
+import type { Formatters } from '@/utils/useFormatters';
+
+type Valve = DeviceOfType<'valve'>;
+
+interface ValveContext {
+  status: HomeSnapshot['status'];
+  isHubListening: boolean;
+  formatters: Formatters;
+}
+
+function describeCondition(
+  { state, polarity, lastTest }: Valve,
+  { status, formatters }: ValveContext,
+): { detail: string; tone?: Tone } {
+  if (status.leakOverrideUntil && state.position === 'open') {
+    const time = formatters.formatTime(status.leakOverrideUntil);
+    return { detail: i18n.t('safety.valve.closesAt', { time }), tone: 'warning' };
+  }
+  if (status.isValveTestRunning) return { detail: i18n.t('safety.valve.testing') };
+  if (lastTest && lastTest.outcome !== 'passed')
+    return { detail: i18n.t('safety.valve.testFailed'), tone: 'danger' };
+  if (polarity === null) return { detail: i18n.t('safety.valve.unverified'), tone: 'warning' };
+  if (!lastTest) return { detail: i18n.t('safety.valve.untested') };
+  return { detail: i18n.t('safety.valve.tested', { day: formatters.formatDay(lastTest.at) }) };
+}
+
+/** The position of a valve that cannot be heard is unknown, whatever it last reported. */
+export function describeValve(valve: Valve, context: ValveContext) {
+  const { position } = valve.state;
+  if (position && valve.online && context.isHubListening) {
+    return { position, ...describeCondition(valve, context) };
+  }
+  const detail =
+    position === 'open' || position === 'closed'
+      ? i18n.t(`safety.valve.lastKnown.${position}`)
+      : i18n.t('safety.valve.unreported');
+  return { position: 'unknown', detail, tone: 'neutral' } as const;
+}
