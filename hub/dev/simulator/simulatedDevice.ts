@@ -1,6 +1,6 @@
 import { randomBytes } from 'node:crypto';
 import type { Clock } from '../../src/clock.js';
-import { TimerMap } from '../../src/drivers/timerMap.js';
+import { TimerMap } from '../../src/timerMap.js';
 import { runAction, type Action, type Actions } from './actions.js';
 import type { Building, DeviceEffect, Room } from './building.js';
 import type { DeviceModel, Payload, PhysicalState } from './catalogue/deviceModel.js';

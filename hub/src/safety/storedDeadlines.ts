@@ -1,4 +1,4 @@
-import { TimerMap } from '../drivers/timerMap.js';
+import { TimerMap } from '../timerMap.js';
 import type { HubContext } from '../hubContext.js';
 import { StoredMap } from '../store/storedMap.js';
 import { formatInstant } from '../time.js';

@@ -87,6 +87,17 @@ describe('leak shut-off', () => {
     expect(valve.state.isOpen).toBe(false);
   });
 
+  it('closes the valve as soon as the device network returns', async () => {
+    const { harness, valve } = await startLeakingHome();
+    await harness.simulator.setBridgeOnline(false);
+    valve.state.isOpen = true;
+
+    await harness.simulator.setBridgeOnline(true);
+    await harness.advanceTime(VALVE_TRAVEL_MS);
+
+    expect(valve.state.isOpen).toBe(false);
+  });
+
   it('protects with the server down after a restart, and delivers the alarm once', async () => {
     const { harness, valve, sensor } = await startWaterHome();
     await harness.stopServer();

@@ -131,5 +131,6 @@ describe('a hub that is claimed again', () => {
     });
 
     expect(listTriggers(harness, 'leak')).toMatchObject([{ deviceId }]);
+    expect(harness.server.events.at(-1)).toMatchObject({ type: 'shutoffChanged' });
   });
 });

@@ -101,6 +101,19 @@ describe('valve test', () => {
     expect(listOutcomes(harness)).toEqual(['passed']);
   });
 
+  it('runs after a close command that a jammed valve answered with open', async () => {
+    const { harness, valve } = await startWaterHome();
+    await harness.runAction(valve, 'setJammed', true);
+    await harness.sendCommand(valve, { command: 'closeValve' });
+    await harness.advanceTime(MINUTE_MS);
+    await harness.runAction(valve, 'setJammed', false);
+
+    await harness.sendRequest('startValveTest', { deviceId: valve.id });
+    await harness.advanceTime(2 * VALVE_TRAVEL_MS);
+
+    expect(listOutcomes(harness)).toEqual(['passed']);
+  });
+
   type WaterHome = Awaited<ReturnType<typeof startWaterHome>>;
   it.each<[string, (home: WaterHome) => unknown]>([
     ['valveNotOpen', ({ harness, valve }) => harness.runAction(valve, 'setOpen', false)],

@@ -12,7 +12,7 @@ import type {
   DriverDependencies,
   DriverListener,
 } from '../deviceDriver.js';
-import { TimerMap } from '../timerMap.js';
+import { TimerMap } from '../../timerMap.js';
 import { CentralSystem, type OcppConfig } from './centralSystem.js';
 import { ChargerRegistry, EXTERNAL_ID_PREFIX, type Charger } from './chargerRegistry.js';
 import { ChargerSession } from './chargerSession.js';

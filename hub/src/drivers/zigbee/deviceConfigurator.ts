@@ -1,6 +1,6 @@
 import * as z from 'zod/mini';
 import type { DriverDependencies } from '../deviceDriver.js';
-import { TimerMap } from '../timerMap.js';
+import { TimerMap } from '../../timerMap.js';
 import type { BoundDevice } from './boundDevice.js';
 import type { BridgeConnection } from './bridgeConnection.js';
 import type { ZigbeeNode } from './zigbeeNode.js';

@@ -1,5 +1,5 @@
 import type { DriverDependencies } from '../deviceDriver.js';
-import { TimerMap } from '../timerMap.js';
+import { TimerMap } from '../../timerMap.js';
 import type { Payload } from './features.js';
 import type { Binding } from './nodeRegistry.js';
 import { getSirenDurationSeconds, type SirenProtocol } from './sirenProtocols.js';

@@ -1,6 +1,6 @@
 import type { CancelTimeout, Clock } from '../../clock.js';
 import { DURATIONS_MS } from '../../contract/constants.js';
-import { TimerMap } from '../timerMap.js';
+import { TimerMap } from '../../timerMap.js';
 import type { BridgeConnection } from './bridgeConnection.js';
 import type { Payload } from './features.js';
 import type { Binding } from './nodeRegistry.js';

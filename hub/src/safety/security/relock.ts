@@ -1,7 +1,7 @@
 import type { Command } from '../../commands/command.js';
 import { getRelockMinutes } from '../../commands/validateAction.js';
 import type { CommandFailureReason } from '../../contract/schema.js';
-import { TimerMap } from '../../drivers/timerMap.js';
+import { TimerMap } from '../../timerMap.js';
 import type { Feature } from '../../feature.js';
 import type { HubContext } from '../../hubContext.js';
 import { StoredMap } from '../../store/storedMap.js';

@@ -102,11 +102,17 @@ export class LeakShutoff implements Feature {
       }
       this.reportShutoffStatus();
     } else {
-      this.overrides.cancelAllDeadlines();
-      for (const id of this.failedValves.listKeys()) this.failedValves.deleteEntry(id);
-      this.closedValveIds.clear();
+      this.resetShutoff();
     }
     status.updateStatus({ leakOverrideUntil: this.overrides.getLatestDueInstant() });
+  }
+
+  private resetShutoff(): void {
+    const { store } = this.context;
+    this.overrides.cancelAllDeadlines();
+    this.closedValveIds.clear();
+    for (const id of this.failedValves.listKeys()) this.failedValves.deleteEntry(id);
+    if (store.readValue(REPORTED_STATUS_KEY)) store.stageValue(REPORTED_STATUS_KEY, undefined);
   }
 
   private closeValve(deviceId: string): void {

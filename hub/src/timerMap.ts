@@ -1,4 +1,4 @@
-import type { CancelTimeout, Clock } from '../clock.js';
+import type { CancelTimeout, Clock } from './clock.js';
 
 /** At most one pending timer for each key. */
 export class TimerMap<Key> {
