@@ -3,7 +3,9 @@ import { usePagedQuery } from '../hooks';
 import { getHomeKey } from '../queryKeys';
 import { useHomeId } from '../snapshot';
 
-export function useHistory(filter: Omit<RequestQuery<'listHistory'>, 'cursor'>) {
+export type HistoryFilter = Omit<RequestQuery<'listHistory'>, 'cursor'>;
+
+export function useHistory(filter: HistoryFilter) {
   const id = useHomeId();
   return usePagedQuery([...getHomeKey(id, 'history'), filter], (api, cursor) =>
     api.GET('/homes/{id}/history', { params: { path: { id }, query: { ...filter, cursor } } }),

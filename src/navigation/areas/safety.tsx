@@ -1,20 +1,29 @@
-import { PendingScreen } from '../PendingScreen';
+import type { HistoryFilter } from '@/api/resources/history';
+import { AlarmScreen } from '@/screens/alarms/AlarmScreen';
+import { BuildingAlarmScreen } from '@/screens/alarms/BuildingAlarmScreen';
+import { HistoryScreen } from '@/screens/history/HistoryScreen';
+import { ProtectionCheckScreen } from '@/screens/protection/ProtectionCheckScreen';
+import { ProtectionSettingsScreen } from '@/screens/protection/ProtectionSettingsScreen';
 import { Stack } from '../stack';
 
 export type SafetyParamList = {
   Alarm: { alarmId: string };
   BuildingAlarm: undefined;
-  History: { deviceId?: string } | undefined;
+  History: HistoryFilter | undefined;
   ProtectionCheck: undefined;
   ProtectionSettings: undefined;
 };
 
 export const safetyScreens = (
   <>
-    <Stack.Screen name="Alarm" component={PendingScreen} options={{ animation: 'fade' }} />
-    <Stack.Screen name="BuildingAlarm" component={PendingScreen} options={{ animation: 'fade' }} />
-    <Stack.Screen name="History" component={PendingScreen} />
-    <Stack.Screen name="ProtectionCheck" component={PendingScreen} />
-    <Stack.Screen name="ProtectionSettings" component={PendingScreen} />
+    <Stack.Screen name="Alarm" component={AlarmScreen} options={{ animation: 'fade' }} />
+    <Stack.Screen
+      name="BuildingAlarm"
+      component={BuildingAlarmScreen}
+      options={{ animation: 'fade' }}
+    />
+    <Stack.Screen name="History" component={HistoryScreen} />
+    <Stack.Screen name="ProtectionCheck" component={ProtectionCheckScreen} />
+    <Stack.Screen name="ProtectionSettings" component={ProtectionSettingsScreen} />
   </>
 );
