@@ -31,7 +31,7 @@ export default defineConfig(
     },
   },
   {
-    files: ['{src,dev,scripts}/**/*.ts'],
+    files: ['{src,dev,scripts,bench}/**/*.ts'],
     extends: [typescript.configs.recommendedTypeChecked],
     languageOptions: {
       parserOptions: { projectService: true, tsconfigRootDir: import.meta.dirname },

@@ -1,6 +1,7 @@
 /** Instants are epoch milliseconds, and a day is `yyyy-MM-dd` in the given timezone. */
 import { tzOffset } from '@date-fns/tz';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from './clock.js';
+import { sumBy } from './numbers.js';
 
 export const QUARTER_HOUR_MS = 15 * MINUTE_MS;
 
@@ -16,6 +17,10 @@ export function floorTime(timeMs: number, stepMs: number): number {
 
 export function formatTimestamp(timeMs: number): string {
   return new Date(timeMs).toISOString();
+}
+
+export function getTotalDurationMs(intervals: Interval[]): number {
+  return sumBy(intervals, ({ startMs, endMs }) => endMs - startMs);
 }
 
 export function getOverlapMs(first: Interval, second: Interval): number {

@@ -17,7 +17,10 @@ function createUrlSchema(...protocols: string[]) {
   );
 }
 
-const HttpUrlSchema = createUrlSchema('https', 'http');
+const HttpUrlSchema = createUrlSchema('https', 'http').refine(
+  (url) => !new URL(url).username,
+  'must not contain a user name or password',
+);
 
 const DatabaseConfigSchema = z.object({
   DATABASE_URL: createUrlSchema('mysql').refine(

@@ -10,6 +10,8 @@ import { runScript } from './runScript.js';
 
 const POLL_INTERVAL_MS = 200;
 const MAX_POLL_COUNT = 25;
+/** Independent of any difference between this host's clock and the server's. */
+const ALREADY_DUE = new Date(0);
 
 await runScript(async (context) => {
   const { positionals } = parseArgs({ allowPositionals: true });
@@ -19,7 +21,7 @@ await runScript(async (context) => {
   if (!homeId) return console.log(`Hub ${serial} is not attached to a home.`);
 
   // Only a server instance can reach the hub and the home's apps.
-  const job = createJob(releaseHubJob, { serial, homeId });
+  const job = createJob(releaseHubJob, { serial, homeId }, ALREADY_DUE);
   await insertJobs(context, [job]);
   for (let pollCount = 0; pollCount < MAX_POLL_COUNT; pollCount++) {
     await waitForDelay(POLL_INTERVAL_MS);

@@ -72,16 +72,23 @@ export function disconnectRoom(context: Context, room: SocketRoom): void {
 }
 
 /** Resolves to whether any of the user's sockets acknowledged the message. */
-export function pushToSockets(
+export async function pushToSockets(
   context: Context,
   userId: string,
   message: PushMessage,
 ): Promise<boolean> {
-  return new Promise((resolve) => {
-    selectSockets(context, `user:${userId}`)
-      .timeout(PUSH_ACKNOWLEDGEMENT_TIMEOUT_MS)
-      .emit('push:message', message, (_timeoutError: unknown, acknowledgements: unknown[]) =>
-        resolve(acknowledgements.length > 0),
-      );
-  });
+  const sockets = selectSockets(context, `user:${userId}`);
+  // A room's acknowledgements need Redis even when all its sockets are local.
+  const emitters = context.realtime.isClusterReachable() ? [sockets] : await sockets.fetchSockets();
+  const results = emitters.map(
+    (emitter) =>
+      new Promise<boolean>((resolve) => {
+        emitter
+          .timeout(PUSH_ACKNOWLEDGEMENT_TIMEOUT_MS)
+          .emit('push:message', message, (timeoutError: unknown, replies: unknown) =>
+            resolve(Array.isArray(replies) ? replies.length > 0 : !timeoutError),
+          );
+      }),
+  );
+  return (await Promise.all(results)).includes(true);
 }

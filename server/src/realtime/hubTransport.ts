@@ -1,4 +1,5 @@
 /** Delivers a request to a hub's socket, on this instance or through the one that holds it. */
+import type { Socket } from 'socket.io';
 import type { z } from 'zod';
 import type { Context } from '../context.js';
 import { DURATIONS_MS } from '../contract/constants.js';
@@ -26,6 +27,21 @@ export type HubReply =
 
 const NOT_REACHABLE: HubReply = { ok: false, code: 'hubNotReachable' };
 
+function emitRequest(socket: Socket, envelope: object, timeoutMs: number): Promise<HubReply> {
+  return new Promise((resolve) => {
+    // Socket.IO leaves an acknowledgement pending when its socket disconnects.
+    const handleDisconnect = () => resolve(NOT_REACHABLE);
+    socket.setMaxListeners(Infinity).once('disconnect', handleDisconnect);
+    socket
+      .timeout(timeoutMs)
+      .emit('hub:request', envelope, (timeoutError: unknown, reply: unknown) => {
+        socket.off('disconnect', handleDisconnect);
+        const code = timeoutError ? 'timeout' : 'internalError';
+        resolve(HubResponseEnvelopeSchema.safeParse(reply).data ?? { ok: false, code });
+      });
+  });
+}
+
 async function sendToLocalHub(
   context: Context,
   serial: string,
@@ -38,12 +54,7 @@ async function sendToLocalHub(
   if (Date.now() - receivedAtMs > DURATIONS_MS.maxCommandTransit)
     return { ok: false, code: 'expired' };
   const envelope = { name, request, connectionAgeMs: performance.now() - connectedAtMs };
-  try {
-    const reply: unknown = await socket.timeout(timeoutMs).emitWithAck('hub:request', envelope);
-    return HubResponseEnvelopeSchema.safeParse(reply).data ?? { ok: false, code: 'internalError' };
-  } catch {
-    return socket.connected ? { ok: false, code: 'timeout' } : NOT_REACHABLE;
-  }
+  return emitRequest(socket, envelope, timeoutMs);
 }
 
 function relayToInstance(

@@ -7,6 +7,15 @@ import { DURATIONS_MS } from '../contract/constants.js';
 /** A command relayed to another instance is the longest request. */
 const CLUSTER_REQUEST_TIMEOUT_MS = DURATIONS_MS.commandTimeout + DURATIONS_MS.maxCommandTransit;
 
+/** The adapter awaits none of its commands, so a rejected one would end the process. */
+class AdapterClient extends Redis {
+  override sendCommand(...parameters: Parameters<Redis['sendCommand']>): unknown {
+    const [command] = parameters;
+    command.promise.catch((error: unknown) => this.emit('error', error));
+    return super.sendCommand(...parameters);
+  }
+}
+
 /** Calls `onReady` each time that both clients have become ready. */
 export function connectRedisAdapter(
   io: Server,
@@ -14,14 +23,15 @@ export function connectRedisAdapter(
   logger: Logger,
   onReady: () => void,
 ) {
-  // The adapter does not catch rejected commands, so a retry limit would end the process.
-  const publisher = new Redis(redisUrl, { maxRetriesPerRequest: null });
-  const subscriber = publisher.duplicate();
+  // Commands wait out an outage, because Socket.IO derives further promises from some of them.
+  const options = { maxRetriesPerRequest: null };
+  const publisher = new AdapterClient(redisUrl, options);
+  const subscriber = new AdapterClient(redisUrl, options);
   const clients = [publisher, subscriber];
   const isReady = () => clients.every((client) => client.status === 'ready');
 
   for (const client of clients) {
-    client.on('error', (error) => logger.warn({ err: error }, 'Redis connection failed'));
+    client.on('error', (error) => logger.warn({ err: error }, 'Redis failed'));
     client.on('ready', () => {
       if (isReady()) onReady();
     });
@@ -29,11 +39,7 @@ export function connectRedisAdapter(
   io.adapter(createAdapter(publisher, subscriber, { requestsTimeout: CLUSTER_REQUEST_TIMEOUT_MS }));
 
   function disconnectClients(): void {
-    for (const client of clients) {
-      // QUIT lets the commands in flight finish; `disconnect` would reject them.
-      if (client.status === 'ready') void client.quit();
-      else client.disconnect();
-    }
+    for (const client of clients) client.disconnect();
   }
 
   return { isReady, disconnectClients };

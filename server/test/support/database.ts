@@ -10,15 +10,45 @@ export function getDatabaseUrl(suffix) {
   return url.href;
 }
 
+/** Calls `operation` with each application table, without foreign key checks. */
+async function visitTables(uri, operation) {
+  const connection = await createConnection({ uri, rowsAsArray: true, dateStrings: true });
+  await connection.query('SET foreign_key_checks = 0');
+  const [rows] = await connection.query('SHOW TABLES');
+  for (const tableName of rows.flat().filter((name) => name !== '__drizzle_migrations')) {
+    await operation(connection, tableName);
+  }
+  await connection.end();
+}
+
+function replaceContents(uri, contentsByTable) {
+  return visitTables(uri, async (connection, tableName) => {
+    await connection.query('DELETE FROM ??', [tableName]);
+    const { columnNames, rows = [] } = contentsByTable[tableName] ?? {};
+    if (rows.length > 0)
+      await connection.query('INSERT INTO ?? (??) VALUES ?', [tableName, columnNames, rows]);
+  });
+}
+
 /** Returns the URL of this worker's database, migrated and empty. */
 export async function prepareDatabase() {
   const uri = getDatabaseUrl(process.env.VITEST_POOL_ID);
   await (migration ??= migrateDatabase(uri));
-  const connection = await createConnection({ uri, rowsAsArray: true, multipleStatements: true });
-  const [rows] = await connection.query('SHOW TABLES');
-  const tableNames = rows.flat().filter((name) => name !== '__drizzle_migrations');
-  const deletions = tableNames.map(() => 'DELETE FROM ??;').join('');
-  await connection.query(`SET foreign_key_checks = 0; BEGIN; ${deletions} COMMIT`, tableNames);
-  await connection.end();
+  await replaceContents(uri, {});
   return uri;
+}
+
+/** Returns a function that restores the current contents. */
+export async function snapshotDatabase(uri) {
+  const contentsByTable = {};
+  await visitTables(uri, async (connection, tableName) => {
+    const [columns] = await connection.query(
+      "SHOW COLUMNS FROM ?? WHERE Extra != 'STORED GENERATED'",
+      [tableName],
+    );
+    const columnNames = columns.map(([name]) => name);
+    const [rows] = await connection.query('SELECT ?? FROM ??', [columnNames, tableName]);
+    contentsByTable[tableName] = { columnNames, rows };
+  });
+  return () => replaceContents(uri, contentsByTable);
 }

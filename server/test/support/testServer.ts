@@ -66,7 +66,7 @@ export async function startInstance(server) {
     ...server,
     url,
     logs,
-    context: instance.context,
+    ...instance,
     stopServer,
     waitUntilIdle,
     advanceClock,

@@ -1,9 +1,16 @@
+import { z } from 'zod';
 import { COMMANDS_BY_DEVICE_TYPE, RANGES } from '../../contract/constants.js';
 import type { FieldError } from '../../contract/problems.js';
 import type { Device } from '../devices/schemas.js';
 import type { DeviceCommand } from './schemas.js';
 
 type CommandName = DeviceCommand['command'];
+
+/** Extracts the number to which a command's range applies. */
+const RangedValueSchema = z.union([
+  z.number(),
+  z.object({ relockMinutes: z.number() }).transform((value) => value.relockMinutes),
+]);
 
 function isCommandSupported({ type, capabilities }: Device, command: CommandName): boolean {
   if (type === 'light' && command === 'setLevel') return capabilities.hasLevels;
@@ -24,6 +31,8 @@ function findValueRange({ type, capabilities }: Device, command: CommandName) {
       return intersectRanges(RANGES.setpoint, capabilities.setpointRange);
     case 'setChargeCurrent':
       return intersectRanges(RANGES.chargeCurrent, capabilities.chargeCurrentRange);
+    case 'unlockDoor':
+      return RANGES.relockMinutes;
     default:
       return undefined;
   }
@@ -44,9 +53,10 @@ export function validateCommand(
     return { field, code: 'commandUnsupported', message };
   }
   const range = findValueRange(device, command);
-  if (range && typeof value === 'number' && (value < range.min || value > range.max)) {
+  const amount = RangedValueSchema.safeParse(value).data;
+  if (range && amount !== undefined && (amount < range.min || amount > range.max)) {
     const field = `${fieldPrefix}value`;
-    const message = `${field} must be between ${range.min} and ${range.max}, received ${value}`;
+    const message = `${field} must be between ${range.min} and ${range.max}, received ${amount}`;
     return { field, code: 'outOfRange', message, ...range };
   }
   return undefined;

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import type { z } from 'zod';
 import type { Context } from '../../context.js';
+import { COMMANDS_BY_DEVICE_TYPE } from '../../contract/constants.js';
 import { createId } from '../../db/ids.js';
 import { assertBelowLimit, createValidationError, ProblemError } from '../../http/problemError.js';
 import { emitHomeChanged } from '../../realtime/appEvents.js';
@@ -8,21 +9,34 @@ import { recordEvent } from '../history/service.js';
 import { changeHubConfig, confirmHubConfig, requestHub } from '../hubs/service.js';
 import { listRooms } from '../rooms/service.js';
 import { getDevice, listDeviceConfigs } from './queries.js';
-import type { Device, DeviceCreationSchema } from './schemas.js';
+import type { Device, DeviceCreationSchema, DeviceType } from './schemas.js';
 import { devices } from './tables.js';
 
 type DeviceCreation = z.infer<typeof DeviceCreationSchema>;
 type DeviceChanges = Partial<Pick<Device, 'name' | 'roomId' | 'polarity'>>;
 
+/**
+ * A physical device backs at most one type that takes commands. A valve that was also added as a
+ * light could be opened by an automation during a leak.
+ */
+function findConflictingType(type: DeviceType, addedTypes: DeviceType[]): DeviceType | undefined {
+  const takesCommands = (deviceType: DeviceType) => COMMANDS_BY_DEVICE_TYPE[deviceType].length > 0;
+  return addedTypes.find(
+    (added) => added === type || (takesCommands(added) && takesCommands(type)),
+  );
+}
+
+function selectAddedTypes(addedDevices: Pick<Device, 'externalId' | 'type'>[], externalId: string) {
+  return addedDevices.filter((device) => device.externalId === externalId).map(({ type }) => type);
+}
+
 export async function listDeviceCandidates(context: Context, homeId: string) {
   const discovery = await requestHub(context, homeId, 'listDiscoveredDevices', null);
   const addedDevices = await listDeviceConfigs(context, homeId);
   return discovery.devices.flatMap((discoveredDevice) => {
-    const addedTypes = addedDevices
-      .filter((device) => device.externalId === discoveredDevice.externalId)
-      .map((device) => device.type);
+    const addedTypes = selectAddedTypes(addedDevices, discoveredDevice.externalId);
     const supportedTypes = discoveredDevice.supportedTypes.filter(
-      (type) => !addedTypes.includes(type),
+      (type) => !findConflictingType(type, addedTypes),
     );
     const isFullyAdded = addedTypes.length > 0 && supportedTypes.length === 0;
     return isFullyAdded ? [] : { ...discoveredDevice, supportedTypes, addedTypes };
@@ -75,10 +89,11 @@ export async function createDevice(
   const deviceId = createId();
   await changeHubConfig(context, homeId, async (transaction) => {
     const addedDevices = await listDeviceConfigs(transaction, homeId);
-    if (addedDevices.some((device) => device.externalId === externalId && device.type === type)) {
+    const conflictingType = findConflictingType(type, selectAddedTypes(addedDevices, externalId));
+    if (conflictingType) {
       throw new ProblemError(
         'deviceAlreadyAdded',
-        `externalId ${externalId} is already added as ${type}`,
+        `externalId ${externalId} is already added as ${conflictingType}`,
       );
     }
     assertBelowLimit('devicesPerHome', addedDevices.length);

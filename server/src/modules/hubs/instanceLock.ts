@@ -10,7 +10,8 @@ import type { Context } from '../../context.js';
 const IDLE_TIMEOUT_SECONDS = 30;
 
 export function matchLiveInstance(instanceId: string | SQLWrapper): SQL {
-  return sql`(is_free_lock(${instanceId}) = 0)`;
+  // MySQL rejects NULL as a lock name, and may evaluate this before any IS NOT NULL filter.
+  return sql`(is_free_lock(coalesce(${instanceId}, 'none')) = 0)`;
 }
 
 /** The lock lasts while the returned connection is open and is pinged. */
