@@ -10,7 +10,7 @@ export function StatRow({ stats }: Props) {
   return (
     <View className="flex-row flex-wrap gap-2">
       {stats.map(({ value, label, color }) => (
-        <View key={label} accessible className="min-w-[30%] max-w-full grow">
+        <View key={label} accessible className="min-w-[27%] max-w-full grow">
           <AppText variant="title" color={color} numberOfLines={1}>
             {value}
           </AppText>

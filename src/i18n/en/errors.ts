@@ -44,7 +44,8 @@ export const errors = {
     energyRuleDisabled: 'Turn the rule on first.',
     loadExceedsPowerLimit:
       'A single load can’t use more than the power limit of {{limit, number}} kW.',
-    automationLoop: 'This would make automations start each other without end: {{names}}.',
+    automationLoop:
+      'This would loop without end: {{names}}. Less ventilation raises CO₂, which starts it again.',
     limitExceeded: 'You’ve reached the limit of {{limit, number}}. Remove one first.',
     payloadTooLarge: 'That is too much to save at once. Shorten it and try again.',
     rateLimited: 'Too many attempts. Try again in {{minutes}} min.',

@@ -44,7 +44,8 @@ export const errors: Translations['errors'] = {
     energyRuleExists: 'Enheten har allerede en strømregel.',
     energyRuleDisabled: 'Slå på regelen først.',
     loadExceedsPowerLimit: 'Én enhet kan ikke bruke mer enn effektgrensen på {{limit, number}} kW.',
-    automationLoop: 'Dette ville fått automasjoner til å starte hverandre uten stopp: {{names}}.',
+    automationLoop:
+      'Dette ville gått i ring: {{names}}. Mindre ventilasjon gir mer CO₂, og da starter det på nytt.',
     limitExceeded: 'Du har nådd grensen på {{limit, number}}. Fjern en først.',
     payloadTooLarge: 'Dette er for mye å lagre på én gang. Kort det ned og prøv igjen.',
     rateLimited: 'For mange forsøk. Prøv igjen om {{minutes}} min.',
