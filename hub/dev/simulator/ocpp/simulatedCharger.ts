@@ -1,5 +1,5 @@
 import { setImmediate } from 'node:timers/promises';
-import { RPCClient, RPCNotImplementedError } from 'ocpp-rpc';
+import { createRPCError, RPCClient } from 'ocpp-rpc';
 import { z } from 'zod';
 import type { Clock } from '../../../src/clock.js';
 import { runAction, type Actions } from '../actions.js';
@@ -162,7 +162,7 @@ export class SimulatedCharger {
         );
         return ACCEPTED;
       default:
-        throw new RPCNotImplementedError();
+        throw createRPCError('NotImplemented');
     }
   }
 

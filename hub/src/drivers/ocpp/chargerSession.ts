@@ -74,8 +74,9 @@ export class ChargerSession {
       this.dependencies.clock.getTime(),
     );
     if (!response) {
-      const { RPCNotImplementedError } = await import('ocpp-rpc');
-      throw new RPCNotImplementedError();
+      // Node cannot import ocpp-rpc's error classes by name from an ES module.
+      const { createRPCError } = await import('ocpp-rpc');
+      throw createRPCError('NotImplemented');
     }
     const { status, transactionId } = this.connector;
     const isNewTransaction = transactionId !== null && transactionId !== this.record.transactionId;
