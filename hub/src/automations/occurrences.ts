@@ -6,23 +6,22 @@ import { getTimes } from 'suncalc';
 import type { HomeConfig, Trigger } from '../contract/schema.js';
 import { MINUTE_MS } from '../time.js';
 
-const MAX_LATENESS_MS = 5 * MINUTE_MS;
-/** An offset, a late sunset or the lateness can move an occurrence across midnight. */
+/** An offset or a late sunset can move an occurrence across midnight. */
 const DAY_OFFSETS = [-1, 0, 1];
 
-type ClockTrigger = Extract<Trigger, { kind: 'time' | 'sunset' }>;
+export type ClockTrigger = Extract<Trigger, { kind: 'time' | 'sunset' }>;
 type HomeLocation = Pick<HomeConfig, 'timezone' | 'latitude' | 'longitude'>;
 
-/** The instant at which the trigger was due, if that is at most five minutes before `time`. */
-export function findDueOccurrence(
+/** The instants at which the trigger is due on the day of `time` and on the days around it. */
+export function listOccurrences(
   trigger: ClockTrigger,
   location: HomeLocation,
   time: number,
-): number | undefined {
+): number[] {
   const noon = setTimeOfDay(new TZDate(time, location.timezone), '12:00');
   return DAY_OFFSETS.flatMap(
     (dayOffset) => findOccurrence(trigger, location, addDays(noon, dayOffset)) ?? [],
-  ).find((occurrence) => occurrence <= time && time - occurrence <= MAX_LATENESS_MS);
+  );
 }
 
 /**

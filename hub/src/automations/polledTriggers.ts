@@ -2,10 +2,13 @@ import { isDeepStrictEqual } from 'node:util';
 import type { HomeConfig, HubAutomation, Trigger } from '../contract/schema.js';
 import { readWorstAir } from '../climate/airReadings.js';
 import { findPrice, readSchedule } from '../energy/schedule.js';
+import { getHourStart } from '../energy/units.js';
 import type { HubContext } from '../hubContext.js';
 import { StoredMap } from '../store/storedMap.js';
-import { findDueOccurrence } from './occurrences.js';
+import { MINUTE_MS } from '../time.js';
+import { listOccurrences, type ClockTrigger } from './occurrences.js';
 
+const MAX_LATENESS_MS = 5 * MINUTE_MS;
 /** Sensor noise around the threshold is not a new crossing. */
 const CO2_HYSTERESIS_PPM = 50;
 
@@ -20,6 +23,8 @@ type Activation = number | boolean;
 /** Detects the triggers that depend on the clock or on a threshold. Their state is stored. */
 export class PolledTriggers {
   private readonly records: StoredMap<{ trigger: Trigger; activation: Activation }>;
+  /** Timezone arithmetic is slow. A new configuration has new trigger objects, and so new keys. */
+  private readonly occurrenceCache = new WeakMap<Trigger, { hourStart: number; times: number[] }>();
 
   constructor(private readonly context: HubContext) {
     this.records = new StoredMap(context.store, 'automations/triggers');
@@ -48,7 +53,7 @@ export class PolledTriggers {
     switch (trigger.kind) {
       case 'time':
       case 'sunset':
-        return findDueOccurrence(trigger, config, time);
+        return this.findDueOccurrence(trigger, config, time);
       case 'priceBelow': {
         const price = findPrice(readSchedule(this.context.store), time);
         return price === undefined ? undefined : price < trigger.params.pricePerKwh;
@@ -62,5 +67,15 @@ export class PolledTriggers {
       default:
         return undefined;
     }
+  }
+
+  private findDueOccurrence(trigger: ClockTrigger, config: HomeConfig, time: number) {
+    const hourStart = getHourStart(time);
+    let entry = this.occurrenceCache.get(trigger);
+    if (entry?.hourStart !== hourStart) {
+      entry = { hourStart, times: listOccurrences(trigger, config, time) };
+      this.occurrenceCache.set(trigger, entry);
+    }
+    return entry.times.find((dueTime) => dueTime <= time && time - dueTime <= MAX_LATENESS_MS);
   }
 }

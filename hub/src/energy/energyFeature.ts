@@ -6,7 +6,7 @@ import { MinuteTimer } from '../minuteTimer.js';
 import { RequestError } from '../sync/requestRouter.js';
 import { LoadController } from './loadController.js';
 import { LoadRegistry } from './loads/loadRegistry.js';
-import { isLoadCommand, isLoadType } from './loads/loadSettings.js';
+import { isLoadType } from './loads/loadSettings.js';
 import { Meter } from './metering/meter.js';
 import { writeSchedule } from './schedule.js';
 

@@ -1,5 +1,5 @@
 import { describe, expect, it } from 'vitest';
-import { MINUTE_MS } from '../../src/time.js';
+import { HOUR_MS, MINUTE_MS } from '../../src/time.js';
 import { startHubHarness } from '../support/hubHarness.js';
 import { automateLightOffline, buildTimeTrigger } from './automationFixtures.js';
 
@@ -16,6 +16,15 @@ describe('a time trigger with no server', () => {
     expect(countRuns()).toBe(0);
     await harness.advanceTime(1);
     expect(countRuns()).toBe(1);
+  });
+
+  it('fires again on each following day', async () => {
+    const { harness, countRuns } = await startTimedLight('13:01');
+    for (let dayIndex = 0; dayIndex < 4; dayIndex += 1) {
+      await harness.advanceTime(MINUTE_MS);
+      harness.clock.shiftWallClock(24 * HOUR_MS - MINUTE_MS);
+    }
+    expect(countRuns()).toBe(4);
   });
 
   it('does not fire again after a restart', async () => {
