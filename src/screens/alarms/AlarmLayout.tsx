@@ -65,7 +65,12 @@ export function AlarmLayout({
   const emblemProps = { icon, isPulsing: isPulsing && isFocused, isUrgent: tone === 'danger' };
 
   return (
-    <Gradient tone={tone} className="flex-1" style={{ paddingTop: insets.top }}>
+    <Gradient
+      testID="alarm-screen"
+      tone={tone}
+      className="flex-1"
+      style={{ paddingTop: insets.top }}
+    >
       {isFocused && <StatusBar style="light" />}
       <AlarmHeader>
         {isCompact && <AlarmEmblem {...emblemProps} size={EMBLEM_SIZES.header} />}

@@ -1,12 +1,12 @@
 import { useTranslation } from 'react-i18next';
 import { useHomeSnapshot, type DeviceOfType } from '@/api/snapshot';
 import { CardRow } from '@/components';
+import { MovingValveIcon } from '@/devices/valve/MovingValveIcon';
 import { ValveButton } from '@/devices/valve/ValveButton';
 import { useAppNavigation } from '@/navigation/stack';
 import { joinDetails } from '@/utils/text';
 import { useAnnouncement } from '@/utils/useAnnouncement';
 import { useFormatters } from '@/utils/useFormatters';
-import { MovingValveIcon } from './MovingValveIcon';
 import { isHubListening } from './safetyStatus';
 import { describeValve } from './valveSummary';
 
