@@ -99,6 +99,16 @@ describe('planLoads', () => {
     ]);
   });
 
+  it("starts a water heater's next period within 24 hours of its last planned run", () => {
+    const prices = Array(40).fill(5).with(0, 1).with(20, 3).with(30, 1);
+
+    const [plan] = planLoads(
+      buildInput({ prices, loads: [{ ...HEATER, deadlineHour: 10, offHours: 0 }] }),
+    );
+
+    expect(formatRuns([...plan.runs, ...plan.nextRuns])).toEqual(['0-1', '20-21']);
+  });
+
   it('moves a load of higher priority aside for an immediate run', () => {
     const loads = [HEATER, { ...CAR, runNowUntilHour: 1 }];
 

@@ -1,6 +1,9 @@
 import { HOUR_MS } from '../../src/clock.js';
 
-/** Times are hours since the epoch, so hour `n` has the price at index `n`. */
+/**
+ * Times are hours since the epoch, so hour `n` has the price at index `n`.
+ * A load with `offHours` is a water heater that had been off for that long at hour 0.
+ */
 export function buildInput({ prices, loads, nowHour = 0, maxKw = null, dueUntilHour = 0 }) {
   const entries = prices.map((price, hour) => [hour * HOUR_MS, price]);
   return {
@@ -18,6 +21,9 @@ export function buildInput({ prices, loads, nowHour = 0, maxKw = null, dueUntilH
         completedMs: hoursRun * HOUR_MS,
         deadlineMs: deadlineHour * HOUR_MS,
         nextDeadlineMs: (deadlineHour + 24) * HOUR_MS,
+        maxOffMs: load.offHours === undefined ? Infinity : 24 * HOUR_MS,
+        previousRunEndMs: -(load.offHours ?? 0) * HOUR_MS,
+        lastRunEndMs: -(load.offHours ?? 0) * HOUR_MS,
         runNowUntilMs: load.runNowUntilHour ? load.runNowUntilHour * HOUR_MS : null,
       };
     }),

@@ -20,6 +20,7 @@ const loadArbitrary = fc.record({
   loadKw: generateFraction(0.5, 11, 10),
   hoursNeeded: fc.integer({ min: 1, max: 12 }),
   hoursRun: generateFraction(0, 3, 4),
+  offHours: fc.oneof(fc.constant(undefined), generateFraction(0, 30, 4)),
   deadlineHour: generateFraction(1, 24, 4),
   runNowUntilHour: fc.oneof({ arbitrary: fc.constant(null), weight: 4 }, generateFraction(1, 6, 4)),
 });
@@ -107,6 +108,7 @@ describe('planner properties', () => {
       const loads = plans.map(({ load, runs, runNowUntilMs }) => ({
         ...load,
         runNowUntilMs,
+        lastRunEndMs: runs.findLast((run) => run.endMs <= nowMs)?.endMs ?? load.lastRunEndMs,
         completedMs: load.completedMs + getRunTime(runs, input.nowMs, nowMs),
       }));
 

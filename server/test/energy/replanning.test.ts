@@ -82,6 +82,18 @@ describe('replanning', () => {
     );
   });
 
+  it('gives a water heater one hour before it has been off for 24 hours', async () => {
+    const { home } = await startPricedHome();
+    const rule = await addRule(home, 'waterHeater');
+
+    await reportRun(home, rule, buildInterval('2027-01-10', '16:00', '20:00'));
+
+    expect((await getPlan(home)).loads[0].hourStarts).toEqual([
+      ...listHours(MONDAY, 17),
+      ...listHours(TUESDAY, 1, 2, 3),
+    ]);
+  });
+
   it('replans the run time that an unplugged car did not report', async () => {
     const { home } = await startPricedHome();
     await addRule(home, 'evCharger');

@@ -1,3 +1,4 @@
+import { getTotalDurationMs } from '../../calendar.js';
 import { roundNumber, sumBy } from '../../numbers.js';
 import { priceRuns } from './planCosts.js';
 import { planLoads, type Load, type LoadPlan, type PlannerInput } from './planner.js';
@@ -47,7 +48,7 @@ function evaluatePlans({ loads, priceByHour }: PlannerInput, plans: LoadPlan[]) 
   const totals = plans.map(({ load, runs, nextRuns, shortfallMs }) => {
     const countedRuns = load.deadlineMs < lastDeadlineMs ? [...runs, ...nextRuns] : runs;
     const { cost, unpricedMs } = priceRuns(countedRuns, load.loadKw, priceByHour);
-    const runMs = sumBy(countedRuns, (run) => run.endMs - run.startMs);
+    const runMs = getTotalDurationMs(countedRuns);
     return { load, cost, shortfallMs, runMs, pricedMs: runMs - unpricedMs };
   });
   return {

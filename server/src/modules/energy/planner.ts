@@ -1,5 +1,11 @@
 /** Plans all loads of a home together. It reads no clock and no database. */
-import { floorTime, getOverlapMs, listHourStarts, type Interval } from '../../calendar.js';
+import {
+  floorTime,
+  getOverlapMs,
+  getTotalDurationMs,
+  listHourStarts,
+  type Interval,
+} from '../../calendar.js';
 import { HOUR_MS } from '../../clock.js';
 import { getPriceStatus, type KnownPrices } from '../prices/service.js';
 import type { PlannedLoad } from './schemas.js';
@@ -22,6 +28,11 @@ export interface Load {
   deadlineMs: number;
   nextDeadlineMs: number;
   runNowUntilMs: number | null;
+  /** Infinity for a load that may stay off indefinitely. */
+  maxOffMs: number;
+  /** The end of the last reported run that started before this period. */
+  previousRunEndMs?: number;
+  lastRunEndMs?: number;
 }
 
 export interface PlannerInput extends KnownPrices {
@@ -46,40 +57,58 @@ interface PlannerState {
   strategy: Demand['strategy'];
 }
 
+interface Period extends Interval {
+  completedMs: number;
+  previousRunEndMs: number | undefined;
+}
+
 function planPeriod(
   { input, timeline, strategy }: PlannerState,
-  { ruleId, loadKw }: Load,
-  period: Interval & { durationMs: number },
+  load: Load,
+  period: Period,
   runNow: Interval,
 ) {
   const hourStarts = listHourStarts({ ...period, startMs: floorTime(period.startMs, HOUR_MS) });
   const status = PLAN_STATUS_BY_PRICE_STATUS[getPriceStatus(input, hourStarts)];
-  const allocation = timeline.allocateDemand({
-    ruleId,
-    loadKw,
-    startMs: Math.max(period.startMs, runNow.endMs),
-    endMs: period.endMs,
-    durationMs: period.durationMs - getOverlapMs(period, runNow),
-    strategy: status === 'pricesMissing' ? 'earliest' : strategy,
-  });
-  return { ...allocation, status };
+  const coveredMs = period.completedMs + getOverlapMs(period, runNow);
+  const allocateTime = (durationMs: number, endMs: number) =>
+    timeline.allocateDemand({
+      ruleId: load.ruleId,
+      loadKw: load.loadKw,
+      startMs: Math.max(period.startMs, runNow.endMs),
+      endMs,
+      durationMs,
+      strategy: status === 'pricesMissing' ? 'earliest' : strategy,
+    });
+
+  // One hour runs before `maxOffMs` elapses, when the hub would start the load at any price.
+  const offLimitMs = (period.previousRunEndMs ?? Infinity) + load.maxOffMs;
+  const earlyRuns =
+    offLimitMs < period.endMs ? allocateTime(HOUR_MS - coveredMs, offLimitMs).runs : [];
+  const remainingMs = load.neededMs - coveredMs - getTotalDurationMs(earlyRuns);
+  const allocation = allocateTime(remainingMs, period.endMs);
+  const runs = [...earlyRuns, ...allocation.runs].sort(
+    (first, second) => first.startMs - second.startMs,
+  );
+  return { ...allocation, runs, status };
 }
 
 function planLoad(state: PlannerState, load: Load, immediateRuns: Interval[]): LoadPlan {
   const { nowMs } = state.input;
-  const { neededMs, completedMs, deadlineMs, nextDeadlineMs } = load;
+  const { completedMs, previousRunEndMs, deadlineMs, nextDeadlineMs } = load;
   const runNowUntilMs = immediateRuns.at(-1)?.endMs ?? null;
   const runNow = { startMs: nowMs, endMs: runNowUntilMs ?? nowMs };
-  const period = { startMs: nowMs, endMs: deadlineMs, durationMs: neededMs - completedMs };
-  const nextPeriod = { startMs: deadlineMs, endMs: nextDeadlineMs, durationMs: neededMs };
+  const period = { startMs: nowMs, endMs: deadlineMs, completedMs, previousRunEndMs };
   const periodPlan = planPeriod(state, load, period, runNow);
-  return {
-    ...periodPlan,
-    load,
-    runNowUntilMs,
-    runs: [...immediateRuns, ...periodPlan.runs],
-    nextRuns: planPeriod(state, load, nextPeriod, runNow).runs,
+  const runs = [...immediateRuns, ...periodPlan.runs];
+  const nextPeriod = {
+    startMs: deadlineMs,
+    endMs: nextDeadlineMs,
+    completedMs: 0,
+    previousRunEndMs: runs.at(-1)?.endMs ?? load.lastRunEndMs,
   };
+  const nextRuns = planPeriod(state, load, nextPeriod, runNow).runs;
+  return { ...periodPlan, load, runNowUntilMs, runs, nextRuns };
 }
 
 /** Loads under "Run now" reserve their time first; then each load chooses in priority order. */

@@ -1,5 +1,11 @@
 import { eq } from 'drizzle-orm';
-import { floorTime, getDayInterval, getLocalDay, getOverlapMs } from '../../calendar.js';
+import {
+  floorTime,
+  getDayInterval,
+  getLocalDay,
+  getOverlapMs,
+  type Interval,
+} from '../../calendar.js';
 import { DAY_MS, HOUR_MS, MINUTE_MS } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { sumBy } from '../../numbers.js';
@@ -11,32 +17,44 @@ import type { Load, PlannerInput } from './planner.js';
 import { getMaxKw, listRules, type RuleRow } from './queries.js';
 import { loadRuns } from './tables.js';
 
-async function createLoads(
-  { db }: Context,
-  home: Home,
-  rules: RuleRow[],
-  nowMs: number,
-): Promise<Load[]> {
-  if (rules.length === 0) return [];
-  const runs = await db.select().from(loadRuns).where(eq(loadRuns.homeId, home.id));
-  return rules.map(({ id, deviceId, loadKw, hoursNeeded, deadline, runNowUntil }) => {
-    const { previousDeadlineMs, ...deadlines } = resolveDeadlines(deadline, nowMs, home.timezone);
-    const period = { startMs: previousDeadlineMs, endMs: deadlines.deadlineMs };
-    const completedMs = sumBy(
-      runs.filter((run) => run.deviceId === deviceId),
-      (run) =>
-        getOverlapMs(period, { startMs: run.startedAt.getTime(), endMs: run.endedAt.getTime() }),
-    );
-    return {
-      ...deadlines,
-      ruleId: id,
-      deviceId,
-      loadKw,
-      neededMs: hoursNeeded * HOUR_MS,
-      completedMs: Math.round(completedMs / MINUTE_MS) * MINUTE_MS,
-      runNowUntilMs: runNowUntil?.getTime() ?? null,
-    };
-  });
+const MAX_WATER_HEATER_OFF_MS = DAY_MS;
+
+async function listReportedRuns({ db }: Context, homeId: string) {
+  const rows = await db
+    .select()
+    .from(loadRuns)
+    .where(eq(loadRuns.homeId, homeId))
+    .orderBy(loadRuns.startedAt);
+  return rows.map(({ deviceId, startedAt, endedAt }) => ({
+    deviceId,
+    startMs: startedAt.getTime(),
+    endMs: endedAt.getTime(),
+  }));
+}
+
+function roundToMinute(timeMs: number): number {
+  return Math.round(timeMs / MINUTE_MS) * MINUTE_MS;
+}
+
+function getRunEnd(run: Interval | undefined): number | undefined {
+  return run && roundToMinute(run.endMs);
+}
+
+function createLoad(rule: RuleRow, runs: Interval[], nowMs: number, timezone: string): Load {
+  const { previousDeadlineMs, ...deadlines } = resolveDeadlines(rule.deadline, nowMs, timezone);
+  const period = { startMs: previousDeadlineMs, endMs: deadlines.deadlineMs };
+  return {
+    ...deadlines,
+    ruleId: rule.id,
+    deviceId: rule.deviceId,
+    loadKw: rule.loadKw,
+    neededMs: rule.hoursNeeded * HOUR_MS,
+    completedMs: roundToMinute(sumBy(runs, (run) => getOverlapMs(run, period))),
+    runNowUntilMs: rule.runNowUntil?.getTime() ?? null,
+    maxOffMs: rule.deviceType === 'waterHeater' ? MAX_WATER_HEATER_OFF_MS : Infinity,
+    previousRunEndMs: getRunEnd(runs.findLast((run) => run.startMs < period.startMs)),
+    lastRunEndMs: getRunEnd(runs.at(-1)),
+  };
 }
 
 export async function loadPlannerInput(
@@ -51,6 +69,10 @@ export async function loadPlannerInput(
   const prices = await loadKnownPrices(context, home, priceInterval);
   const maxKw = await getMaxKw(context, home.id);
   const enabledRules = (await listRules(context, home.id)).filter((rule) => rule.enabled);
-  const loads = await createLoads(context, home, enabledRules, nowMs);
+  const reportedRuns = enabledRules.length > 0 ? await listReportedRuns(context, home.id) : [];
+  const loads = enabledRules.map((rule) => {
+    const runs = reportedRuns.filter((run) => run.deviceId === rule.deviceId);
+    return createLoad(rule, runs, nowMs, home.timezone);
+  });
   return { ...prices, nowMs, maxKw, loads };
 }

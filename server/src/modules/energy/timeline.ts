@@ -15,7 +15,7 @@ export interface Demand extends Interval {
 }
 
 export interface Allocation {
-  /** In time order. Each lies within one clock hour. */
+  /** Each lies within one clock hour. */
   runs: Interval[];
   shortfallMs: number;
   displacedByRuleIds: string[];
@@ -63,7 +63,7 @@ export class Timeline {
       }
     }
     return {
-      runs: runs.sort((first, second) => first.startMs - second.startMs),
+      runs,
       shortfallMs: remainingMs > RUN_TIME_TOLERANCE_MS ? remainingMs : 0,
       displacedByRuleIds: [...blockingRuleIds],
     };
@@ -88,7 +88,7 @@ export class Timeline {
 
   /** The sort is stable, so the earlier of two equal prices comes first. */
   private rankSlots(demand: Demand): Slot[] {
-    const slots = this.selectSlots(demand);
+    const slots = this.selectSlots(demand).filter((slot) => !slot.ruleIds.includes(demand.ruleId));
     if (demand.strategy === 'earliest') return slots;
     return slots.sort((first, second) => first.price - second.price);
   }
