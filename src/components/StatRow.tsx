@@ -8,7 +8,7 @@ interface Props {
 
 export function StatRow({ stats }: Props) {
   return (
-    <View className="flex-row flex-wrap gap-2">
+    <View className="flex-row flex-wrap gap-x-3 gap-y-2">
       {stats.map(({ value, label, color }) => (
         <View key={label} accessible className="min-w-[27%] max-w-full grow">
           <AppText variant="title" color={color} numberOfLines={1}>

@@ -33,12 +33,12 @@ export function HeatingPanel({ device }: { device: DeviceOfType<'thermostat' | '
   const { requestedSetpoint, requestSetpoint, isDisabled } = useDebouncedSetpoint(device.id);
   const { setpoint, current, heating } = device.state;
 
-  const badge =
-    requestedSetpoint === undefined ? (
-      heating && <Badge label={t('devices.heating.active')} tone="warning" />
-    ) : (
-      <Badge label={t('devices.heating.pending')} />
-    );
+  function renderBadge() {
+    if (requestedSetpoint !== undefined) return <Badge label={t('devices.heating.pending')} />;
+    if (isDisabled || !device.online) return <Badge label={t('devices.detail.lastReported')} />;
+    return heating && <Badge label={t('devices.heating.active')} tone="warning" />;
+  }
+
   const caption =
     current === null
       ? t('devices.heating.unknown')
@@ -48,7 +48,7 @@ export function HeatingPanel({ device }: { device: DeviceOfType<'thermostat' | '
     <SetpointDial
       value={requestedSetpoint ?? setpoint}
       range={getSetpointRange(device)}
-      badge={badge}
+      badge={renderBadge()}
       caption={caption}
       onChange={requestSetpoint}
       isDisabled={isDisabled}

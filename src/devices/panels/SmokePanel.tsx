@@ -15,16 +15,15 @@ export function SmokePanel({ device }: { device: DeviceOfType<'smoke'> }) {
   const { formatDayAndTime } = useFormatters();
   const canControl = useCanControl();
   const startTest = useStartDeviceTest();
-  const [windowEndsAt, setWindowEndsAt] = useState<number | null>(null);
-  const remainingMs = useRemainingMs(windowEndsAt);
+  const [requestedAtMs, setRequestedAtMs] = useState(0);
+  // Counted from the request, so that the countdown never outlasts the hub's window.
+  const windowEndsAtMs = requestedAtMs + DURATIONS_MS.detectorTestWindow;
+  const remainingMs = useRemainingMs(startTest.isSuccess ? windowEndsAtMs : null);
+  const hasResponded = !!device.lastTest && Date.parse(device.lastTest.at) >= requestedAtMs;
 
   function openTestWindow() {
-    // Counted from the request, so that the countdown never outlasts the hub's window.
-    const endsAt = getCurrentTime().getTime() + DURATIONS_MS.detectorTestWindow;
-    startTest.mutate(device.id, {
-      onSuccess: () => setWindowEndsAt(endsAt),
-      onError: showErrorToast,
-    });
+    setRequestedAtMs(getCurrentTime().getTime());
+    startTest.mutate(device.id, { onError: showErrorToast });
   }
 
   return (
@@ -32,8 +31,8 @@ export function SmokePanel({ device }: { device: DeviceOfType<'smoke'> }) {
       {!device.capabilities.hasSiren && <NoSirenNotice />}
       {remainingMs > 0 ? (
         <Notice
-          icon="timer"
-          title={t('devices.smoke.pressButton')}
+          tone={hasResponded ? 'success' : 'primary'}
+          title={t(hasResponded ? 'devices.smoke.responded' : 'devices.smoke.pressButton')}
           message={t('devices.smoke.testWindow', { countdown: formatCountdown(remainingMs) })}
         />
       ) : (

@@ -217,6 +217,7 @@ export const devices = {
   smoke: {
     test: 'Test detector',
     pressButton: 'Press the detector’s test button now',
+    responded: 'The hub heard the detector',
     testWindow:
       'For the next {{countdown}} it counts as a test. Smoke that lasts over 30 seconds still raises the alarm.',
     lastTested: 'Last tested {{time}}',

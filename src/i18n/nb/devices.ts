@@ -214,6 +214,7 @@ export const devices: Translations['devices'] = {
   smoke: {
     test: 'Test røykvarsleren',
     pressButton: 'Trykk på testknappen på varsleren nå',
+    responded: 'Huben hørte røykvarsleren',
     testWindow:
       'De neste {{countdown}} regnes som en test. Røyk som varer over 30 sekunder, utløser likevel alarmen.',
     lastTested: 'Sist testet {{time}}',

@@ -1,4 +1,5 @@
-import { useForm } from 'react-hook-form';
+import { useEffect } from 'react';
+import { useForm, type UseFormReturn } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/api/connection';
 import type { Automation } from '@/api/schema';
@@ -16,7 +17,11 @@ import { HubNotice } from '@/devices/HubNotice';
 import { useAppNavigation } from '@/navigation/stack';
 import { useFormatters } from '@/utils/useFormatters';
 import { ActionsField } from './ActionsField';
-import { createFormValues, type AutomationDefinition } from './automationForm';
+import {
+  createFormValues,
+  type AutomationDefinition,
+  type AutomationValues,
+} from './automationForm';
 import { AutomationPreview } from './AutomationPreview';
 import { DeleteAutomationRow } from './DeleteAutomationRow';
 import { LastRun } from './LastRun';
@@ -27,6 +32,26 @@ interface Props {
   automation?: Automation;
   /** The initial values of a new automation. */
   template?: AutomationDefinition;
+}
+
+/** Save is in the header, so the field at fault can be scrolled out of view. */
+function useErrorSummary({
+  formState: { errors },
+  subscribe,
+  clearErrors,
+}: UseFormReturn<AutomationValues>) {
+  const { t } = useTranslation();
+  // Any edit can resolve a refusal of the whole rule, such as a loop.
+  useEffect(
+    () =>
+      subscribe({
+        formState: { values: true },
+        callback: ({ type }) => type === 'change' && clearErrors('root'),
+      }),
+    [subscribe, clearErrors],
+  );
+  if (Object.keys(errors).length === 0) return undefined;
+  return errors.root?.message ?? t('automations.errors.summary');
 }
 
 export function AutomationEditor({ automation, template }: Props) {
@@ -62,16 +87,14 @@ export function AutomationEditor({ automation, template }: Props) {
     isDisabled: !isOnline,
     onPress: submitForm,
   };
-  // Save is in the header, so the field at fault can be scrolled out of view.
-  const hasErrors = Object.keys(formState.errors).length > 0;
-  const errorSummary = formState.errors.root?.message ?? t('automations.errors.summary');
+  const errorSummary = useErrorSummary(form);
   const editorTitle = t(automation ? 'automations.edit' : 'automations.new');
 
   return (
     <Screen
       title={isReadOnly ? t('automations.view') : editorTitle}
       headerAction={isReadOnly ? undefined : saveAction}
-      footer={hasErrors && <Notice tone="danger" message={errorSummary} />}
+      footer={errorSummary && <Notice tone="danger" message={errorSummary} />}
     >
       <HubNotice />
       {isReadOnly && <Notice tone="neutral" message={t('common.adminOnly')} />}

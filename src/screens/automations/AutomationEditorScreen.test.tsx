@@ -135,6 +135,15 @@ describe('AutomationEditorScreen', () => {
     expect(screen.getByText(/Quiet, Fresh/)).toBeOnTheScreen();
   });
 
+  it('clears a refusal when the rule is edited', async () => {
+    await renderEditor({ createAutomation: buildProblem('automationLoop', { names: ['Quiet'] }) });
+    await pressButton('Save');
+
+    await chooseTrigger('Good night');
+
+    expect(screen.queryByText(/Quiet/)).not.toBeOnTheScreen();
+  });
+
   it('names the device that fails in a trial run', async () => {
     const result = { deviceId: light.id, status: 'failed', reason: 'deviceOffline' } as const;
     await renderEditor({ runActions: { results: [result] } });

@@ -6,6 +6,7 @@ import { AppText, IconTile, Screen } from '@/components';
 import { getDeviceTypeLabel, getPresentation, summarizeDevice } from '@/devices/deviceTypes';
 import { RemovedDeviceScreen } from '@/devices/RemovedDeviceScreen';
 import { isLoadType } from '@/devices/typeGuards';
+import { MovingValveIcon } from '@/devices/valve/MovingValveIcon';
 import type { ScreenProps } from '@/navigation/stack';
 import { joinDetails } from '@/utils/text';
 import { useFormatters } from '@/utils/useFormatters';
@@ -18,9 +19,14 @@ function DeviceHeadline({ device }: { device: Device }) {
   const { t } = useTranslation();
   const isCurrent = useCanControl() && device.online;
   const { icon, text, tone, isActive } = summarizeDevice(device, useFormatters());
+  const isMoving = isCurrent && device.type === 'valve' && device.state.position === 'moving';
   return (
     <View className="items-center py-3">
-      <IconTile icon={icon} size="huge" tone={tone} isFilled={isActive} />
+      {isMoving ? (
+        <MovingValveIcon size="huge" />
+      ) : (
+        <IconTile icon={icon} size="huge" tone={tone} isFilled={isActive} />
+      )}
       <AppText
         variant="banner"
         color={tone === 'danger' ? 'danger' : 'text'}

@@ -17,7 +17,6 @@ import {
   useDiscardGuard,
   useFormSubmit,
 } from '@/components';
-import { listOfferedTypes } from '@/devices/candidates';
 import { getDeviceIcon, getDeviceTypeLabel } from '@/devices/deviceTypes';
 import { HubNotice } from '@/devices/HubNotice';
 import { NoSirenNotice } from '@/devices/NoSirenNotice';
@@ -59,7 +58,7 @@ export function AddDeviceScreen({ route, navigation }: ScreenProps<'AddDevice'>)
   });
   const { control } = form;
   const type = useWatch({ control, name: 'type' });
-  const typeOptions = listOfferedTypes(offer).map(createTypeOption);
+  const typeOptions = offer.supportedTypes.map(createTypeOption);
   const defaultName = getDeviceTypeLabel(type);
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 

@@ -9,22 +9,19 @@ export function usePairingSession(initialType: DeviceType | undefined) {
   const startRequest = useStartPairing();
   const stopRequest = useStopPairing();
   const candidatesQuery = useDeviceCandidates();
-  const [endsAt, setEndsAt] = useState<number | null>(null);
-  const remainingMs = useRemainingMs(endsAt);
+  const [requestedAtMs, setRequestedAtMs] = useState(0);
   const { variables, data: session, error } = startRequest;
+  const remainingMs = useRemainingMs(session ? requestedAtMs + session.durationMs : null);
 
   function startPairing(type: DeviceType) {
-    startRequest.mutate(
-      { type },
-      { onSuccess: ({ durationMs }) => setEndsAt(getCurrentTime().getTime() + durationMs) },
-    );
+    setRequestedAtMs(getCurrentTime().getTime());
+    startRequest.mutate({ type });
   }
 
   function stopPairing() {
     // A failure is not shown, because the window also closes by itself.
     if (startRequest.isPending || remainingMs > 0) stopRequest.mutate();
     startRequest.reset();
-    setEndsAt(null);
   }
 
   const startInitialPairing = useEffectEvent(() => initialType && startPairing(initialType));
