@@ -11,6 +11,7 @@ import { energyScreens } from './areas/energy';
 import { peopleScreens } from './areas/people';
 import { safetyScreens } from './areas/safety';
 import { HomeProvider } from './HomeProvider';
+import { wrapStackScreen } from './ScreenErrorBoundary';
 import { Stack, type ScreenProps } from './stack';
 
 export function HomeNavigator({ route }: ScreenProps<'Home'>) {
@@ -21,7 +22,7 @@ export function HomeNavigator({ route }: ScreenProps<'Home'>) {
 
   return (
     <HomeProvider homeId={homeId}>
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={wrapStackScreen} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="Dashboard" component={DashboardScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="HomeSettings" component={HomeSettingsScreen} />

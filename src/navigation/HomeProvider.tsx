@@ -1,4 +1,4 @@
-import { useIsFocused } from '@react-navigation/native';
+import { useIsFocused, useNavigation } from '@react-navigation/native';
 import { useQuery, useQueryClient } from '@tanstack/react-query';
 import { useEffect, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
@@ -20,13 +20,15 @@ function LostAccessRedirect({ homeId }: Props) {
   const { t } = useTranslation();
   const { resetToHomeList } = useHomeNavigation();
   const queryClient = useQueryClient();
+  const navigation = useNavigation();
   const isFocused = useIsFocused();
 
   useEffect(() => {
     if (!isFocused) return;
     showToast(t('homes.accessLost'), 'primary');
-    resetToHomeList();
-  }, [isFocused, resetToHomeList, t]);
+    if (navigation.canGoBack()) navigation.goBack();
+    else resetToHomeList();
+  }, [isFocused, navigation, resetToHomeList, t]);
 
   // On unmount, because an observed query would be fetched again.
   useEffect(

@@ -11,6 +11,7 @@ import { useServices } from '@/services/useServices';
 import { managerScreens } from './areas/people';
 import { HomeNavigator } from './HomeNavigator';
 import type { InitialRoute } from './initialRoute';
+import { wrapStackScreen } from './ScreenErrorBoundary';
 import { Stack } from './stack';
 import { useHomeNavigation } from './useHomeNavigation';
 import { useNavigationTheme } from './useNavigationTheme';
@@ -38,7 +39,7 @@ export function RootNavigator({ initialRoute }: Props) {
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={wrapStackScreen} screenOptions={{ headerShown: false }}>
         <Stack.Screen name="HomeList" component={HomeListScreen} />
         <Stack.Screen name="Home" component={HomeNavigator} />
         <Stack.Screen name="AddHub" component={AddHubScreen} />

@@ -1,6 +1,7 @@
 import { createBottomTabNavigator } from '@react-navigation/bottom-tabs';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { wrapTabScreen } from '@/navigation/ScreenErrorBoundary';
 import type { DashboardTabParamList } from '@/navigation/stack';
 import { ClimateTab } from '../climate/ClimateTab';
 import { DevicesTab } from '../devices/DevicesTab';
@@ -17,6 +18,7 @@ export function DashboardScreen() {
     <View className="flex-1">
       <DashboardHeader />
       <Tabs.Navigator
+        screenLayout={wrapTabScreen}
         tabBar={(props) => <DashboardTabBar {...props} />}
         screenOptions={{ headerShown: false, tabBarPosition: 'top' }}
       >
