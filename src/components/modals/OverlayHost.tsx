@@ -11,20 +11,22 @@ import { currentToast } from './toast';
 
 const TOAST_DURATION_MS = 3500;
 const ERROR_TOAST_DURATION_MS = 8000;
-const HEADER_CLEARANCE = 66;
+/** The top offset clears the stack header. */
+const EDGE_OFFSETS = { top: 66, bottom: 20 };
 
 const mountedHostIds = createStore<string[]>([]);
 
-/** At the top of the screen, where the keyboard cannot cover it. */
-function FloatingNotice({
-  isInteractive,
-  children,
-}: PropsWithChildren<{ isInteractive?: boolean }>) {
-  const insets = useSafeAreaInsets();
+interface FloatingNoticeProps extends PropsWithChildren {
+  edge: 'top' | 'bottom';
+  isInteractive?: boolean;
+}
+
+function FloatingNotice({ edge, isInteractive, children }: FloatingNoticeProps) {
+  const offset = useSafeAreaInsets()[edge] + EDGE_OFFSETS[edge];
   return (
     <View
       className="absolute inset-x-5 rounded-card bg-background shadow-lg"
-      style={{ top: insets.top + HEADER_CLEARANCE, pointerEvents: isInteractive ? 'auto' : 'none' }}
+      style={{ [edge]: offset, pointerEvents: isInteractive ? 'auto' : 'none' }}
     >
       {children}
     </View>
@@ -41,9 +43,10 @@ function Toast() {
     return () => clearTimeout(timer);
   }, [toast]);
 
+  // A failure goes at the top, where the keyboard cannot cover it.
   return (
     toast && (
-      <FloatingNotice>
+      <FloatingNotice edge={toast.tone === 'success' ? 'bottom' : 'top'}>
         <Notice {...toast} />
       </FloatingNotice>
     )
@@ -55,7 +58,7 @@ function SlowRequestNotice() {
   const retries = useStore(slowRequestRetries);
   if (retries.length === 0) return null;
   return (
-    <FloatingNotice isInteractive>
+    <FloatingNotice edge="top" isInteractive>
       <Notice
         tone="warning"
         icon="hourglass"

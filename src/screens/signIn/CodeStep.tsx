@@ -1,6 +1,7 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
+import { hasProblemCode } from '@/api/errors';
 import { useVerifySignInCode } from '@/api/resources/account';
 import { useSession } from '@/api/session';
 import { Button, FieldFrame, TextButton } from '@/components';
@@ -22,10 +23,15 @@ export function CodeStep({ email, onChangeEmail }: Props) {
   const verification = useVerifySignInCode();
   const [code, setCode] = useState('');
 
+  function handleFailure(error: Error) {
+    playHaptic('error');
+    if (hasProblemCode(error, 'signInCodeInvalid')) setCode('');
+  }
+
   function verifyCode(completeCode: string) {
     verification.mutate(
       { email, code: completeCode },
-      { onSuccess: ({ token }) => storeToken(token), onError: () => playHaptic('error') },
+      { onSuccess: ({ token }) => storeToken(token), onError: handleFailure },
     );
   }
 

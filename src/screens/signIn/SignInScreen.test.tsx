@@ -82,6 +82,14 @@ describe('SignInScreen', () => {
     expect(screen.getByRole('alert')).toHaveTextContent(/That code no longer works/);
   });
 
+  it('empties the cells after a wrong code', async () => {
+    await submitEmail({ verifySignInCode: buildProblem('signInCodeInvalid') });
+
+    await fillField('Sign-in code', '000000');
+
+    expect(screen.getByLabelText('Sign-in code')).toHaveDisplayValue('');
+  });
+
   it('offers a new code after 30 s', async () => {
     const { api } = await submitEmail();
     expect(screen.getByText('Send again in 0:30')).toBeOnTheScreen();
