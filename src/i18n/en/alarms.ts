@@ -77,6 +77,7 @@ export const alarms = {
     failed: 'Valve did not close',
     overridden: 'Water turned back on',
     noValve: 'No valve to shut off the water',
+    unconfirmed: 'Shut-off not confirmed',
     closeByHand: 'Close the main stopcock by hand now.',
   },
   audiences: {
@@ -87,6 +88,7 @@ export const alarms = {
     alarmCentre: 'Alarm centre',
   },
   deliveries: {
+    loadFailed: 'Couldn’t load who has been notified.',
     accepted: '{{recipient}} notified',
     pending: '{{recipient}} not reached yet',
     failed: '{{recipient}} not reached',
@@ -144,6 +146,7 @@ export const alarms = {
   building: {
     title: 'Smoke in the building',
     ended: 'The building alarm has ended',
+    unconfirmed: 'Varde can’t tell right now whether it is over.',
     endedAdvice:
       'Varde is no longer passing on an alarm. If you still see or smell smoke, get out and call 110.',
     detected: 'Smoke detected in another home',

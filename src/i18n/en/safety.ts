@@ -42,6 +42,8 @@ export const safety = {
     unknown: 'Valve position unknown',
     lastKnown: { open: 'Last reported open', closed: 'Last reported closed' },
     unreported: 'Not reporting',
+    closedByLeak: 'Due to the leak',
+    closeFailed: 'Did not close',
     closesAt: 'Closes again at {{time}}',
     testing: 'Test in progress',
     unverified: 'Not verified',

@@ -74,6 +74,7 @@ export const alarms: Translations['alarms'] = {
     failed: 'Ventilen stengte ikke',
     overridden: 'Vannet ble åpnet igjen',
     noValve: 'Ingen ventil kan stenge vannet',
+    unconfirmed: 'Stengingen er ikke bekreftet',
     closeByHand: 'Steng hovedstoppekranen for hånd nå.',
   },
   audiences: {
@@ -84,6 +85,7 @@ export const alarms: Translations['alarms'] = {
     alarmCentre: 'Alarmsentralen',
   },
   deliveries: {
+    loadFailed: 'Kunne ikke hente hvem som er varslet.',
     accepted: '{{recipient}} er varslet',
     pending: '{{recipient}} er ikke nådd ennå',
     failed: '{{recipient}} ble ikke nådd',
@@ -140,6 +142,7 @@ export const alarms: Translations['alarms'] = {
   building: {
     title: 'Røyk i bygningen',
     ended: 'Alarmen i bygningen er over',
+    unconfirmed: 'Varde vet ikke akkurat nå om det er over.',
     endedAdvice:
       'Varde sender ikke lenger alarmen videre. Ser eller lukter du fortsatt røyk, må du gå ut og ringe 110.',
     detected: 'Røyk oppdaget i en annen bolig',

@@ -44,6 +44,8 @@ export const safety: Translations['safety'] = {
     unknown: 'Ukjent ventilstilling',
     lastKnown: { open: 'Sist meldt åpen', closed: 'Sist meldt stengt' },
     unreported: 'Svarer ikke',
+    closedByLeak: 'Etter lekkasjen',
+    closeFailed: 'Stengte ikke',
     closesAt: 'Stenger igjen kl. {{time}}',
     testing: 'Test pågår',
     unverified: 'Ikke kontrollert',

@@ -5,7 +5,7 @@ import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useHome } from '@/api/snapshot';
-import { AppText, Gradient, IconButton, OfflineNotice, type IconName } from '@/components';
+import { AppText, Badge, Gradient, IconButton, OfflineNotice, type IconName } from '@/components';
 import { useAppNavigation } from '@/navigation/stack';
 import type { GradientTone } from '@/theme/colors';
 import { AlarmEmblem } from './AlarmEmblem';
@@ -21,6 +21,7 @@ interface Props extends PropsWithChildren {
   isDense?: boolean;
   title: string;
   subtitle?: string;
+  badgeLabel?: string;
   /** Always pinned to the bottom. */
   actions: ReactNode;
   /** Pinned too when there is room. On a short screen or with large text they scroll. */
@@ -54,6 +55,7 @@ export function AlarmLayout({
   isDense,
   title,
   subtitle,
+  badgeLabel,
   actions,
   secondaryActions,
   children,
@@ -93,6 +95,11 @@ export function AlarmLayout({
             <AppText color="onGradient" className="max-w-full text-center">
               {subtitle}
             </AppText>
+          )}
+          {!!badgeLabel && (
+            <View className="pt-2">
+              <Badge tone="success" label={badgeLabel} />
+            </View>
           )}
         </View>
         <OfflineNotice />

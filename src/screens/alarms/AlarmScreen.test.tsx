@@ -55,6 +55,12 @@ describe('leak', () => {
     );
   });
 
+  it('asks for a manual shut-off when the hub goes offline before confirming', async () => {
+    await renderAlarm({ ...leak, shutoff: { status: 'closing', at: NOW } }, { hub: offlineHub });
+
+    expect(screen.getByText('Close the main stopcock by hand now.')).toBeOnTheScreen();
+  });
+
   it('acknowledges the displayed trigger while the hub is offline', async () => {
     const { api } = await renderAlarm(leak, { hub: offlineHub }, { acknowledgeAlarm: leak });
 
@@ -221,6 +227,14 @@ describe('BuildingAlarmScreen', () => {
     expect(api.getRequests('silenceBuildingAlarm')[0]?.body).toEqual({
       buildingAlarmId: buildingAlarm.id,
     });
+  });
+
+  it('does not conclude from a cached snapshot that the alarm has ended', async () => {
+    const { socket } = await renderScreen(BuildingAlarmScreen);
+
+    await socket.setOnline(false);
+
+    expect(screen.getByText('Smoke in the building')).toBeOnTheScreen();
   });
 
   it('still offers Call 110 after the alarm has ended', async () => {

@@ -1,9 +1,11 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/api/connection';
 import { FROST_THRESHOLD_C } from '@/api/constants';
 import { useAlarmDetail } from '@/api/resources/alarms';
 import type { Alarm, Delivery } from '@/api/schema';
 import { useDevice, useHomeSnapshot, useIsHomeLive } from '@/api/snapshot';
-import { AppText, QueryView, Screen } from '@/components';
+import { AppText, Notice, QueryView, Screen } from '@/components';
 import { HubNotice } from '@/devices/HubNotice';
 import type { ScreenProps } from '@/navigation/stack';
 import { joinDetails } from '@/utils/text';
@@ -47,7 +49,12 @@ function AlarmTimeline({ alarm, deliveries }: Props) {
   const isDeviceOnline = useDevice(alarm.deviceId)?.online ?? false;
   const isCauseObservable = isLive && (alarm.type === 'offline' || (isListening && isDeviceOnline));
   return (
-    <Timeline entries={listTimelineEntries({ alarm, deliveries, isCauseObservable }, formatters)} />
+    <Timeline
+      entries={listTimelineEntries(
+        { alarm, deliveries, isCauseObservable, isHubListening: isListening },
+        formatters,
+      )}
+    />
   );
 }
 
@@ -69,7 +76,7 @@ function OpenAlarmDetails({ alarm, deliveries }: Props) {
   );
 }
 
-function AlarmView({ alarm, deliveries }: Props) {
+function AlarmView({ alarm, deliveries, children }: PropsWithChildren<Props>) {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
   const isResolved = alarm.state === 'resolved';
@@ -93,6 +100,7 @@ function AlarmView({ alarm, deliveries }: Props) {
       isDense={alarm.type === 'smoke' || isResolved}
       title={title}
       subtitle={subtitle}
+      badgeLabel={isResolved ? t('alarms.states.resolved') : undefined}
       actions={<AlarmActions alarm={alarm} />}
       secondaryActions={<SecondaryAlarmActions alarm={alarm} />}
     >
@@ -102,6 +110,7 @@ function AlarmView({ alarm, deliveries }: Props) {
       ) : (
         <OpenAlarmDetails alarm={alarm} deliveries={deliveries} />
       )}
+      {children}
       <OtherAlarmLinks alarmId={alarm.id} />
     </AlarmLayout>
   );
@@ -110,6 +119,7 @@ function AlarmView({ alarm, deliveries }: Props) {
 export function AlarmScreen({ route }: ScreenProps<'Alarm'>) {
   const { t } = useTranslation();
   const { alarmId } = route.params;
+  const isOnline = useIsOnline();
   const detailQuery = useAlarmDetail(alarmId);
   // The snapshot has every open alarm, so those are shown without waiting for a request.
   const openAlarm = useHomeSnapshot(({ openAlarms }) =>
@@ -127,5 +137,15 @@ export function AlarmScreen({ route }: ScreenProps<'Alarm'>) {
     );
   }
   const deliveries = selectCurrentDeliveries(alarm, detailQuery.data?.deliveries ?? []);
-  return <AlarmView key={alarmId} alarm={alarm} deliveries={deliveries} />;
+  return (
+    <AlarmView key={alarmId} alarm={alarm} deliveries={deliveries}>
+      {isOnline && detailQuery.isError && (
+        <Notice
+          tone="neutral"
+          message={t('alarms.deliveries.loadFailed')}
+          action={{ label: t('common.retry'), onPress: () => detailQuery.refetch() }}
+        />
+      )}
+    </AlarmView>
+  );
 }

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { BuildingAlarm } from '@/api/schema';
-import { useHomeSnapshot } from '@/api/snapshot';
+import { useHomeSnapshot, useIsHomeLive } from '@/api/snapshot';
 import { AppText, Button, Icon } from '@/components';
 import { HubNotice } from '@/devices/HubNotice';
 import { joinDetails } from '@/utils/text';
@@ -19,7 +19,7 @@ const EVACUATION_STEPS = [
   { name: 'call', icon: 'call-outline' },
 ] as const;
 
-function OngoingBuildingAlarm({ buildingAlarm }: { buildingAlarm: BuildingAlarm }) {
+function OngoingBuildingAlarm({ buildingAlarm }: { buildingAlarm: BuildingAlarm | null }) {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
   const { isSounding, silenceAction } = useSilence([], buildingAlarm);
@@ -29,11 +29,15 @@ function OngoingBuildingAlarm({ buildingAlarm }: { buildingAlarm: BuildingAlarm 
       icon="business"
       isPulsing={isSounding}
       title={t('alarms.building.title')}
-      subtitle={joinDetails(buildingAlarm.associationName, formatTimestamp(buildingAlarm.raisedAt))}
+      subtitle={
+        buildingAlarm
+          ? joinDetails(buildingAlarm.associationName, formatTimestamp(buildingAlarm.raisedAt))
+          : t('alarms.building.unconfirmed')
+      }
       actions={
         <>
           <CallFireServiceButton variant="alarm" isLarge />
-          <Button {...silenceAction} icon="volume-mute" variant="alarmOutline" />
+          {buildingAlarm && <Button {...silenceAction} icon="volume-mute" variant="alarmOutline" />}
         </>
       }
       secondaryActions={<AlarmHint text={t('alarms.building.silenceHint')} />}
@@ -80,12 +84,10 @@ function EndedBuildingAlarm() {
 export function BuildingAlarmScreen() {
   const { t } = useTranslation();
   const buildingAlarm = useHomeSnapshot((snapshot) => snapshot.buildingAlarm);
-  useAnnouncement(t(`alarms.building.${buildingAlarm ? 'title' : 'ended'}`), {
+  // A notification can open this screen over a cached snapshot that predates the alarm.
+  const hasEnded = useIsHomeLive() && !buildingAlarm;
+  useAnnouncement(t(`alarms.building.${hasEnded ? 'ended' : 'title'}`), {
     includesInitialMessage: true,
   });
-  return buildingAlarm ? (
-    <OngoingBuildingAlarm buildingAlarm={buildingAlarm} />
-  ) : (
-    <EndedBuildingAlarm />
-  );
+  return hasEnded ? <EndedBuildingAlarm /> : <OngoingBuildingAlarm buildingAlarm={buildingAlarm} />;
 }

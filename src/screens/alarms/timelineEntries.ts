@@ -14,13 +14,18 @@ const SHUTOFF_STATUSES = {
   overridden: 'warning',
   failed: 'warning',
   noValve: 'warning',
+  unconfirmed: 'warning',
 } as const;
 
-function describeShutoff({ shutoff, resolvedAt }: Alarm): Step {
+const MANUAL_SHUTOFF_STATUSES = ['failed', 'noValve', 'unconfirmed'];
+
+function describeShutoff({ shutoff, resolvedAt }: Alarm, isHubListening: boolean): Step {
   if (!shutoff) return null;
-  const { status, at } = shutoff;
+  const { at } = shutoff;
+  const isOutcomeLost = shutoff.status === 'closing' && (!isHubListening || resolvedAt !== null);
+  const status = isOutcomeLost ? 'unconfirmed' : shutoff.status;
   const text = i18n.t(`alarms.shutoff.${status}`);
-  const needsManualShutoff = !resolvedAt && (status === 'failed' || status === 'noValve');
+  const needsManualShutoff = !resolvedAt && MANUAL_SHUTOFF_STATUSES.includes(status);
   return needsManualShutoff
     ? { status: 'critical', text, detail: i18n.t('alarms.shutoff.closeByHand'), at }
     : { status: SHUTOFF_STATUSES[status], text, at };
@@ -88,13 +93,14 @@ function sortSteps(steps: Step[]): Step[] {
 interface TimelineInput {
   alarm: Alarm;
   deliveries: Delivery[];
+  isHubListening: boolean;
   /** False when a report that the cause has cleared could not reach the app. */
   isCauseObservable: boolean;
 }
 
 /** What Varde did, followed by what has happened since. */
 export function listTimelineEntries(
-  { alarm, deliveries, isCauseObservable }: TimelineInput,
+  { alarm, deliveries, isHubListening, isCauseObservable }: TimelineInput,
   formatters: Formatters,
 ): TimelineEntry[] {
   const { formatIsoDay, formatTime, formatDayAndTime } = formatters;
@@ -114,7 +120,10 @@ export function listTimelineEntries(
     describeResolution(alarm),
   ];
   return [
-    ...createEntries([describeShutoff(alarm), describeRepetition(alarm, formatters)]),
+    ...createEntries([
+      describeShutoff(alarm, isHubListening),
+      describeRepetition(alarm, formatters),
+    ]),
     ...listDeliveryEntries(deliveries, formatInstant),
     ...createEntries(sortSteps(responses)),
   ];

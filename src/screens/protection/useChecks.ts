@@ -26,10 +26,11 @@ export function useChecks() {
   // State reports and presence events do not invalidate the checks.
   useEffect(() => void refetch(), [healthFingerprint, refetch]);
 
-  const checks: Check[] = [
-    { code: 'notificationsAllowed', isPassed: permission !== 'denied', deviceIds: [] },
-    ...(query.data?.items ?? []),
-  ];
+  const phoneChecks: Check[] =
+    permission === 'undetermined'
+      ? []
+      : [{ code: 'notificationsAllowed', isPassed: permission === 'granted', deviceIds: [] }];
+  const checks = [...phoneChecks, ...(query.data?.items ?? [])];
   return {
     query,
     gaps: checks.filter(({ isPassed }) => !isPassed),

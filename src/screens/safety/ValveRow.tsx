@@ -21,6 +21,7 @@ export function ValveRow({ valve, showsName }: Props) {
   const navigation = useAppNavigation();
   const homeState = useHomeSnapshot((snapshot) => ({
     status: snapshot.status,
+    shutoffStatus: snapshot.openAlarms.find(({ shutoff }) => shutoff)?.shutoff?.status,
     isHubListening: isHubListening(snapshot),
   }));
   const { position, detail, tone } = describeValve(valve, { ...homeState, formatters });

@@ -1,4 +1,4 @@
-import type { HomeSnapshot } from '@/api/schema';
+import type { HomeStatus, ShutoffStatus } from '@/api/schema';
 import type { DeviceOfType } from '@/api/snapshot';
 import { i18n } from '@/i18n';
 import type { Tone } from '@/theme/colors';
@@ -7,18 +7,26 @@ import type { Formatters } from '@/utils/useFormatters';
 type Valve = DeviceOfType<'valve'>;
 
 interface ValveContext {
-  status: HomeSnapshot['status'];
+  status: HomeStatus;
+  /** Of the latest open leak alarm. */
+  shutoffStatus: ShutoffStatus | undefined;
   isHubListening: boolean;
   formatters: Formatters;
 }
 
 function describeCondition(
   { state, polarity, lastTest }: Valve,
-  { status, formatters }: ValveContext,
+  { status, shutoffStatus, formatters }: ValveContext,
 ): { detail: string; tone?: Tone } {
   if (status.leakOverrideUntil && state.position === 'open') {
     const time = formatters.formatTime(status.leakOverrideUntil);
     return { detail: i18n.t('safety.valve.closesAt', { time }), tone: 'warning' };
+  }
+  if (shutoffStatus && state.position === 'closed') {
+    return { detail: i18n.t('safety.valve.closedByLeak') };
+  }
+  if (shutoffStatus === 'failed') {
+    return { detail: i18n.t('safety.valve.closeFailed'), tone: 'danger' };
   }
   if (status.isValveTestRunning) return { detail: i18n.t('safety.valve.testing') };
   if (lastTest && lastTest.outcome !== 'passed')
