@@ -1,6 +1,7 @@
 /** Draws the app, adaptive and notification icons from assets/logo.json. */
 import { chromium } from '@playwright/test';
 import logo from '../assets/logo.json' with { type: 'json' };
+import { findChromium } from '../dev/stack/prerequisites';
 
 /** `markScale` keeps the adaptive icon, which is also the splash image, inside Android's mask. */
 const ICONS = [
@@ -22,7 +23,7 @@ const stoneElements = logo.stones
   )
   .join('');
 
-const browser = await chromium.launch({ executablePath: process.env.CHROMIUM_PATH });
+const browser = await chromium.launch({ executablePath: findChromium() });
 for (const { name, size, markScale, flameColor, background = 'none' } of ICONS) {
   const page = await browser.newPage({ viewport: { width: size, height: size } });
   await page.setContent(`

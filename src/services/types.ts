@@ -20,7 +20,7 @@ export type NotificationPermission = 'granted' | 'denied' | 'undetermined';
 
 export interface NotificationService {
   getPermission(): Promise<NotificationPermission>;
-  /** Prompts only while the permission is undetermined. */
+  /** Prompts only while the system still allows asking. */
   requestPermission(): Promise<NotificationPermission>;
   displayMessage(message: PushMessage): Promise<void>;
   dismissMessages(): Promise<void>;
