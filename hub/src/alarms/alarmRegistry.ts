@@ -128,7 +128,7 @@ export class AlarmRegistry {
     if (isResolved && record?.triggerId === triggerId) {
       this.saveRecord({ ...record, triggerId: null });
     } else if (!isResolved && !record?.triggerId) {
-      // A replacement hub, or one that lost its database, inherits the home's open alarms.
+      // A hub that lost its database inherits the home's open alarms.
       this.saveCauseChange({
         alarmType,
         deviceId,

@@ -61,7 +61,7 @@ describe('leak interlock', () => {
     expect(outcome).toEqual(REFUSED);
   });
 
-  it('inherits an open leak alarm that another hub raised', async () => {
+  it('inherits an open leak alarm that it has no record of', async () => {
     const { harness, valve, sensor } = await startWaterHome();
     await harness.updateConfig({
       alarmTriggers: [

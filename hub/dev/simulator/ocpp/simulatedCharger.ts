@@ -162,7 +162,7 @@ export class SimulatedCharger {
         );
         return ACCEPTED;
       default:
-        throw createRPCError('NotImplemented');
+        throw createRPCError('NotImplemented') as Error;
     }
   }
 

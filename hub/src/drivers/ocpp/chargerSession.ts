@@ -76,7 +76,7 @@ export class ChargerSession {
     if (!response) {
       // Node cannot import ocpp-rpc's error classes by name from an ES module.
       const { createRPCError } = await import('ocpp-rpc');
-      throw createRPCError('NotImplemented');
+      throw createRPCError('NotImplemented') as Error;
     }
     const { status, transactionId } = this.connector;
     const isNewTransaction = transactionId !== null && transactionId !== this.record.transactionId;
