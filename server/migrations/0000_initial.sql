@@ -180,6 +180,7 @@ CREATE TABLE `energy_rules` (
 	`load_kw` double NOT NULL,
 	`priority` int NOT NULL,
 	`run_now_until` datetime(3),
+	`saved_at` datetime(3) NOT NULL,
 	CONSTRAINT `energy_rules_id` PRIMARY KEY(`id`),
 	CONSTRAINT `energy_rules_device` UNIQUE(`device_id`)
 );

@@ -65,7 +65,7 @@ export const energyModule: ServerModule = {
     getLivePower: async (context, { home }) => ({ power: await findLivePower(context, home.id) }),
   }),
   jobs: [deliverScheduleJob, refreshPricesJob, replanHomeJob],
-  recurringJobs: [priceTimerJob, replanTimerJob, defineRetentionJob(loadRuns.endedAt, 2 * DAY_MS)],
+  recurringJobs: [priceTimerJob, replanTimerJob, defineRetentionJob(loadRuns.endedAt, 3 * DAY_MS)],
   hubEvents: { loadRan: recordLoadRun },
   onLivePower: storeLivePower,
   onHubDetached: discardLivePower,

@@ -13,6 +13,10 @@ function roundCost(cost: number | null): number | null {
   return cost === null ? null : roundNumber(cost, 2);
 }
 
+function convertToHours(durationMs: number): number {
+  return roundNumber(durationMs / HOUR_MS, 2);
+}
+
 function formatRunNowUntil({ runNowUntilMs }: LoadPlan): string | null {
   return runNowUntilMs === null ? null : formatTimestamp(runNowUntilMs);
 }
@@ -26,8 +30,9 @@ function serializeLoadPlan(plan: LoadPlan, priceByHour: PriceByHour): PlannedLoa
     hourStarts: [...hourStarts].map(formatTimestamp),
     status,
     deadlineAt: formatTimestamp(load.deadlineMs),
-    hoursRun: roundNumber(load.completedMs / HOUR_MS, 2),
-    shortfallHours: roundNumber(shortfallMs / HOUR_MS, 2),
+    hoursRun: convertToHours(load.completedMs),
+    shortfallHours: convertToHours(shortfallMs),
+    missedHours: load.missedMs && convertToHours(load.missedMs),
     displacedByRuleIds,
     runNowUntil: formatRunNowUntil(plan),
     cost: roundCost(getPlanCost([plan], priceByHour)),

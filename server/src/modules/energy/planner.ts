@@ -25,6 +25,8 @@ export interface Load {
   neededMs: number;
   /** The run time since the previous deadline. */
   completedMs: number;
+  /** The run time that the previous period lacked. */
+  missedMs?: number;
   deadlineMs: number;
   nextDeadlineMs: number;
   runNowUntilMs: number | null;

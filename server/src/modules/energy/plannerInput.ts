@@ -16,6 +16,7 @@ import { resolveDeadlines } from './deadlines.js';
 import type { Load, PlannerInput } from './planner.js';
 import { getMaxKw, listRules, type RuleRow } from './queries.js';
 import { loadRuns } from './tables.js';
+import { RUN_TIME_TOLERANCE_MS } from './timeline.js';
 
 const MAX_WATER_HEATER_OFF_MS = DAY_MS;
 
@@ -40,6 +41,17 @@ function getRunEnd(run: Interval | undefined): number | undefined {
   return run && roundToMinute(run.endMs);
 }
 
+function sumRunTime(runs: Interval[], period: Interval): number {
+  return roundToMinute(sumBy(runs, (run) => getOverlapMs(run, period)));
+}
+
+function findMissedTime(rule: RuleRow, runs: Interval[], deadlineMs: number, timezone: string) {
+  if (rule.savedAt.getTime() >= deadlineMs) return undefined;
+  const startMs = resolveDeadlines(rule.deadline, deadlineMs - 1, timezone).previousDeadlineMs;
+  const missedMs = rule.hoursNeeded * HOUR_MS - sumRunTime(runs, { startMs, endMs: deadlineMs });
+  return missedMs > RUN_TIME_TOLERANCE_MS ? missedMs : undefined;
+}
+
 function createLoad(rule: RuleRow, runs: Interval[], nowMs: number, timezone: string): Load {
   const { previousDeadlineMs, ...deadlines } = resolveDeadlines(rule.deadline, nowMs, timezone);
   const period = { startMs: previousDeadlineMs, endMs: deadlines.deadlineMs };
@@ -49,7 +61,8 @@ function createLoad(rule: RuleRow, runs: Interval[], nowMs: number, timezone: st
     deviceId: rule.deviceId,
     loadKw: rule.loadKw,
     neededMs: rule.hoursNeeded * HOUR_MS,
-    completedMs: roundToMinute(sumBy(runs, (run) => getOverlapMs(run, period))),
+    completedMs: sumRunTime(runs, period),
+    missedMs: findMissedTime(rule, runs, previousDeadlineMs, timezone),
     runNowUntilMs: rule.runNowUntil?.getTime() ?? null,
     maxOffMs: rule.deviceType === 'waterHeater' ? MAX_WATER_HEATER_OFF_MS : Infinity,
     previousRunEndMs: getRunEnd(runs.findLast((run) => run.startMs < period.startMs)),

@@ -68,6 +68,7 @@ export function createRule(
       loadKw: input.loadKw ?? DEFAULT_LOAD_KW[device.deviceType],
       priority: index + 1,
       runNowUntil: null,
+      savedAt: transaction.clock.now(),
     };
     assertLoadsWithinLimit([rule], await getMaxKw(transaction, homeId));
     await transaction.db.insert(energyRules).values(rule);
@@ -85,7 +86,7 @@ export function updateRule(
 ): Promise<RuleRow> {
   return changeHome(context, homeId, async (transaction, home) => {
     const previousRule = await getRule(transaction, homeId, ruleId);
-    const rule = { ...previousRule, ...changes };
+    const rule = { ...previousRule, ...changes, savedAt: transaction.clock.now() };
     if (!rule.enabled) rule.runNowUntil = null;
     if (rule.enabled || rule.loadKw !== previousRule.loadKw) {
       assertLoadsWithinLimit([rule], await getMaxKw(transaction, homeId));

@@ -40,6 +40,12 @@ const PlannedLoadSchema = z
     deadlineAt: InstantSchema,
     hoursRun: z.number().describe('Run time since the previous deadline.'),
     shortfallHours: z.number(),
+    missedHours: z
+      .number()
+      .optional()
+      .describe(
+        'Run time that the load lacked at its previous deadline. Absent if none or unknown.',
+      ),
     displacedByRuleIds: z
       .array(IdSchema)
       .describe(

@@ -17,6 +17,8 @@ export const energyRules = mysqlTable('energy_rules', {
   loadKw: double().notNull(),
   priority: int().notNull(),
   runNowUntil: instantColumn(),
+  /** A deadline before this instant was under other terms, so it does not count as missed. */
+  savedAt: instantColumn().notNull(),
 });
 
 export const powerLimits = mysqlTable('power_limits', {
