@@ -6,25 +6,34 @@ import { expandedDeviceId } from './selection';
 
 const NETWORK_STATUS_LABELS = { joined: '', pairing: 'Waiting to pair', left: 'Left the network' };
 
+const STATE_LABELS = {
+  isOpen: 'Open',
+  isWet: 'Wet',
+  hasSmoke: 'Smoke',
+  isSounding: 'Sounding',
+  isLocked: 'Locked',
+  isJammed: 'Jammed',
+  isOn: 'On',
+};
+
+function describeDevice({ room, networkStatus, state }: SimulatedDevice): string {
+  const stateLabels = Object.entries(STATE_LABELS).map(([key, label]) => state[key] && label);
+  return [room, NETWORK_STATUS_LABELS[networkStatus], ...stateLabels].filter(Boolean).join(' · ');
+}
+
 interface Props {
   hubPath: string;
   device: SimulatedDevice;
 }
 
 export function DeviceCard({ hubPath, device }: Props) {
-  const { externalId, label, room, networkStatus, state, actions } = device;
+  const { externalId, label, actions } = device;
   const isExpanded = useStore(expandedDeviceId) === externalId;
-  const details = [
-    room,
-    NETWORK_STATUS_LABELS[networkStatus],
-    state.isSounding === true && 'Sounding',
-    ...actions.map((action) => action.kind === 'toggle' && action.value && action.label),
-  ];
   return (
     <CardList>
       <CardRow
         title={label}
-        subtitle={details.filter(Boolean).join(' · ')}
+        subtitle={describeDevice(device)}
         trailing={<Icon name={isExpanded ? 'chevron-up' : 'chevron-down'} />}
         onPress={() => expandedDeviceId.setState(isExpanded ? null : externalId)}
       />

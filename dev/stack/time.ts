@@ -1,10 +1,13 @@
 import { setTimeout } from 'node:timers/promises';
+import { tz } from '@date-fns/tz';
 
 export const SECOND_MS = 1000;
 export const MINUTE_MS = 60 * SECOND_MS;
 export const HOUR_MS = 60 * MINUTE_MS;
 export const DAY_MS = 24 * HOUR_MS;
 export const TIMEZONE = 'Europe/Oslo';
+/** The date-fns option that calculates in `TIMEZONE`. */
+export const IN_OSLO = { in: tz(TIMEZONE) };
 
 const POLL_INTERVAL_MS = 50;
 

@@ -2,7 +2,8 @@ import { parseISO, set, subDays } from 'date-fns';
 import express from 'express';
 import { PRICE_AREAS } from '../../../src/api/constants';
 import { startHttpServer } from '../network';
-import { IN_OSLO, listSamplePrices } from './samplePrices';
+import { IN_OSLO } from '../time';
+import { listSamplePrices } from './samplePrices';
 
 function getPublicationTime(day: string): number {
   return set(subDays(parseISO(day, IN_OSLO), 1), { hours: 13, minutes: 15 }).getTime();

@@ -1,10 +1,7 @@
-import { tz } from '@date-fns/tz';
 import { addDays, getHours, parseISO } from 'date-fns';
 import type { PriceArea } from '../../../src/api/schema';
-import { DAY_MS, formatInstant, HOUR_MS, TIMEZONE } from '../time';
+import { DAY_MS, formatInstant, HOUR_MS, IN_OSLO } from '../time';
 import sample from './sample.json';
-
-export const IN_OSLO = { in: tz(TIMEZONE) };
 
 /** The sample's hourly prices, shifted to `day` (yyyy-MM-dd), which has 23, 24 or 25 hours. */
 export function listSamplePrices(area: PriceArea, day: string) {

@@ -47,6 +47,11 @@ export class StackClock {
     }
   }
 
+  /** Does nothing if `time` has passed. */
+  advanceToTime(time: Date | number | string): Promise<void> {
+    return this.advanceTime(new Date(time).getTime() - this.getTime());
+  }
+
   async synchronizeProcesses(expectedRole: ProcessRole): Promise<void> {
     await Promise.all(
       [...this.rolesByProcess]

@@ -1,8 +1,7 @@
 /** Invented meter readings and room climate for the furnished home. */
 import { getHours } from 'date-fns';
 import type { Device, DeviceReport, MeterReading } from '../../../src/api/schema';
-import { IN_OSLO } from '../prices/samplePrices';
-import { DAY_MS, formatInstant, HOUR_MS } from '../time';
+import { DAY_MS, formatInstant, HOUR_MS, IN_OSLO } from '../time';
 
 const HOUSEHOLD_KWH_BY_HOUR = [
   0.7, 1.9, 2.1, 1.8, 1.2, 0.8, 1.5, 2.3, 1.4, 0.9, 0.8, 0.8, 0.9, 0.8, 0.9, 1.4, 2.6, 2.9, 2.1,

@@ -4,10 +4,10 @@ import path from 'node:path';
 import { format, subDays } from 'date-fns';
 import { io, type Socket } from 'socket.io-client';
 import type { Device, HubEvent, HubHandshake } from '../../../src/api/schema';
-import { IN_OSLO, listSamplePrices } from '../prices/samplePrices';
+import { listSamplePrices } from '../prices/samplePrices';
 import { runServerScript } from '../processes/serverCli';
 import type { Stack } from '../startStack';
-import { DAY_MS, formatInstant, HOUR_MS, MINUTE_MS } from '../time';
+import { DAY_MS, formatInstant, HOUR_MS, IN_OSLO, MINUTE_MS } from '../time';
 import type { Installation } from './installation';
 import { buildClimateReports, buildMeterReading } from './sampleHistory';
 
