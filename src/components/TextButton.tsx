@@ -6,6 +6,7 @@ import { Touchable, type Action } from './Touchable';
 interface Props extends Action {
   color?: ColorName;
   isLarge?: boolean;
+  accessibilityLabel?: string;
   className?: string;
 }
 
@@ -13,12 +14,13 @@ export function TextButton({
   label,
   color = 'link',
   isLarge,
+  accessibilityLabel = label,
   className = '',
   ...controlProps
 }: Props) {
   return (
     <Touchable
-      aria-label={label}
+      aria-label={accessibilityLabel}
       className={`min-h-11 min-w-11 items-center justify-center ${className}`}
       {...controlProps}
     >

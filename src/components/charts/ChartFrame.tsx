@@ -1,0 +1,80 @@
+import { useState, type ReactNode } from 'react';
+import { View } from 'react-native';
+
+import { AppText } from '../AppText';
+import { SelectionLayer, type ChartSelection } from './SelectionLayer';
+import { TimeAxis, type AxisTick } from './TimeAxis';
+import { PLOT_HEIGHT } from './useValueAxis';
+
+/** The padding that gifted-charts draws above its highest rule. */
+const PLOT_TOP = 10;
+const PLOT_BOTTOM = PLOT_TOP + PLOT_HEIGHT;
+
+export interface ChartProps extends ChartSelection {
+  ticks: AxisTick[];
+  /** Labels one column, such as the current hour. */
+  marker?: { index: number; label: string };
+}
+
+interface Props extends ChartProps {
+  itemCount: number;
+  axisWidth: number;
+  renderPlot: (plotWidth: number, itemWidth: number) => ReactNode;
+}
+
+export function ChartFrame({
+  ticks,
+  marker,
+  itemCount,
+  axisWidth,
+  renderPlot,
+  ...selection
+}: Props) {
+  const [width, setWidth] = useState(0);
+  const plotWidth = width - axisWidth;
+  const itemWidth = plotWidth / itemCount;
+  const getColumnCenter = (index: number) => axisWidth + (index + 0.5) * itemWidth;
+
+  return (
+    <View className="gap-1.5" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
+      <View aria-hidden className="pointer-events-none" style={{ height: PLOT_BOTTOM }}>
+        {plotWidth > 0 && (
+          <>
+            {[marker?.index, selection.selectedIndex].map(
+              (index, lineIndex) =>
+                typeof index === 'number' && (
+                  <View
+                    key={lineIndex}
+                    className="absolute bottom-0 top-1 w-px bg-text-muted"
+                    style={{ left: getColumnCenter(index) - 0.5 }}
+                  />
+                ),
+            )}
+            {renderPlot(plotWidth, itemWidth)}
+            {marker && (
+              <View
+                className="absolute -top-2 -ml-[19px] w-[38px] items-center rounded-full bg-text"
+                style={{ left: getColumnCenter(marker.index) }}
+              >
+                <AppText
+                  variant="caption"
+                  weight="medium"
+                  color="card"
+                  maxFontSizeMultiplier={1.15}
+                >
+                  {marker.label}
+                </AppText>
+              </View>
+            )}
+          </>
+        )}
+      </View>
+      <View style={{ marginLeft: axisWidth }}>
+        <TimeAxis ticks={ticks} />
+      </View>
+      <View className="absolute bottom-0 right-0 top-0" style={{ left: axisWidth }}>
+        <SelectionLayer {...selection} itemCount={itemCount} itemWidth={itemWidth} />
+      </View>
+    </View>
+  );
+}

@@ -1,0 +1,31 @@
+import { useColors } from '@/theme/useColors';
+import { useFormatters } from '@/utils/useFormatters';
+
+import type { ValueScale } from './valueScale';
+
+export const PLOT_HEIGHT = 108;
+const LABEL_CHARACTER_WIDTH = 7;
+const LABEL_GAP = 8;
+
+/** The gifted-charts props that bar and line charts share. */
+export function useValueAxis({ ticks, step, fractionDigits }: ValueScale) {
+  const colors = useColors();
+  const { formatNumber } = useFormatters();
+  const labels = ticks.map((tick) => formatNumber(tick, fractionDigits, fractionDigits));
+  const maxLabelLength = Math.max(...labels.map((label) => label.length));
+  return {
+    stepValue: step,
+    stepHeight: PLOT_HEIGHT / (ticks.length - 1),
+    yAxisLabelTexts: labels,
+    yAxisLabelWidth: maxLabelLength * LABEL_CHARACTER_WIDTH + LABEL_GAP,
+    yAxisTextStyle: { color: colors.textMuted, fontFamily: 'Poppins_400Regular', fontSize: 11 },
+    yAxisThickness: 0,
+    yAxisExtraHeight: 0,
+    xAxisColor: colors.border,
+    rulesColor: colors.border,
+    dashWidth: 2,
+    dashGap: 4,
+    endSpacing: 0,
+    disableScroll: true,
+  };
+}
