@@ -1,4 +1,6 @@
-import type { RequestBody } from '../client';
+import { useQuery } from '@tanstack/react-query';
+import { readResponse, type RequestBody } from '../client';
+import { useConnection, useSocket } from '../connection';
 import {
   useApiMutation,
   useApiQuery,
@@ -7,6 +9,7 @@ import {
   usePagedQuery,
 } from '../hooks';
 import { getAssociationKey, queryKeys } from '../queryKeys';
+import { useSession } from '../session';
 
 export function useAssociations() {
   return useApiQuery(queryKeys.associationList, (api) => api.GET('/associations'));
@@ -19,10 +22,28 @@ export function useCreateAssociation() {
   );
 }
 
+/** `isLive` is false while `data` is only the last known state, as of `dataUpdatedAt`. */
 export function useAssociation(id: string) {
-  return useApiQuery([...getAssociationKey(id), 'detail'], (api) =>
-    api.GET('/associations/{id}', { params: { path: { id } } }),
-  );
+  const { api } = useSession();
+  const { connection } = useSocket();
+  const currentConnectionId = useConnection((state) => state.id);
+  const query = useQuery({
+    queryKey: [...getAssociationKey(id), 'detail'],
+    async queryFn() {
+      const connectionId = connection.getState().id;
+      const association = await readResponse(
+        api.GET('/associations/{id}', { params: { path: { id } } }),
+      );
+      return { ...association, connectionId };
+    },
+    // `isStale` then means that a change event has arrived since the last fetch.
+    staleTime: Infinity,
+    refetchOnMount: 'always',
+  });
+  const isFromCurrentConnection =
+    currentConnectionId !== null && query.data?.connectionId === currentConnectionId;
+  const hasMissedChange = query.isStale && !query.isFetchedAfterMount;
+  return { query, isLive: isFromCurrentConnection && !hasMissedChange && !query.isError };
 }
 
 export function useDeleteAssociation(id: string) {
@@ -50,7 +71,7 @@ export function useAddManager(id: string) {
 }
 
 export function useRemoveManager(id: string) {
-  return useApiMutation([getAssociationKey(id)], (api, userId: string) =>
+  return useApiMutation([getAssociationKey(id), queryKeys.associationList], (api, userId: string) =>
     api.DELETE('/associations/{id}/managers/{userId}', { params: { path: { id, userId } } }),
   );
 }

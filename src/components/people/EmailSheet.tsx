@@ -1,0 +1,50 @@
+import { useForm } from 'react-hook-form';
+import { useTranslation } from 'react-i18next';
+import { AppText } from '../AppText';
+import { Button } from '../Button';
+import { FormError } from '../forms/FormError';
+import { TextField } from '../forms/TextField';
+import { useFormSubmit } from '../forms/useFormSubmit';
+import { BottomSheet } from '../modals/BottomSheet';
+import { showToast } from '../modals/toast';
+
+interface Props {
+  texts: { title: string; message: string; submit: string; done: string };
+  addPerson: (values: { email: string }) => Promise<unknown>;
+  onClose: () => void;
+}
+
+/** Asks for the email address of a new member or manager. */
+export function EmailSheet({ texts, addPerson, onClose }: Props) {
+  const { t } = useTranslation();
+  const form = useForm({ defaultValues: { email: '' } });
+  const { submitForm, isSubmitting } = useFormSubmit(
+    form,
+    async (values) => {
+      await addPerson(values);
+      onClose();
+      showToast(texts.done);
+    },
+    { fieldByProblemCode: { alreadyMember: 'email', alreadyManager: 'email' } },
+  );
+
+  return (
+    <BottomSheet title={texts.title} onClose={onClose} hasUnsavedChanges={form.formState.isDirty}>
+      <AppText color="textMuted">{texts.message}</AppText>
+      <TextField
+        control={form.control}
+        name="email"
+        label={t('household.person.email')}
+        inputMode="email"
+        autoCapitalize="none"
+        autoComplete="off"
+        autoCorrect={false}
+        autoFocus
+        returnKeyType="send"
+        onSubmitEditing={submitForm}
+      />
+      <FormError control={form.control} />
+      <Button label={texts.submit} isPending={isSubmitting} onPress={submitForm} />
+    </BottomSheet>
+  );
+}
