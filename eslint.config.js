@@ -68,6 +68,8 @@ module.exports = defineConfig([
       ...restrictImports(OTHER_PARTS, TEST_CODE, APP_CODE),
       // Playwright fixtures receive a callback named `use`.
       'react-hooks/rules-of-hooks': 'off',
+      // Playwright requires a fixture's first parameter to be an object pattern.
+      'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
   {
