@@ -1,0 +1,71 @@
+import { millisecondsInHour } from 'date-fns/constants';
+import type { ComponentProps } from 'react';
+
+import type { EnergyPlan } from '@/api/schema';
+import { CardList, CardRow } from '@/components';
+import { getDeviceIcon } from '@/devices/deviceTypes';
+import { i18n } from '@/i18n';
+import { useAppNavigation } from '@/navigation/stack';
+import { joinDetails } from '@/utils/text';
+import { useFormatters, type Formatters } from '@/utils/useFormatters';
+
+import { useItemsWithDevice } from '../loads';
+import { formatRun, formatRunTime, listRemainingRuns, type LoadPlan } from '../plannedRuns';
+import { CardNote } from '../CardNote';
+import { listLoadWarnings } from '../planNotes';
+import { usePlanTime } from '../usePlanTime';
+
+function describeNextRun(
+  loads: LoadPlan[],
+  nowMs: number,
+  formatters: Formatters,
+): ComponentProps<typeof CardRow> {
+  const [next] = loads
+    .flatMap((load) => listRemainingRuns(load, nowMs).map((run) => ({ load, run })))
+    .sort((first, second) => first.run.startMs - second.run.startMs);
+  if (!next) {
+    const state = loads.length > 0 ? 'none' : 'noRules';
+    return {
+      icon: 'timer',
+      title: i18n.t(`energy.nextRun.${state}.title`),
+      subtitle: i18n.t(`energy.nextRun.${state}.hint`),
+    };
+  }
+
+  const { device, deadlineAt, status } = next.load;
+  const remainingMs = listRemainingRuns(next.load, nowMs).reduce(
+    (sum, run) => sum + run.endMs - run.startMs,
+    0,
+  );
+  return {
+    icon: getDeviceIcon(device.type),
+    title: i18n.t('energy.nextRun.title', {
+      name: device.name,
+      time: formatRun(next.run, nowMs, formatters),
+    }),
+    subtitle: joinDetails(
+      i18n.t('energy.nextRun.readyBy', {
+        duration: formatRunTime(remainingMs / millisecondsInHour),
+        time: formatters.formatTime(deadlineAt),
+      }),
+      status === 'provisional' && i18n.t('energy.nextRun.provisional'),
+    ),
+  };
+}
+
+export function NextRunCard({ plan }: { plan: EnergyPlan }) {
+  const navigation = useAppNavigation();
+  const formatters = useFormatters();
+  const nowMs = usePlanTime();
+  const loads = useItemsWithDevice(plan.loads);
+  const [warning] = loads.flatMap((load) => listLoadWarnings(load, nowMs, formatters));
+  return (
+    <CardList>
+      <CardRow
+        {...describeNextRun(loads, nowMs, formatters)}
+        onPress={() => navigation.navigate('EnergyRules')}
+      />
+      {!!warning && <CardNote text={warning} isWarning className="py-2.5" />}
+    </CardList>
+  );
+}

@@ -1,0 +1,56 @@
+import type { Tariff, TariffInput } from '@/api/schema';
+import type { Formatters } from '@/utils/useFormatters';
+
+const DEFAULT_NIGHT = { nightStartHour: 22, nightEndHour: 6, isNightRateOnWeekends: true };
+const MAX_FRACTION_DIGITS = 6;
+
+/** Has the fields of every contract model, so that switching model loses no typed rate. */
+export type TariffValues = ReturnType<typeof createTariffValues>;
+
+export function createTariffValues(
+  { contract, gridFee, vatPercent }: Tariff,
+  { formatNumber }: Formatters,
+) {
+  const formatRate = (rate: number | undefined) =>
+    rate === undefined ? '' : formatNumber(rate, MAX_FRACTION_DIGITS);
+  const support = contract.model === 'spotWithSupport' ? contract : undefined;
+  return {
+    contract: {
+      model: contract.model,
+      thresholdPerKwh: formatRate(support?.thresholdPerKwh),
+      sharePercent: formatRate(support?.sharePercent),
+      pricePerKwh: formatRate(contract.model === 'fixed' ? contract.pricePerKwh : undefined),
+    },
+    hasGridFee: gridFee !== null,
+    gridFee: {
+      ...DEFAULT_NIGHT,
+      ...gridFee,
+      dayPerKwh: formatRate(gridFee?.dayPerKwh),
+      nightPerKwh: formatRate(gridFee?.nightPerKwh),
+    },
+    vatPercent: formatRate(vatPercent),
+  };
+}
+
+function createContractInput({
+  model,
+  thresholdPerKwh,
+  sharePercent,
+  pricePerKwh,
+}: TariffValues['contract']): TariffInput['contract'] {
+  if (model === 'spot') return { model };
+  return model === 'fixed' ? { model, pricePerKwh } : { model, thresholdPerKwh, sharePercent };
+}
+
+export function createTariffInput({
+  contract,
+  hasGridFee,
+  gridFee,
+  vatPercent,
+}: TariffValues): TariffInput {
+  return {
+    contract: createContractInput(contract),
+    gridFee: hasGridFee ? gridFee : null,
+    vatPercent,
+  };
+}
