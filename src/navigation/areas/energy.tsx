@@ -1,4 +1,8 @@
-import { PendingScreen } from '../PendingScreen';
+import { RoomClimateScreen } from '@/screens/climate/RoomClimateScreen';
+import { EnergyRulesScreen } from '@/screens/energy/rules/EnergyRulesScreen';
+import { RuleEditorScreen } from '@/screens/energy/rules/RuleEditorScreen';
+import { TariffScreen } from '@/screens/energy/tariff/TariffScreen';
+
 import { Stack } from '../stack';
 
 export type EnergyParamList = {
@@ -6,12 +10,14 @@ export type EnergyParamList = {
   /** Edits the rule of `deviceId`, or creates one when the load has none. */
   EnergyRuleEditor: { deviceId?: string } | undefined;
   Tariff: undefined;
+  RoomClimate: { roomId: string };
 };
 
 export const energyScreens = (
   <>
-    <Stack.Screen name="EnergyRules" component={PendingScreen} />
-    <Stack.Screen name="EnergyRuleEditor" component={PendingScreen} />
-    <Stack.Screen name="Tariff" component={PendingScreen} />
+    <Stack.Screen name="EnergyRules" component={EnergyRulesScreen} />
+    <Stack.Screen name="EnergyRuleEditor" component={RuleEditorScreen} />
+    <Stack.Screen name="Tariff" component={TariffScreen} />
+    <Stack.Screen name="RoomClimate" component={RoomClimateScreen} />
   </>
 );
