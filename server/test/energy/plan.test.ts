@@ -21,6 +21,7 @@ describe('energy plan', () => {
         ruleId: rule.id,
         deviceId: rule.deviceId,
         hourStarts: listHours(TUESDAY, 1, 2, 3, 4),
+        runIntervals: [buildInterval(TUESDAY, '01:00', '05:00')],
         status: 'planned',
         deadlineAt: getInstant(TUESDAY, '07:00'),
         hoursRun: 0,

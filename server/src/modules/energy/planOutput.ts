@@ -21,6 +21,23 @@ function formatRunNowUntil({ runNowUntilMs }: LoadPlan): string | null {
   return runNowUntilMs === null ? null : formatTimestamp(runNowUntilMs);
 }
 
+function mergeAdjacentRuns(runs: Interval[]): Interval[] {
+  const mergedRuns: Interval[] = [];
+  for (const run of runs) {
+    const previousRun = mergedRuns.at(-1);
+    if (previousRun?.endMs === run.startMs) previousRun.endMs = run.endMs;
+    else mergedRuns.push({ ...run });
+  }
+  return mergedRuns;
+}
+
+function serializeRuns(runs: Interval[]): PlannedLoad['runIntervals'] {
+  return mergeAdjacentRuns(runs).map((run) => ({
+    start: formatTimestamp(run.startMs),
+    end: formatTimestamp(run.endMs),
+  }));
+}
+
 function serializeLoadPlan(plan: LoadPlan, priceByHour: PriceByHour): PlannedLoad {
   const { load, runs, status, shortfallMs, displacedByRuleIds } = plan;
   const hourStarts = new Set(runs.map((run) => floorTime(run.startMs, HOUR_MS)));
@@ -28,6 +45,7 @@ function serializeLoadPlan(plan: LoadPlan, priceByHour: PriceByHour): PlannedLoa
     ruleId: load.ruleId,
     deviceId: load.deviceId,
     hourStarts: [...hourStarts].map(formatTimestamp),
+    runIntervals: serializeRuns(runs),
     status,
     deadlineAt: formatTimestamp(load.deadlineMs),
     hoursRun: convertToHours(load.completedMs),
@@ -52,16 +70,6 @@ export function createStoredPlan(
   };
 }
 
-function mergeAdjacentRuns(runs: Interval[]): Interval[] {
-  const mergedRuns: Interval[] = [];
-  for (const run of runs) {
-    const previousRun = mergedRuns.at(-1);
-    if (previousRun?.endMs === run.startMs) previousRun.endMs = run.endMs;
-    else mergedRuns.push({ ...run });
-  }
-  return mergedRuns;
-}
-
 export function createScheduleContent(
   { maxKw, priceByHour }: PlannerInput,
   plans: LoadPlan[],
@@ -75,10 +83,7 @@ export function createScheduleContent(
     loads: plans.map((plan) => ({
       deviceId: plan.load.deviceId,
       loadKw: plan.load.loadKw,
-      runIntervals: mergeAdjacentRuns([...plan.runs, ...plan.nextRuns]).map((run) => ({
-        start: formatTimestamp(run.startMs),
-        end: formatTimestamp(run.endMs),
-      })),
+      runIntervals: serializeRuns([...plan.runs, ...plan.nextRuns]),
       runNowUntil: formatRunNowUntil(plan),
       validUntil: formatTimestamp(plan.load.nextDeadlineMs),
     })),

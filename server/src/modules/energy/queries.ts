@@ -1,5 +1,6 @@
-import { eq, getTableColumns } from 'drizzle-orm';
+import { eq, getTableColumns, inArray } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { defineBatchedQuery } from '../../db/batchedQuery.js';
 import { requireFound } from '../../http/problemError.js';
 import type { DeviceType } from '../devices/schemas.js';
 import { devices } from '../devices/tables.js';
@@ -32,13 +33,18 @@ export async function getMaxKw({ db }: Context, homeId: string): Promise<number 
   return row?.maxKw ?? null;
 }
 
+const selectSchedules = defineBatchedQuery((db, homeIds) => {
+  const { homeId, schedule } = energyPlans;
+  return db
+    .select({ key: homeId, row: schedule })
+    .from(energyPlans)
+    .where(inArray(homeId, homeIds));
+});
+
 export async function findSchedule(
-  { db }: Context,
+  context: Context,
   homeId: string,
 ): Promise<EnergySchedule | undefined> {
-  const [row] = await db
-    .select({ schedule: energyPlans.schedule })
-    .from(energyPlans)
-    .where(eq(energyPlans.homeId, homeId));
-  return row?.schedule;
+  const [schedule] = await selectSchedules(context, homeId);
+  return schedule;
 }

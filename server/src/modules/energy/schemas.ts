@@ -31,11 +31,14 @@ export const EnergyRuleInputSchema = z.object({
 });
 export type EnergyRuleInput = z.infer<typeof EnergyRuleInputSchema>;
 
+const RunIntervalsSchema = z.array(z.object({ start: InstantSchema, end: InstantSchema }));
+
 const PlannedLoadSchema = z
   .object({
     ruleId: IdSchema,
     deviceId: IdSchema,
-    hourStarts: z.array(InstantSchema),
+    hourStarts: z.array(InstantSchema).describe('Every clock hour that a run touches.'),
+    runIntervals: RunIntervalsSchema,
     status: z.enum(['planned', 'provisional', 'pricesMissing']),
     deadlineAt: InstantSchema,
     hoursRun: z.number().describe('Run time since the previous deadline.'),
@@ -133,7 +136,7 @@ export const EnergyScheduleSchema = z
         z.object({
           deviceId: IdSchema,
           loadKw: z.number(),
-          runIntervals: z.array(z.object({ start: InstantSchema, end: InstantSchema })),
+          runIntervals: RunIntervalsSchema,
           runNowUntil: InstantSchema.nullable().describe('A new value ends a manual hold.'),
           validUntil: InstantSchema.describe('After this the load returns to normal operation.'),
         }),
