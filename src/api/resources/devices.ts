@@ -1,9 +1,12 @@
 import type { RequestBody } from '../client';
 import { useHomeMutation, useHomeQuery, type QueryOptions } from '../hooks';
 
+/** `requestedAtMs` is not sent. It stays in the mutation's `variables` as the window's start. */
 export function useStartPairing() {
-  return useHomeMutation(['candidates'], (api, id, body: RequestBody<'startPairing'>) =>
-    api.POST('/homes/{id}/pairing', { params: { path: { id } }, body }),
+  return useHomeMutation(
+    ['candidates'],
+    (api, id, { type }: RequestBody<'startPairing'> & { requestedAtMs: number }) =>
+      api.POST('/homes/{id}/pairing', { params: { path: { id } }, body: { type } }),
   );
 }
 

@@ -1,4 +1,4 @@
-import { useEffect, useEffectEvent, useState } from 'react';
+import { useEffect, useEffectEvent } from 'react';
 import { useDeviceCandidates, useStartPairing, useStopPairing } from '@/api/resources/devices';
 import type { DeviceType } from '@/api/schema';
 import { useRemainingMs } from '@/devices/useRemainingMs';
@@ -9,13 +9,11 @@ export function usePairingSession(initialType: DeviceType | undefined) {
   const startRequest = useStartPairing();
   const stopRequest = useStopPairing();
   const candidatesQuery = useDeviceCandidates();
-  const [requestedAtMs, setRequestedAtMs] = useState(0);
   const { variables, data: session, error } = startRequest;
-  const remainingMs = useRemainingMs(session ? requestedAtMs + session.durationMs : null);
+  const remainingMs = useRemainingMs(session ? variables.requestedAtMs + session.durationMs : null);
 
   function startPairing(type: DeviceType) {
-    setRequestedAtMs(getCurrentTime().getTime());
-    startRequest.mutate({ type });
+    startRequest.mutate({ type, requestedAtMs: getCurrentTime().getTime() });
   }
 
   function stopPairing() {
