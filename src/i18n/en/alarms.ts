@@ -36,7 +36,7 @@ export const alarms = {
   causes: {
     leak: {
       present: 'Sensor is still wet',
-      unknown: 'Sensor was wet when last heard from',
+      unknown: 'Sensor was wet at last report',
       cleared: 'Sensor is dry again',
       hint: 'You can resolve this once the sensor is dry.',
     },

@@ -5,7 +5,7 @@ export const safety: Translations['safety'] = {
     safe: 'Hjemmet er trygt',
     reporting_one: 'Trygghetsenheten din er på vakt.',
     reporting_other: 'Alle {{count}} trygghetsenheter er på vakt.',
-    hubOnline: 'Huben er tilkoblet',
+    hubOnline: 'Hub tilkoblet',
     cached: 'Ingen alarmer kl. {{time}}',
     cachedEarlier: 'Ingen alarmer {{time}}',
     worksOffline: 'Huben stenger vannet på egen hånd, også uten internett.',
@@ -13,7 +13,7 @@ export const safety: Translations['safety'] = {
     openAlarm: 'Trykk for å se alarmen.',
     openCheck: 'Trykk for å se hva du kan gjøre.',
     testDevice: 'En enhet melder status når du tester den.',
-    shutOffAt: 'Vannet ble stengt {{time}}.',
+    shutOffAt: 'Vannet ble stengt kl. {{time}}.',
     lastSeen: 'Sist hørt fra {{time}}.',
     noHub: { title: 'Ingen hub', message: 'Ingen alarmer når deg før hjemmet har en hub.' },
     hubOffline: {

@@ -1,6 +1,6 @@
 import { useIsFocused } from '@react-navigation/native';
 import { StatusBar } from 'expo-status-bar';
-import type { PropsWithChildren, ReactNode } from 'react';
+import { useState, type PropsWithChildren, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { ScrollView, useWindowDimensions, View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
@@ -64,6 +64,8 @@ export function AlarmLayout({
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const [viewportHeight, setViewportHeight] = useState(Infinity);
+  const [contentHeight, setContentHeight] = useState(0);
   const emblemProps = { icon, isPulsing: isPulsing && isFocused, isUrgent: tone === 'danger' };
 
   return (
@@ -80,6 +82,8 @@ export function AlarmLayout({
       <ScrollView
         indicatorStyle="white"
         persistentScrollbar
+        onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
+        onContentSizeChange={(_width, newHeight) => setContentHeight(newHeight)}
         contentContainerClassName="gap-3 px-5 pb-3"
       >
         <View className="items-center gap-0.5 pb-1">
@@ -107,7 +111,7 @@ export function AlarmLayout({
         {isCompact && secondaryActions}
       </ScrollView>
       <View
-        className={`gap-2.5 px-5 pt-3 ${isCompact ? 'border-t border-white/20' : ''}`}
+        className={`gap-2.5 border-t px-5 pt-3 ${contentHeight > viewportHeight ? 'border-white/20' : 'border-transparent'}`}
         style={{ paddingBottom: Math.max(insets.bottom, isCompact ? 12 : 24) }}
       >
         {actions}

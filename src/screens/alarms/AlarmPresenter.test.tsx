@@ -1,4 +1,4 @@
-import { screen } from '@testing-library/react-native';
+import { act, screen } from '@testing-library/react-native';
 import {
   buildAlarm,
   buildHome,
@@ -12,6 +12,8 @@ import { flushUpdates, pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import type { EnvironmentOptions } from '@test/testEnvironment';
 import type { Alarm, HomeSnapshot } from '@/api/schema';
+
+const CACHE_WRITE_DELAY_MS = 2000;
 
 const leak = buildAlarm();
 const smoke = buildAlarm({ type: 'smoke' });
@@ -52,6 +54,17 @@ it('opens no acknowledged alarm, lesser alarm or alarm type that the user turned
   ];
 
   await launchApp({ openAlarms }, { user });
+
+  expect(screen.getByText('Tap to see the alarm.')).toBeOnTheScreen();
+  expect(queryAlarmScreen()).not.toBeOnTheScreen();
+});
+
+it('does not open an alarm that is known only from the cache', async () => {
+  const { storedItems } = await renderApp({ snapshot: buildSnapshot({ openAlarms: [leak] }) });
+  await act(() => jest.advanceTimersByTimeAsync(CACHE_WRITE_DELAY_MS));
+  await screen.unmountAsync();
+
+  await launchApp({}, { storedItems, isOnline: false });
 
   expect(screen.getByText('Tap to see the alarm.')).toBeOnTheScreen();
   expect(queryAlarmScreen()).not.toBeOnTheScreen();

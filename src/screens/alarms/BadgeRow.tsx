@@ -3,17 +3,18 @@ import { View } from 'react-native';
 import { AppText, Badge, IconTile, Touchable, type IconName } from '@/components';
 import type { Tone } from '@/theme/colors';
 
-export interface BadgeRowProps {
+interface Props {
   icon: IconName;
   tone?: Tone;
   title: string;
   subtitle: string;
   badge?: ComponentProps<typeof Badge>;
+  footnote?: string;
   onPress?: () => void;
 }
 
 /** A card row whose badge moves below the text when both do not fit on one line. */
-export function BadgeRow({ icon, tone, title, subtitle, badge, onPress }: BadgeRowProps) {
+export function BadgeRow({ icon, tone, title, subtitle, badge, footnote, onPress }: Props) {
   const row = (
     <View accessible={!onPress} className="flex-row items-center gap-3 py-3">
       <IconTile icon={icon} tone={tone} />
@@ -23,6 +24,11 @@ export function BadgeRow({ icon, tone, title, subtitle, badge, onPress }: BadgeR
           <AppText variant="secondary">{subtitle}</AppText>
         </View>
         {badge && <Badge {...badge} />}
+        {!!footnote && (
+          <AppText variant="secondary" color="text" className="basis-full">
+            {footnote}
+          </AppText>
+        )}
       </View>
     </View>
   );

@@ -1,4 +1,4 @@
-import type { Alarm, AlarmState, AlarmType } from '@/api/schema';
+import type { Alarm, AlarmState, AlarmType, ShutoffStatus } from '@/api/schema';
 import type { IconName } from '@/components';
 import { i18n } from '@/i18n';
 import type { GradientTone, Tone } from '@/theme/colors';
@@ -37,6 +37,10 @@ export function isUrgentAlarm({ type }: Alarm): boolean {
 
 export function isAudibleAlarm({ type }: Alarm): boolean {
   return type === 'smoke' || type === 'leak';
+}
+
+export function needsManualShutoff(status: ShutoffStatus | 'unconfirmed'): boolean {
+  return status === 'failed' || status === 'noValve' || status === 'unconfirmed';
 }
 
 /** An ongoing hazard outranks every cleared one, so an old open alarm cannot hide a new one. */

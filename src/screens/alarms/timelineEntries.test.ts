@@ -55,7 +55,7 @@ it('omits the deliveries of an earlier trigger', () => {
 });
 
 it('does not claim the current state of a sensor that cannot report', () => {
-  expect(listTexts({}, [], false)).toEqual(['Sensor was wet when last heard from']);
+  expect(listTexts({}, [], false)).toEqual(['Sensor was wet at last report']);
 });
 
 it('does not call the sensor dry when the alarm ended by its removal', () => {

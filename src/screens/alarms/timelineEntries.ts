@@ -2,6 +2,7 @@ import { DURATIONS_MS } from '@/api/constants';
 import type { Alarm, Delivery } from '@/api/schema';
 import { i18n } from '@/i18n';
 import type { Formatters } from '@/utils/useFormatters';
+import { needsManualShutoff } from './alarmTypes';
 import { listDeliveryEntries } from './deliveryEntries';
 import type { TimelineEntry } from './Timeline';
 
@@ -17,16 +18,13 @@ const SHUTOFF_STATUSES = {
   unconfirmed: 'warning',
 } as const;
 
-const MANUAL_SHUTOFF_STATUSES = ['failed', 'noValve', 'unconfirmed'];
-
 function describeShutoff({ shutoff, resolvedAt }: Alarm, isHubListening: boolean): Step {
   if (!shutoff) return null;
   const { at } = shutoff;
   const isOutcomeLost = shutoff.status === 'closing' && (!isHubListening || resolvedAt !== null);
   const status = isOutcomeLost ? 'unconfirmed' : shutoff.status;
   const text = i18n.t(`alarms.shutoff.${status}`);
-  const needsManualShutoff = !resolvedAt && MANUAL_SHUTOFF_STATUSES.includes(status);
-  return needsManualShutoff
+  return !resolvedAt && needsManualShutoff(status)
     ? { status: 'critical', text, detail: i18n.t('alarms.shutoff.closeByHand'), at }
     : { status: SHUTOFF_STATUSES[status], text, at };
 }

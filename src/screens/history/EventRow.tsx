@@ -16,7 +16,8 @@ export function EventRow({ event }: { event: HistoryEvent }) {
   return (
     <BadgeRow
       {...rowProps}
-      subtitle={reason ? `${subtitle}\n${reason}` : subtitle}
+      subtitle={subtitle}
+      footnote={reason}
       badge={badge && { label: t(`history.badges.${badge}`), tone: BADGE_TONES[badge] }}
     />
   );

@@ -1,9 +1,8 @@
 import { useMemo, useState } from 'react';
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '@/api/connection';
 import { useHistory, type HistoryFilter } from '@/api/resources/history';
-import { Button, EmptyState, ListScreen, Notice, QueryView } from '@/components';
-import { describeError } from '@/i18n/describeError';
+import { EmptyState, ListScreen, QueryView } from '@/components';
+import { loadNextPage, NextPageControl } from '@/components/NextPageControl';
 import type { ScreenProps } from '@/navigation/stack';
 import { useFormatters } from '@/utils/useFormatters';
 import { FilterBar } from './FilterBar';
@@ -36,27 +35,6 @@ function EmptyHistory({ filter, onChange }: FilterProps) {
   );
 }
 
-function NextPageControl({ query }: { query: HistoryQuery }) {
-  const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const action = {
-    onPress: () => query.fetchNextPage(),
-    isPending: query.isFetchingNextPage,
-    isDisabled: !isOnline,
-  };
-  if (!query.hasNextPage) return null;
-  if (query.isFetchNextPageError) {
-    return (
-      <Notice
-        tone="warning"
-        message={describeError(query.error)}
-        action={{ ...action, label: t('common.retry') }}
-      />
-    );
-  }
-  return <Button {...action} label={t('history.loadOlder')} variant="outline" />;
-}
-
 /** Routine events are collapsed unless the user has asked for one category or device. */
 function useHistoryRows({ data: items }: HistoryQuery, { category, deviceId }: HistoryFilter) {
   const { formatIsoDay } = useFormatters();
@@ -82,7 +60,6 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
   const [isFilterOpen, setIsFilterOpen] = useState(false);
   const query = useHistory(filter);
   const { rows, toggleDay } = useHistoryRows(query, filter);
-  const canLoadNextPage = query.hasNextPage && !query.isFetching && !query.isError;
   const filterProps = { filter, onChange: setFilter };
 
   return (
@@ -94,7 +71,7 @@ export function HistoryScreen({ route }: ScreenProps<'History'>) {
         items={rows}
         getKey={({ key }) => key}
         renderItem={(row) => <HistoryListRow row={row} onToggleDay={toggleDay} />}
-        onEndReached={() => canLoadNextPage && query.fetchNextPage()}
+        onEndReached={() => loadNextPage(query)}
         listHeader={
           <>
             <FilterBar {...filterProps} />

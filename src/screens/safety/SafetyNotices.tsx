@@ -10,14 +10,7 @@ import { useFormatters } from '@/utils/useFormatters';
 import { CHECK_ICONS, type Check } from '../protection/checks';
 import { useFixAction } from '../protection/useFixAction';
 
-/** The other gaps appear in the banner, in a row, or only in the protection check. */
-const PROMINENT_GAP_CODES: Check['code'][] = [
-  'notificationsAllowed',
-  'reachableWhenAppClosed',
-  'valveVerified',
-];
-
-function WaterCheckNotice() {
+export function WaterCheckNotice() {
   const { t } = useTranslation();
   const { formatDayAndTime } = useFormatters();
   const isOnline = useIsOnline();
@@ -41,7 +34,7 @@ function WaterCheckNotice() {
 }
 
 /** Once the home has devices, only safety devices are offered here; the Devices tab offers all. */
-function SetupNotice() {
+export function SetupNotice() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const candidates = useSetupCandidates();
@@ -70,16 +63,8 @@ function GapNotice({ gap }: { gap: Check }) {
   );
 }
 
-export function SafetyNotices({ gaps }: { gaps: Check[] }) {
-  return (
-    <>
-      <WaterCheckNotice />
-      <SetupNotice />
-      {gaps
-        .filter(({ code }) => PROMINENT_GAP_CODES.includes(code))
-        .map((gap) => (
-          <GapNotice key={gap.code} gap={gap} />
-        ))}
-    </>
-  );
+export function GapNotices({ gaps, codes }: { gaps: Check[]; codes: Check['code'][] }) {
+  return gaps
+    .filter(({ code }) => codes.includes(code))
+    .map((gap) => <GapNotice key={gap.code} gap={gap} />);
 }

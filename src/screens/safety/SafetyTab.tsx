@@ -2,7 +2,7 @@ import { Screen } from '@/components';
 import { useChecks } from '../protection/useChecks';
 import { AwayCard } from './AwayCard';
 import { HazardCard } from './HazardCard';
-import { SafetyNotices } from './SafetyNotices';
+import { GapNotices, SetupNotice, WaterCheckNotice } from './SafetyNotices';
 import { SafetyOverview } from './SafetyOverview';
 import { SecurityCards } from './SecurityCards';
 import { Shortcuts } from './Shortcuts';
@@ -12,8 +12,11 @@ export function SafetyTab() {
   return (
     <Screen isRefreshable>
       <SafetyOverview gapCount={gaps.length} />
-      <SafetyNotices gaps={gaps} />
+      <WaterCheckNotice />
+      <SetupNotice />
+      <GapNotices gaps={gaps} codes={['notificationsAllowed']} />
       <HazardCard />
+      <GapNotices gaps={gaps} codes={['valveVerified', 'reachableWhenAppClosed']} />
       <SecurityCards />
       <Shortcuts />
       <AwayCard />

@@ -20,15 +20,17 @@ interface SecurityCardProps extends PropsWithChildren {
   isFilled?: boolean;
   title: string;
   statusText: string;
+  /** Puts the text below the icon, where a device's own name has room. */
+  isStacked: boolean;
 }
 
-function SecurityCard({ title, statusText, children, ...iconProps }: SecurityCardProps) {
+function SecurityCard({ title, statusText, isStacked, children, ...iconProps }: SecurityCardProps) {
   return (
     <Card className="shrink grow basis-[40%] justify-between">
       <View accessible className="flex-row flex-wrap items-center gap-x-2.5 gap-y-2">
         <IconTile {...iconProps} />
-        <View className="shrink grow basis-[76px]">
-          <AppText variant="label" numberOfLines={2} className="-mr-2">
+        <View className={`-mr-3 shrink grow ${isStacked ? 'basis-full' : 'basis-[88px]'}`}>
+          <AppText variant="label" numberOfLines={2}>
             {title}
           </AppText>
           <AppText variant="secondary">{statusText}</AppText>
@@ -39,14 +41,16 @@ function SecurityCard({ title, statusText, children, ...iconProps }: SecurityCar
   );
 }
 
-function DoorCard({ lock, title }: { lock: DeviceOfType<'lock'>; title: string }) {
+function DoorCard({ lock, showsName }: { lock: DeviceOfType<'lock'>; showsName: boolean }) {
   const { t } = useTranslation();
+  const title = showsName ? lock.name : t('safety.door');
   const isReporting = useHomeSnapshot(isHubListening) && lock.online;
   const statusText = useLockStatus(lock);
   const { icon = 'lock-closed', tone, text } = summarizeLock(lock.state);
   useAnnouncement(joinDetails(title, text));
   return (
     <SecurityCard
+      isStacked={showsName}
       icon={icon}
       tone={isReporting ? tone : 'neutral'}
       title={title}
@@ -64,7 +68,7 @@ function hasReportingMotionSensor(snapshot: HomeSnapshot): boolean {
   );
 }
 
-function MotionCard() {
+function MotionCard({ isStacked }: Pick<SecurityCardProps, 'isStacked'>) {
   const { t } = useTranslation();
   const { formatTime } = useFormatters();
   const { isMotionArmed, motionSuspendedUntil } = useHomeSnapshot(({ status }) => status);
@@ -76,6 +80,7 @@ function MotionCard() {
   useAnnouncement(joinDetails(t('safety.motion.title'), statusText));
   return (
     <SecurityCard
+      isStacked={isStacked}
       icon="walk"
       tone={isReporting ? 'primary' : 'neutral'}
       isFilled={isReporting && isMotionArmed && !motionSuspendedUntil}
@@ -94,17 +99,14 @@ export function SecurityCards() {
   const hasMotionSensor = useHomeSnapshot(({ devices }) =>
     devices.some(({ type }) => type === 'motion'),
   );
+  const hasSeveralLocks = locks.length > 1;
   if (locks.length === 0 && !hasMotionSensor) return null;
   return (
     <View className="flex-row flex-wrap gap-3">
       {locks.map((lock) => (
-        <DoorCard
-          key={lock.id}
-          lock={lock}
-          title={locks.length > 1 ? lock.name : t('safety.door')}
-        />
+        <DoorCard key={lock.id} lock={lock} showsName={hasSeveralLocks} />
       ))}
-      {hasMotionSensor && <MotionCard />}
+      {hasMotionSensor && <MotionCard isStacked={hasSeveralLocks} />}
     </View>
   );
 }

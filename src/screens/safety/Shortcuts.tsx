@@ -15,7 +15,7 @@ export function Shortcuts() {
   const navigation = useAppNavigation();
   const goodNightAction = useGoodNight();
   return (
-    <View className="-mx-3 flex-row flex-wrap gap-y-3">
+    <View className="-mx-2 flex-row flex-wrap gap-y-3">
       <TileButton icon="moon" {...goodNightAction} className="grow" />
       {LINKS.map(({ name, icon, screen }) => (
         <TileButton

@@ -4,7 +4,12 @@ import type { StatusBanner } from '@/components';
 import { i18n } from '@/i18n';
 import { joinDetails } from '@/utils/text';
 import type { Formatters } from '@/utils/useFormatters';
-import { ALARM_PRESENTATIONS, getAlarmTitle, isUrgentAlarm } from '../alarms/alarmTypes';
+import {
+  ALARM_PRESENTATIONS,
+  getAlarmTitle,
+  isUrgentAlarm,
+  needsManualShutoff,
+} from '../alarms/alarmTypes';
 import { formatNameList } from './nameList';
 import type { SafetyStatus } from './safetyStatus';
 
@@ -13,9 +18,12 @@ type StatusOfKind<Kind> = Extract<SafetyStatus, { kind: Kind }>;
 
 function describeShutoff({ shutoff }: Alarm, { getDayOffset, formatTime }: Formatters) {
   if (!shutoff) return null;
-  return shutoff.status === 'closed' && getDayOffset(shutoff.at) === 0
-    ? i18n.t('safety.banner.shutOffAt', { time: formatTime(shutoff.at) })
-    : i18n.t(`alarms.shutoff.${shutoff.status}`);
+  const { status, at } = shutoff;
+  if (status === 'closed' && getDayOffset(at) === 0) {
+    return i18n.t('safety.banner.shutOffAt', { time: formatTime(at) });
+  }
+  const text = i18n.t(`alarms.shutoff.${status}`);
+  return needsManualShutoff(status) ? `${text}. ${i18n.t('alarms.shutoff.closeByHand')}` : text;
 }
 
 function describeAlarm(alarm: Alarm, formatters: Formatters): BannerContent {

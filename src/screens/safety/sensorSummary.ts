@@ -42,7 +42,9 @@ export function summarizeSensors(type: SensorType, snapshot: HomeSnapshot): Sens
     return { title: i18n.t('safety.smoke.sounding'), subtitle: soundingNames, tone: 'warning' };
   }
   const unknownNames = listNames((sensor) => !isReporting(sensor) || isStateUnknown(sensor));
-  const unknownText = unknownNames && i18n.t('safety.sensors.noStatus', { names: unknownNames });
+  const unknownText = isHubListening(snapshot)
+    ? unknownNames && i18n.t('safety.sensors.noStatus', { names: unknownNames })
+    : i18n.t('safety.sensors.notReporting');
   if (snapshot.openAlarms.some((alarm) => alarm.type === ALARM_TYPES[type])) {
     const subtitle = unknownText || i18n.t('safety.sensors.awaitingResolution');
     return { title: i18n.t(`safety.${type}.unresolved`), subtitle, tone: 'warning' };
