@@ -41,5 +41,9 @@ export const common = {
     allow: 'Allow camera',
   },
   notificationChannels: { alarms: 'Leak and smoke alarms', updates: 'Other alerts' },
+  nameList: {
+    pair: '{{first}} and {{second}}',
+    truncated: '{{first}}, {{second}} and {{remainingCount}} more',
+  },
   time: { today: 'today', yesterday: 'yesterday', tomorrow: 'tomorrow' },
 };

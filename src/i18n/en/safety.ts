@@ -33,7 +33,6 @@ export const safety = {
     unknown_one: 'No status from {{count}} device',
     unknown_other: 'No status from {{count}} devices',
   },
-  moreNames: '{{names}} and {{remainingCount}} more',
   silenceAlarm: 'Silence alarm',
   valve: {
     open: 'Water is on',

@@ -43,5 +43,9 @@ export const common: Translations['common'] = {
     allow: 'Tillat kamera',
   },
   notificationChannels: { alarms: 'Lekkasje- og røykalarmer', updates: 'Andre varsler' },
+  nameList: {
+    pair: '{{first}} og {{second}}',
+    truncated: '{{first}}, {{second}} og {{remainingCount}} til',
+  },
   time: { today: 'i dag', yesterday: 'i går', tomorrow: 'i morgen' },
 };

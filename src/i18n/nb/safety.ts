@@ -35,7 +35,6 @@ export const safety: Translations['safety'] = {
     unknown_one: 'Ingen status fra {{count}} enhet',
     unknown_other: 'Ingen status fra {{count}} enheter',
   },
-  moreNames: '{{names}} og {{remainingCount}} til',
   silenceAlarm: 'Demp alarmen',
   valve: {
     open: 'Vannet er på',

@@ -3,9 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useCanControl, type DeviceOfType } from '@/api/snapshot';
 import { StatusBanner } from '@/components';
 import { i18n } from '@/i18n';
+import { formatNameList } from '@/utils/nameList';
 import { useFormatters, type Formatters } from '@/utils/useFormatters';
 
-import { formatNameList } from '../safety/nameList';
 import { getMean, type RoomClimate } from './roomClimate';
 
 /** Most severe first. */

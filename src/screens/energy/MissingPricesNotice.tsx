@@ -3,7 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { useEnergyPlan } from '@/api/resources/energy';
 import { Notice } from '@/components';
 
-import { formatNameList } from '../safety/nameList';
+import { formatNameList } from '@/utils/nameList';
 import { useItemsWithDevice } from './loads';
 
 export function MissingPricesNotice() {

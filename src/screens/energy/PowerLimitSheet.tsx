@@ -13,9 +13,9 @@ import {
   TextField,
   useFormSubmit,
 } from '@/components';
+import { formatNameList } from '@/utils/nameList';
 import { useFormatters } from '@/utils/useFormatters';
 
-import { formatNameList } from '../safety/nameList';
 import { CardNote } from './CardNote';
 
 interface Props {

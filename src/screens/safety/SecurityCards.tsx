@@ -29,7 +29,7 @@ function SecurityCard({ title, statusText, isStacked, children, ...iconProps }: 
     <Card className="shrink grow basis-[40%] justify-between">
       <View accessible className="flex-row flex-wrap items-center gap-x-2.5 gap-y-2">
         <IconTile {...iconProps} />
-        <View className={`-mr-3 shrink grow ${isStacked ? 'basis-full' : 'basis-[88px]'}`}>
+        <View className={`shrink grow ${isStacked ? 'basis-full' : '-mr-3 basis-[88px]'}`}>
           <AppText variant="label" numberOfLines={2}>
             {title}
           </AppText>

@@ -2,6 +2,7 @@ import type { ComponentProps } from 'react';
 import type { Alarm } from '@/api/schema';
 import type { StatusBanner } from '@/components';
 import { i18n } from '@/i18n';
+import { formatNameList } from '@/utils/nameList';
 import { joinDetails } from '@/utils/text';
 import type { Formatters } from '@/utils/useFormatters';
 import {
@@ -10,7 +11,6 @@ import {
   isUrgentAlarm,
   needsManualShutoff,
 } from '../alarms/alarmTypes';
-import { formatNameList } from './nameList';
 import type { SafetyStatus } from './safetyStatus';
 
 type BannerContent = ComponentProps<typeof StatusBanner>;

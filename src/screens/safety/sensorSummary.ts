@@ -1,7 +1,7 @@
 import type { Device, HomeSnapshot } from '@/api/schema';
 import { i18n } from '@/i18n';
 import type { Tone } from '@/theme/colors';
-import { formatNameList } from './nameList';
+import { formatNameList } from '@/utils/nameList';
 import { isDetectingHazard, isHubListening, isStateUnknown } from './safetyStatus';
 
 export type SensorType = 'leakSensor' | 'smoke';

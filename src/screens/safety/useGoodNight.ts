@@ -5,7 +5,7 @@ import { useCanControl, useHomeSnapshot, useIsAdmin } from '@/api/snapshot';
 import { confirmAction, showErrorToast, showToast, type Action } from '@/components';
 import { useAppNavigation } from '@/navigation/stack';
 import { useServices } from '@/services/useServices';
-import { formatNameList } from './nameList';
+import { formatNameList } from '@/utils/nameList';
 
 export function useGoodNight(): Action {
   const { t } = useTranslation();
