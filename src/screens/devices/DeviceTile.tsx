@@ -28,7 +28,7 @@ function PlannedStart({ deviceId, fallbackText }: { deviceId: string; fallbackTe
   const { formatTime } = useFormatters();
   const currentTime = useCurrentTime();
   const load = useEnergyPlan().data?.loads.find((plannedLoad) => plannedLoad.deviceId === deviceId);
-  const nextStart = load?.hourStarts.find((hourStart) => new Date(hourStart) > currentTime);
+  const nextStart = load?.runIntervals.find(({ start }) => new Date(start) > currentTime)?.start;
   return nextStart ? t('devices.tab.startsAt', { time: formatTime(nextStart) }) : fallbackText;
 }
 
