@@ -4,7 +4,7 @@ import type { HomeResource, ServerToAppEvents } from '../contract/appSocket.js';
 import { runAfterCommit } from '../db/transaction.js';
 import type { PushMessage } from '../modules/notifications/schemas.js';
 
-const PUSH_ACKNOWLEDGEMENT_TIMEOUT_MS = 5000;
+const PUSH_TIMEOUT_MS = 5000;
 
 export type SocketRoom = `${'home' | 'association' | 'user' | 'session'}:${string}`;
 
@@ -78,17 +78,21 @@ export async function pushToSockets(
   message: PushMessage,
 ): Promise<boolean> {
   const sockets = selectSockets(context, `user:${userId}`);
-  // A room's acknowledgements need Redis even when all its sockets are local.
-  const emitters = context.realtime.isClusterReachable() ? [sockets] : await sockets.fetchSockets();
-  const results = emitters.map(
-    (emitter) =>
-      new Promise<boolean>((resolve) => {
-        emitter
-          .timeout(PUSH_ACKNOWLEDGEMENT_TIMEOUT_MS)
-          .emit('push:message', message, (timeoutError: unknown, replies: unknown) =>
-            resolve(Array.isArray(replies) ? replies.length > 0 : !timeoutError),
-          );
-      }),
+  if (context.realtime.isClusterReachable()) {
+    return new Promise((resolve) => {
+      sockets
+        .timeout(PUSH_TIMEOUT_MS)
+        .emit('push:message', message, (_timeoutError: unknown, replies: unknown[]) =>
+          resolve(replies.length > 0),
+        );
+    });
+  }
+  // With Redis down, a room's acknowledgements time out even when all its sockets are local.
+  const localSockets = await sockets.fetchSockets();
+  const results = await Promise.allSettled(
+    localSockets.map((socket) =>
+      socket.timeout(PUSH_TIMEOUT_MS).emitWithAck('push:message', message),
+    ),
   );
-  return (await Promise.all(results)).includes(true);
+  return results.some(({ status }) => status === 'fulfilled');
 }

@@ -15,9 +15,8 @@ import { createBatcher } from './batcher.js';
 import { acceptConnections } from './handshake.js';
 import { serveRelayedHubRequests } from './hubTransport.js';
 
-/** These bound the queue for database connections in which an alarm waits after a restart. */
-const HANDSHAKE_CONCURRENCY = 32;
-const SYNCHRONIZATION_CONCURRENCY = 32;
+/** Bounds the work behind which an alarm waits when every hub reconnects after a restart. */
+const SYNCHRONIZATION_CONCURRENCY = 200;
 
 function createHubQueues(context: Context) {
   return {
@@ -98,12 +97,11 @@ function trackConnection(
 }
 
 export function serveHubNamespace(context: Context): void {
-  const limitHandshakes = pLimit(HANDSHAKE_CONCURRENCY);
   const queues = createHubQueues(context);
   acceptConnections(
     context,
     context.realtime.hubNamespace,
-    (socket) => limitHandshakes(() => authenticateHub(context, socket.handshake.auth)),
+    (socket) => authenticateHub(context, socket.handshake.auth),
     (socket, serial) => {
       trackConnection(context, queues, socket, serial);
       dispatchMessages(context, queues, socket, serial);

@@ -66,7 +66,7 @@ describe('notification channels', () => {
   });
 
   it('pushes a leak even when every preference is off', async () => {
-    const { server, home, admin, api, sensor } = await startReachableAdmin();
+    const { home, admin, api, sensor } = await startReachableAdmin();
     const preferences = Object.fromEntries(
       Object.keys(admin.preferences).map((name) => [name, false]),
     );

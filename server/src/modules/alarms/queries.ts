@@ -1,6 +1,7 @@
 import { and, desc, eq, inArray, isNotNull, isNull, max, type SQL } from 'drizzle-orm';
 import { formatInstant } from '../../clock.js';
 import type { Context } from '../../context.js';
+import { defineBatchedQuery } from '../../db/batchedQuery.js';
 import type { HomeConfig } from '../../contract/hubConfig.js';
 import { createCursorCondition } from '../../db/pagination.js';
 import { createUserNameLookup } from '../users/service.js';
@@ -74,13 +75,20 @@ export async function findAlarmRow(
   return row;
 }
 
+const selectOpenAlarms = defineBatchedQuery((db, homeIds) =>
+  db
+    .select({ key: alarms.homeId, row: alarms })
+    .from(alarms)
+    .where(and(inArray(alarms.homeId, homeIds), isNotNull(alarms.openSource))),
+);
+
 /** Newest first. Sorted here, because ORDER BY would make MySQL scan the home's resolved alarms. */
 export async function listOpenAlarmRows(
   context: Context,
   homeId: string,
   type?: AlarmType,
 ): Promise<AlarmRow[]> {
-  const rows = await selectAlarms(context, homeId, isNotNull(alarms.openSource));
+  const rows = await selectOpenAlarms(context, homeId);
   return rows
     .filter((row) => !type || row.type === type)
     .sort((first, second) => second.triggeredAt.getTime() - first.triggeredAt.getTime());
@@ -92,12 +100,8 @@ export async function findOpenAlarmRow(
   { deviceId, offlineCause, type }: AlarmSource,
 ): Promise<AlarmRow | undefined> {
   const source = deviceId ?? offlineCause ?? type;
-  const [row] = await selectAlarms(
-    context,
-    homeId,
-    and(eq(alarms.openSource, source), eq(alarms.type, type)),
-  );
-  return row;
+  const rows = await selectOpenAlarms(context, homeId);
+  return rows.find((row) => row.openSource === source && row.type === type);
 }
 
 export async function findLatestNotifyTime(
@@ -136,21 +140,25 @@ export async function listAlarms(
   return rows.map(await createAlarmSerializer(context, rows));
 }
 
-export async function listLatestTriggers(
-  { db }: Context,
-  homeId: string,
-): Promise<HomeConfig['alarmTriggers']> {
-  const { deviceId, type, triggerId, state } = alarms;
+const selectLatestAlarms = defineBatchedQuery((db, homeIds) => {
+  const { homeId, deviceId, type, triggerId, state } = alarms;
   const latest = db
     .select({ id: max(alarms.id).as('latest_id') })
     .from(alarms)
-    .where(eq(alarms.homeId, homeId))
-    .groupBy(alarms.homeId, deviceId, type)
+    .where(inArray(homeId, homeIds))
+    .groupBy(homeId, deviceId, type)
     .as('latest');
-  const rows = await db
-    .select({ deviceId, type, triggerId, state })
+  return db
+    .select({ key: homeId, row: { triggerId, deviceId, type, state } })
     .from(latest)
     .innerJoin(alarms, eq(alarms.id, latest.id));
+});
+
+export async function listLatestTriggers(
+  context: Context,
+  homeId: string,
+): Promise<HomeConfig['alarmTriggers']> {
+  const rows = await selectLatestAlarms(context, homeId);
   return rows.flatMap((row) =>
     row.deviceId && !isSelfResolving(row.type)
       ? {

@@ -11,7 +11,6 @@ import { listActiveMembers } from '../members/service.js';
 import { notifyUsers, type Notification } from '../notifications/service.js';
 import { listUsers } from '../users/service.js';
 import {
-  findUnitOfHome,
   listManagerIds,
   listOngoingAlarms,
   listUnits,

@@ -1,5 +1,6 @@
 import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { defineBatchedQuery } from '../../db/batchedQuery.js';
 import { requireFound } from '../../http/problemError.js';
 import {
   associations,
@@ -97,13 +98,11 @@ export async function lockUnitOfHome(
 }
 
 /** Newest first. */
-export function listOngoingAlarms(
-  { db }: Context,
-  associationId: string,
-): Promise<ForwardedAlarmRow[]> {
+export const listOngoingAlarms = defineBatchedQuery<ForwardedAlarmRow>((db, associationIds) => {
+  const { associationId, isOver, id } = forwardedAlarms;
   return db
-    .select()
+    .select({ key: associationId, row: forwardedAlarms })
     .from(forwardedAlarms)
-    .where(and(eq(forwardedAlarms.associationId, associationId), eq(forwardedAlarms.isOver, false)))
-    .orderBy(desc(forwardedAlarms.id));
-}
+    .where(and(inArray(associationId, associationIds), eq(isOver, false)))
+    .orderBy(desc(id));
+});

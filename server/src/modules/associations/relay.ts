@@ -8,7 +8,7 @@ import { enqueueJob } from '../../jobs/queue.js';
 import { emitToHome } from '../../realtime/appEvents.js';
 import type { Home } from '../homes/schemas.js';
 import { changeHome, findHome } from '../homes/service.js';
-import { deliverToHub, listHubAddresses, requestHub, sendToHomeHub } from '../hubs/service.js';
+import { deliverToHub, findHubAddress, requestHub, sendToHomeHub } from '../hubs/service.js';
 import { getBuildingNotices, getRelayState } from './buildingAlarm.js';
 import { listOngoingAlarms, listUnits, lockAssociation } from './queries.js';
 import { units } from './tables.js';
@@ -31,16 +31,14 @@ async function sendRelayStates(
     homeId ? eq(units.homeId, homeId) : undefined,
   );
   const ongoingAlarms = await listOngoingAlarms(transaction, associationId);
-  const addresses = await listHubAddresses(
-    transaction,
-    targetUnits.map((unit) => unit.homeId),
+  const addresses = await Promise.all(
+    targetUnits.map((unit) => findHubAddress(transaction, unit.homeId)),
   );
-  const addressByHomeId = new Map(addresses.map((address) => [address.homeId, address]));
   const now = transaction.clock.now();
-  return targetUnits.flatMap((unit) => {
+  return targetUnits.flatMap((unit, index) => {
     const { buildingAlarm, remainingMs } = getRelayState({ unit, association }, ongoingAlarms, now);
     emitToHome(transaction, unit.homeId, 'building:alarm', { homeId: unit.homeId, buildingAlarm });
-    const address = addressByHomeId.get(unit.homeId);
+    const address = addresses[index];
     return address ? deliverToHub(transaction, address, 'applyRelayedSirens', { remainingMs }) : [];
   });
 }
@@ -63,8 +61,15 @@ export async function relayToHome(
   context: Context,
   { id: homeId, associationId }: Home,
 ): Promise<void> {
-  if (associationId) return relayToUnits(context, associationId, homeId);
-  await sendToHomeHub(context, homeId, 'applyRelayedSirens', { remainingMs: 0 });
+  async function hasOngoingAlarm(): Promise<boolean> {
+    return !!associationId && (await listOngoingAlarms(context, associationId)).length > 0;
+  }
+  // The usual case takes no lock. The second check covers a trigger that this message overtook.
+  if (!(await hasOngoingAlarm())) {
+    await sendToHomeHub(context, homeId, 'applyRelayedSirens', { remainingMs: 0 });
+    if (!(await hasOngoingAlarm())) return;
+  }
+  if (associationId) await relayToUnits(context, associationId, homeId);
 }
 
 export const associationRelayJob = defineJob<{ associationId: string }>({

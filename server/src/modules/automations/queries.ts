@@ -1,31 +1,41 @@
-import { and, eq, type SQL } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { formatInstant } from '../../clock.js';
 import type { Context } from '../../context.js';
+import { defineBatchedQuery } from '../../db/batchedQuery.js';
 import type { Automation } from './schemas.js';
 import { automations } from './tables.js';
 
-export async function listAutomations(
-  { db }: Context,
-  homeId: string,
-  condition?: SQL,
-): Promise<Automation[]> {
-  const rows = await db
-    .select()
+const selectAutomations = defineBatchedQuery((db, homeIds) =>
+  db
+    .select({ key: automations.homeId, row: automations })
     .from(automations)
-    .where(and(eq(automations.homeId, homeId), condition))
-    .orderBy(automations.id);
-  return rows.map((row) => ({ ...row, lastRun: formatInstant(row.lastRun) }));
+    .where(inArray(automations.homeId, homeIds))
+    .orderBy(automations.homeId, automations.id),
+);
+
+function serializeAutomation(row: typeof automations.$inferSelect): Automation {
+  return { ...row, lastRun: formatInstant(row.lastRun) };
 }
 
-export function listEnabledAutomations(context: Context, homeId: string): Promise<Automation[]> {
-  return listAutomations(context, homeId, eq(automations.enabled, true));
+export async function listAutomations(context: Context, homeId: string): Promise<Automation[]> {
+  return (await selectAutomations(context, homeId)).map(serializeAutomation);
+}
+
+export async function listEnabledAutomations(
+  context: Context,
+  homeId: string,
+): Promise<Automation[]> {
+  return (await listAutomations(context, homeId)).filter((automation) => automation.enabled);
 }
 
 export async function findAutomation(
-  context: Context,
+  { db }: Context,
   homeId: string,
   automationId: string,
 ): Promise<Automation | undefined> {
-  const [automation] = await listAutomations(context, homeId, eq(automations.id, automationId));
-  return automation;
+  const [row] = await db
+    .select()
+    .from(automations)
+    .where(and(eq(automations.homeId, homeId), eq(automations.id, automationId)));
+  return row && serializeAutomation(row);
 }

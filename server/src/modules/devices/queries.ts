@@ -1,5 +1,6 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { defineBatchedQuery } from '../../db/batchedQuery.js';
 import { requireFound } from '../../http/problemError.js';
 import { rooms } from '../rooms/tables.js';
 import {
@@ -40,14 +41,14 @@ export async function listDevices({ db }: Context, homeId: string): Promise<Devi
   return rows.map(serializeDevice);
 }
 
-export function listDeviceConfigs({ db }: Context, homeId: string) {
-  const { id, externalId, type, roomId, polarity } = devices;
+export const listDeviceConfigs = defineBatchedQuery((db, homeIds) => {
+  const { homeId, id, externalId, type, roomId, polarity } = devices;
   return db
-    .select({ id, externalId, type, roomId, polarity })
+    .select({ key: homeId, row: { id, externalId, type, roomId, polarity } })
     .from(devices)
-    .where(eq(devices.homeId, homeId))
-    .orderBy(id);
-}
+    .where(inArray(homeId, homeIds))
+    .orderBy(homeId, id);
+});
 
 /** Searches all homes, so the caller must check access to the result's `homeId`. */
 export async function findDevice({ db }: Context, deviceId: string): Promise<Device | undefined> {

@@ -1,5 +1,6 @@
 import { and, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { defineBatchedQuery } from '../../db/batchedQuery.js';
 import type { PriceArea } from '../../contract/primitives.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { requireFound } from '../../http/problemError.js';
@@ -23,12 +24,12 @@ export function getCoordinates(home: Home): Coordinates {
   return home.coordinates ?? MAIN_CITY_COORDINATES[home.priceArea];
 }
 
-export function listHomes({ db }: Context, homeIds: string[]): Promise<Home[]> {
-  return db.select().from(homes).where(inArray(homes.id, homeIds));
-}
+const selectHomes = defineBatchedQuery((db, homeIds) =>
+  db.select({ key: homes.id, row: homes }).from(homes).where(inArray(homes.id, homeIds)),
+);
 
 export async function findHome(context: Context, homeId: string): Promise<Home | undefined> {
-  const [home] = await listHomes(context, [homeId]);
+  const [home] = await selectHomes(context, homeId);
   return home;
 }
 

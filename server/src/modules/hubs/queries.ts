@@ -1,6 +1,8 @@
 import { eq, inArray } from 'drizzle-orm';
 import { formatInstant } from '../../clock.js';
 import type { Context, DatabaseContext } from '../../context.js';
+import { defineBatchedQuery } from '../../db/batchedQuery.js';
+import type { HubAddress } from '../../realtime/hubTransport.js';
 import type { HomeStatus, Hub } from './schemas.js';
 import { hubs } from './tables.js';
 
@@ -30,17 +32,32 @@ export function serializeHubs({ clock }: Context, rows: HubRow[]): Hub[] {
   });
 }
 
+const selectHubsBySerial = defineBatchedQuery((db, serials) =>
+  db.select({ key: hubs.serial, row: hubs }).from(hubs).where(inArray(hubs.serial, serials)),
+);
+
 export async function findHubBySerial(
-  { db }: DatabaseContext,
+  context: DatabaseContext,
   serial: string,
 ): Promise<HubRow | undefined> {
-  const [row] = await db.select().from(hubs).where(eq(hubs.serial, serial));
+  const [row] = await selectHubsBySerial(context, serial);
   return row;
 }
 
-export function listHubAddresses({ db }: Context, homeIds: string[]) {
-  const { serial, instanceId, homeId } = hubs;
-  return db.select({ serial, instanceId, homeId }).from(hubs).where(inArray(homeId, homeIds));
+const selectAddresses = defineBatchedQuery((db, homeIds) => {
+  const { homeId, serial, instanceId } = hubs;
+  return db
+    .select({ key: homeId, row: { serial, instanceId } })
+    .from(hubs)
+    .where(inArray(homeId, homeIds));
+});
+
+export async function findHubAddress(
+  context: Context,
+  homeId: string,
+): Promise<HubAddress | undefined> {
+  const [address] = await selectAddresses(context, homeId);
+  return address;
 }
 
 export async function listHubs(context: Context, homeIds: string[]): Promise<Hub[]> {

@@ -4,7 +4,7 @@ import { HubRequestsSchema, type HubRequests } from '../../contract/hubSocket.js
 import { ProblemError } from '../../http/problemError.js';
 import { sendToHub, type HubAddress } from '../../realtime/hubTransport.js';
 import { CommandOutcomeSchema, type CommandOutcome } from '../commands/schemas.js';
-import { listHubAddresses } from './queries.js';
+import { findHubAddress } from './queries.js';
 
 type RequestName = keyof HubRequests;
 type SnapshotName = 'applyConfig' | 'applyEnergySchedule' | 'applyRelayedSirens';
@@ -48,7 +48,7 @@ export async function requestHub<Name extends RequestName>(
   name: Name,
   request: HubRequests[Name]['request'],
 ): Promise<HubRequests[Name]['response']> {
-  const [address] = await listHubAddresses(context, [homeId]);
+  const address = await findHubAddress(context, homeId);
   if (!address) throw new ProblemError('hubNotReachable', `home ${homeId} has no hub`);
   return requestHubAt(context, address, name, request);
 }
@@ -73,7 +73,7 @@ export async function sendToHomeHub<Name extends SnapshotName>(
   name: Name,
   snapshot: HubRequests[Name]['request'],
 ): Promise<void> {
-  const [address] = await listHubAddresses(context, [homeId]);
+  const address = await findHubAddress(context, homeId);
   if (address) await deliverToHub(context, address, name, snapshot);
 }
 
@@ -83,7 +83,7 @@ export async function sendHubCommand(
   request: HubRequests['executeCommand']['request'],
   receivedAtMs: number,
 ): Promise<CommandOutcome> {
-  const [address] = await listHubAddresses(context, [homeId]);
+  const address = await findHubAddress(context, homeId);
   if (!address) return { status: 'failed', reason: 'hubNotReachable' };
   const reply = await sendToHub(context, address, {
     name: 'executeCommand',

@@ -3,13 +3,7 @@ export { applyHubEvents } from './events.js';
 export { claimHub, releaseHubJob } from './lifecycle.js';
 export { storePresence } from './presence.js';
 export { PresenceMonitor } from './presenceMonitor.js';
-export {
-  findHub,
-  findHubBySerial,
-  getHubWithStatus,
-  listHubAddresses,
-  listHubs,
-} from './queries.js';
+export { findHub, findHubBySerial, getHubWithStatus, findHubAddress, listHubs } from './queries.js';
 export { deliverToHub, requestHub, sendHubCommand, sendToHomeHub } from './requests.js';
 export {
   announceDiscoveryChange,

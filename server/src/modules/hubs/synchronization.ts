@@ -5,10 +5,9 @@ import { ProblemError } from '../../http/problemError.js';
 import { defineJob } from '../../jobs/defineJob.js';
 import { createJob, deleteJob, enqueueJob, enqueueJobs } from '../../jobs/queue.js';
 import type { Home } from '../homes/schemas.js';
-import { changeHome } from '../homes/service.js';
-import { homes } from '../homes/tables.js';
+import { changeHome, findHome } from '../homes/service.js';
 import { buildHomeConfig } from './homeConfig.js';
-import { listHubAddresses } from './queries.js';
+import { findHubAddress, findHubBySerial } from './queries.js';
 import { deliverToHub } from './requests.js';
 import { hubs } from './tables.js';
 
@@ -23,15 +22,14 @@ interface PendingDelivery {
 /** Returns the home that the config describes; null for an offline or unclaimed hub. */
 async function deliverConfig(context: Context, serial: string): Promise<Home | null> {
   // The version is read before the data, so a snapshot is never older than its version.
-  const [row] = await context.db
-    .select({ version: hubs.configVersion, instanceId: hubs.instanceId, home: homes })
-    .from(hubs)
-    .leftJoin(homes, eq(homes.id, hubs.homeId))
-    .where(eq(hubs.serial, serial));
-  if (!row?.instanceId) return null;
-  const { version, instanceId, home } = row;
-  const config = { version, home: home && (await buildHomeConfig(context, home)) };
-  await deliverToHub(context, { serial, instanceId }, 'applyConfig', config);
+  const hub = await findHubBySerial(context, serial);
+  if (!hub?.instanceId) return null;
+  const home = hub.homeId ? ((await findHome(context, hub.homeId)) ?? null) : null;
+  const config = {
+    version: hub.configVersion,
+    home: home && (await buildHomeConfig(context, home)),
+  };
+  await deliverToHub(context, hub, 'applyConfig', config);
   return home;
 }
 
@@ -97,7 +95,7 @@ export async function changeHubConfig<Result>(
   operation: (transaction: Context, home: Home) => Promise<Result>,
 ): Promise<Result> {
   const { result, delivery } = await changeHome(context, homeId, async (transaction, home) => {
-    const [hub] = await listHubAddresses(transaction, [homeId]);
+    const hub = await findHubAddress(transaction, homeId);
     return {
       result: await operation(transaction, home),
       delivery: hub && (await invalidateConfig(transaction, hub.serial)),
@@ -109,7 +107,7 @@ export async function changeHubConfig<Result>(
 
 /** Resolves only after the hub has applied the current config. */
 export async function confirmHubConfig(context: Context, homeId: string): Promise<void> {
-  const [hub] = await listHubAddresses(context, [homeId]);
+  const hub = await findHubAddress(context, homeId);
   const configuredHome = hub && (await deliverConfig(context, hub.serial));
   if (!configuredHome) throw new ProblemError('hubNotReachable', 'Hub not reachable');
 }

@@ -1,5 +1,6 @@
-import { eq } from 'drizzle-orm';
+import { inArray } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { defineBatchedQuery } from '../../db/batchedQuery.js';
 import type { ProtectionSettings } from './schemas.js';
 import { protectionSettings } from './tables.js';
 
@@ -8,13 +9,18 @@ const DEFAULT_SETTINGS: ProtectionSettings = {
   away: { closeValve: false, lowerHeating: false },
 };
 
+const selectSettings = defineBatchedQuery((db, homeIds) => {
+  const { homeId, settings } = protectionSettings;
+  return db
+    .select({ key: homeId, row: settings })
+    .from(protectionSettings)
+    .where(inArray(homeId, homeIds));
+});
+
 export async function getProtectionSettings(
-  { db }: Context,
+  context: Context,
   homeId: string,
 ): Promise<ProtectionSettings> {
-  const [row] = await db
-    .select()
-    .from(protectionSettings)
-    .where(eq(protectionSettings.homeId, homeId));
-  return row?.settings ?? DEFAULT_SETTINGS;
+  const [settings = DEFAULT_SETTINGS] = await selectSettings(context, homeId);
+  return settings;
 }

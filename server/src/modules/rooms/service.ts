@@ -1,12 +1,17 @@
-import { and, eq } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context.js';
+import { defineBatchedQuery } from '../../db/batchedQuery.js';
 import { requireFound } from '../../http/problemError.js';
 import type { Room } from './schemas.js';
 import { rooms } from './tables.js';
 
-export function listRooms({ db }: Context, homeId: string): Promise<Room[]> {
-  return db.select().from(rooms).where(eq(rooms.homeId, homeId)).orderBy(rooms.id);
-}
+export const listRooms = defineBatchedQuery<Room>((db, homeIds) =>
+  db
+    .select({ key: rooms.homeId, row: rooms })
+    .from(rooms)
+    .where(inArray(rooms.homeId, homeIds))
+    .orderBy(rooms.homeId, rooms.id),
+);
 
 export async function getRoom({ db }: Context, homeId: string, roomId: string): Promise<Room> {
   const [room] = await db
