@@ -21,6 +21,9 @@ const CONTROL_PORT = 4100;
 const APP_PORT = Number(process.env.RCT_METRO_PORT ?? 8081);
 const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 
+/** Ctrl-C reaches every child at once, and each would log the loss of its connections. */
+let isStopping = false;
+
 async function startSeededStack(shouldReset: boolean): Promise<Stack> {
   const databaseUrl = getDatabaseUrl();
   const shouldSeed = shouldReset || !(await isSeedComplete(databaseUrl));
@@ -29,6 +32,9 @@ async function startSeededStack(shouldReset: boolean): Promise<Stack> {
   const stack = await startStack(databaseUrl, DEV_DATA_DIRECTORY, {
     serverAddress: { host: HOST, port: SERVER_PORT },
     clockOffsetMs: SEED_CLOCK_OFFSET_MS,
+    writeLog(line) {
+      if (!isStopping) console.error(line);
+    },
   });
   if (shouldSeed) {
     console.log('Creating the sample homes (first start only)…');
@@ -49,12 +55,17 @@ function isExpoReady(): Promise<boolean> {
 async function serveApp(stack: Stack): Promise<number> {
   const expo = spawnExpo(DEV_APP_DIRECTORY, ['start', '--go', '--port', String(APP_PORT)]);
   const exited = once(expo, 'exit');
-  for (const signal of STOP_SIGNALS) process.on(signal, () => expo.kill());
-  const hasStopped = () => expo.killed || expo.exitCode !== null;
+  for (const signal of STOP_SIGNALS) {
+    process.on(signal, () => {
+      isStopping = true;
+      expo.kill();
+    });
+  }
+  const hasStopped = () => (expo.exitCode ?? expo.signalCode) !== null;
   await waitUntil('Expo is ready', () => hasStopped() || isExpoReady(), Infinity);
   if (!hasStopped()) console.log(formatInstructions(stack, APP_PORT));
   await exited;
-  return expo.killed ? 0 : (expo.exitCode ?? 1);
+  return isStopping ? 0 : (expo.exitCode ?? 1);
 }
 
 // A signal during start-up ends this process at once; its children exit when their IPC closes.

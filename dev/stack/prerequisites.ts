@@ -26,16 +26,17 @@ export async function assertPortAvailable(address: ListenAddress): Promise<void>
 }
 
 export function findChromium(): string {
-  const { CHROMIUM_PATH, PATH = '' } = process.env;
-  const candidatePaths = CHROMIUM_PATH
-    ? [CHROMIUM_PATH]
+  const configuredPath = process.env.CHROMIUM_PATH;
+  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const candidatePaths = configuredPath
+    ? [configuredPath]
     : CHROMIUM_FILE_NAMES.flatMap((fileName) =>
-        PATH.split(path.delimiter).map((directory) => path.join(directory, fileName)),
+        directories.map((directory) => path.join(directory, fileName)),
       );
   const executablePath = candidatePaths.find((candidatePath) => existsSync(candidatePath));
   if (executablePath) return executablePath;
   throw new SetupError(
-    `Chromium was not found ${CHROMIUM_PATH ? `at ${CHROMIUM_PATH}` : 'on PATH'}. ` +
+    `Chromium was not found ${configuredPath ? `at ${configuredPath}` : 'on PATH'}. ` +
       'Set CHROMIUM_PATH to the executable of Chromium or Google Chrome.',
   );
 }
