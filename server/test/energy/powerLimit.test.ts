@@ -4,6 +4,7 @@ import { recordReadings } from '../metering/readings.js';
 import { getInstant, MONDAY } from '../prices/priceSource.js';
 import { readBody } from '../support/apiClient.js';
 import { addDevice, startHome } from '../support/builders.js';
+import { connectApp } from '../support/sockets.js';
 import { addRule } from './energyHome.js';
 
 const POWER = {
@@ -64,6 +65,25 @@ describe('power limit', () => {
       { action: 'restored' },
       { action: 'paused', deviceName: 'Garage', projectedKwh: 11 },
     ]);
+  });
+
+  it('tells the app when the live limit acts', async () => {
+    const { server, home, hub, admin } = await startHome();
+    const { id: deviceId } = await addDevice(home, 'evCharger');
+    const app = await connectApp(server, admin);
+
+    await hub.sendEvent({
+      type: 'loadLimited',
+      deviceId,
+      action: 'paused',
+      currentA: null,
+      projectedKwh: 11,
+      maxKw: 10,
+    });
+
+    expect(await app.waitForEvent('home:changed', { resources: ['energy'] })).toMatchObject({
+      homeId: home.id,
+    });
   });
 });
 

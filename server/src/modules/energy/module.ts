@@ -2,6 +2,7 @@ import { DAY_MS } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { bindRoutes } from '../../http/bindRoutes.js';
 import { defineRetentionJob } from '../../jobs/retention.js';
+import { emitHomeChanged } from '../../realtime/appEvents.js';
 import type { RemovalTarget, ServerModule } from '../../serverModule.js';
 import type { Home } from '../homes/schemas.js';
 import { changeHome } from '../homes/service.js';
@@ -66,7 +67,10 @@ export const energyModule: ServerModule = {
   }),
   jobs: [deliverScheduleJob, refreshPricesJob, replanHomeJob],
   recurringJobs: [priceTimerJob, replanTimerJob, defineRetentionJob(loadRuns.endedAt, 3 * DAY_MS)],
-  hubEvents: { loadRan: recordLoadRun },
+  hubEvents: {
+    loadRan: recordLoadRun,
+    loadLimited: async (transaction, home) => emitHomeChanged(transaction, home.id, ['energy']),
+  },
   onLivePower: storeLivePower,
   onHubDetached: discardLivePower,
   onHomeDeletion: discardLivePower,
