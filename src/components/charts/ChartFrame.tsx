@@ -6,9 +6,9 @@ import { SelectionLayer, type ChartSelection } from './SelectionLayer';
 import { TimeAxis, type AxisTick } from './TimeAxis';
 import { PLOT_HEIGHT } from './useValueAxis';
 
-/** The padding that gifted-charts draws above its highest rule. */
-const PLOT_TOP = 10;
-const PLOT_BOTTOM = PLOT_TOP + PLOT_HEIGHT;
+/** Room for the upper half of the highest axis label. */
+const TOP_PADDING = 8;
+const PLOT_STYLE = { height: TOP_PADDING + PLOT_HEIGHT, paddingTop: TOP_PADDING };
 
 export interface ChartProps extends ChartSelection {
   ticks: AxisTick[];
@@ -37,7 +37,7 @@ export function ChartFrame({
 
   return (
     <View className="gap-1.5" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <View aria-hidden className="pointer-events-none" style={{ height: PLOT_BOTTOM }}>
+      <View aria-hidden className="pointer-events-none" style={PLOT_STYLE}>
         {plotWidth > 0 && (
           <>
             {[marker?.index, selection.selectedIndex].map(
@@ -53,7 +53,7 @@ export function ChartFrame({
             {renderPlot(plotWidth, itemWidth)}
             {marker && (
               <View
-                className="absolute -top-2 -ml-[19px] w-[38px] items-center rounded-full bg-text"
+                className="absolute -top-1 -ml-[19px] w-[38px] items-center rounded-full bg-text"
                 style={{ left: getColumnCenter(marker.index) }}
               >
                 <AppText

@@ -25,7 +25,7 @@ export function TimeLineChart({ values, minSpan, threshold = Infinity, ...chartP
   // Relative to the axis minimum, where gifted-charts then also puts the missing values.
   const data = values.map((value, index) => ({
     value: value === null ? undefined : value - scale.min,
-    hideDataPoint: index !== (chartProps.selectedIndex ?? values.length - 1),
+    hideDataPoint: index !== chartProps.selectedIndex,
   }));
 
   return (

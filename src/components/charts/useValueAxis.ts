@@ -1,9 +1,12 @@
+import { useWindowDimensions } from 'react-native';
+
 import { useColors } from '@/theme/useColors';
 import { useFormatters } from '@/utils/useFormatters';
 
 import type { ValueScale } from './valueScale';
 
 export const PLOT_HEIGHT = 108;
+const LABEL_FONT_SIZE = 11;
 const LABEL_CHARACTER_WIDTH = 7;
 const LABEL_GAP = 8;
 
@@ -11,6 +14,8 @@ const LABEL_GAP = 8;
 export function useValueAxis({ ticks, step, fractionDigits }: ValueScale) {
   const colors = useColors();
   const { formatNumber } = useFormatters();
+  // The labels have a fixed width and gifted-charts cannot cap their scaling, so it is cancelled.
+  const fontSize = LABEL_FONT_SIZE / useWindowDimensions().fontScale;
   const labels = ticks.map((tick) => formatNumber(tick, fractionDigits, fractionDigits));
   const maxLabelLength = Math.max(...labels.map((label) => label.length));
   return {
@@ -18,7 +23,7 @@ export function useValueAxis({ ticks, step, fractionDigits }: ValueScale) {
     stepHeight: PLOT_HEIGHT / (ticks.length - 1),
     yAxisLabelTexts: labels,
     yAxisLabelWidth: maxLabelLength * LABEL_CHARACTER_WIDTH + LABEL_GAP,
-    yAxisTextStyle: { color: colors.textMuted, fontFamily: 'Poppins_400Regular', fontSize: 11 },
+    yAxisTextStyle: { color: colors.textMuted, fontFamily: 'Poppins_400Regular', fontSize },
     yAxisThickness: 0,
     yAxisExtraHeight: 0,
     xAxisColor: colors.border,

@@ -1,4 +1,4 @@
-const MAX_STEP_COUNT = 4;
+const MAX_STEP_COUNT = 5;
 const STEP_MULTIPLIERS = [1, 2, 5];
 
 export interface ValueScale {

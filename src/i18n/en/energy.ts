@@ -101,9 +101,8 @@ export const energy = {
     paused: '{{name}} paused',
     reduced: '{{name}} slowed',
     reducedTo: '{{name}} slowed to {{current}}',
-    restored: '{{name}} resumed',
+    restored: '{{name}} back to normal',
     limitedCause: 'the hour was heading for {{energy}}',
-    restoredCause: 'there was room again',
     showAll: 'Show all {{total}}',
     showFewer: 'Show fewer',
   },
@@ -136,6 +135,10 @@ export const energy = {
     displaced_other: '{{name}} moved to stay under {{limit}}. {{names}} have priority.',
     shortfall: '{{name}} will be {{duration}} short by {{time}}.',
     missed: '{{name}} was {{duration}} short at its last deadline.',
+    limited: {
+      paused: '{{name}} is paused for now, to stay under the limit.',
+      reduced: '{{name}} is slowed for now, to stay under the limit.',
+    },
     deviceOffline: '{{name}} is offline and can’t follow the plan.',
     unplugged: 'No car is plugged into {{name}}.',
     provisional:

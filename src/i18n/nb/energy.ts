@@ -100,9 +100,8 @@ export const energy: Translations['energy'] = {
     paused: '{{name}} satt på pause',
     reduced: '{{name}} skrudd ned',
     reducedTo: '{{name}} skrudd ned til {{current}}',
-    restored: '{{name}} i gang igjen',
+    restored: '{{name}} tilbake til normalt',
     limitedCause: 'timen lå an til {{energy}}',
-    restoredCause: 'det ble ledig effekt',
     showAll: 'Vis alle {{total}}',
     showFewer: 'Vis færre',
   },
@@ -137,6 +136,10 @@ export const energy: Translations['energy'] = {
       '{{name}} er flyttet for å holde forbruket under {{limit}}. {{names}} går foran.',
     shortfall: '{{name}} får {{duration}} for lite innen {{time}}.',
     missed: '{{name}} fikk {{duration}} for lite før forrige frist.',
+    limited: {
+      paused: '{{name}} står på pause nå, for å holde grensen.',
+      reduced: '{{name}} er skrudd ned nå, for å holde grensen.',
+    },
     deviceOffline: '{{name}} er frakoblet og kan ikke følge planen.',
     unplugged: 'Ingen bil er koblet til {{name}}.',
     provisional:

@@ -5,6 +5,7 @@ import { View } from 'react-native';
 import { AIR_QUALITY_THRESHOLDS } from '@/api/constants';
 import { AppText, Card } from '@/components';
 import { ChartLegend, ChartReadout, TimeLineChart, type AxisTick } from '@/components/charts';
+import { i18n } from '@/i18n';
 import { useFormatters } from '@/utils/useFormatters';
 
 import { formatMetric, type Metric } from './metrics';
@@ -19,6 +20,10 @@ interface Props {
   ticks: AxisTick[];
 }
 
+function formatRange(lowest: string, highest: string): string {
+  return lowest === highest ? highest : i18n.t('climate.chart.range', { lowest, highest });
+}
+
 export function MetricCard({ metric, times, values, ticks }: Props) {
   const { t } = useTranslation();
   const formatters = useFormatters();
@@ -26,10 +31,7 @@ export function MetricCard({ metric, times, values, ticks }: Props) {
   const formatValue = (value: number | null = null) => formatMetric(metric, value, formatters);
   const measuredValues = values.flatMap((value) => value ?? []);
   const highest = Math.max(...measuredValues);
-  const range = t('climate.chart.range', {
-    lowest: formatValue(Math.min(...measuredValues)),
-    highest: formatValue(highest),
-  });
+  const range = formatRange(formatValue(Math.min(...measuredValues)), formatValue(highest));
   const selectedTime = selectedIndex !== null && times[selectedIndex];
   const readout = selectedTime
     ? {
@@ -45,7 +47,7 @@ export function MetricCard({ metric, times, values, ticks }: Props) {
 
   return (
     <Card>
-      <View className="-mb-2">
+      <View className="-mb-1">
         <AppText variant="secondary" role="heading">
           {title}
         </AppText>

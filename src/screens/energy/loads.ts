@@ -1,6 +1,8 @@
 import { useHomeSnapshot } from '@/api/snapshot';
 import { isLoadType } from '@/devices/typeGuards';
 
+const MAX_TITLE_NAME_LENGTH = 28;
+
 export type LoadDevice = ReturnType<typeof useLoadDevices>[number];
 
 /** Omits the devices' measurements, so that a power report causes no render. */
@@ -24,4 +26,11 @@ export function useItemsWithDevice<Item extends { deviceId: string }>(
     const device = devices.find(({ id }) => id === item.deviceId);
     return device ? [{ ...item, device }] : [];
   });
+}
+
+/** For a title that continues after the name, where a line limit would cut off the rest. */
+export function truncateName(name: string): string {
+  const characters = [...name];
+  if (characters.length <= MAX_TITLE_NAME_LENGTH) return name;
+  return `${characters.slice(0, MAX_TITLE_NAME_LENGTH).join('').trimEnd()}…`;
 }

@@ -1,12 +1,10 @@
-import { millisecondsInSecond } from 'date-fns/constants';
+import { useCurrentTime } from '@/utils/serverClock';
 
-import { getCurrentTime, useCurrentTime } from '@/utils/serverClock';
+const TICK_INTERVAL_MS = 5_000;
+/** Covers one tick and the latency in the app's estimate of the server's time. */
+const LOOKAHEAD_MS = 10_000;
 
-/** The app's estimate of the server's time lags by the latency of a response. */
-const CLOCK_TOLERANCE_MS = 5 * millisecondsInSecond;
-
-/** Read at each render, so that a run which the server has just started counts as in progress. */
+/** Slightly ahead of now, so that a run which the server has just started counts as in progress. */
 export function usePlanTime(): number {
-  useCurrentTime();
-  return getCurrentTime().getTime() + CLOCK_TOLERANCE_MS;
+  return useCurrentTime(TICK_INTERVAL_MS).getTime() + LOOKAHEAD_MS;
 }

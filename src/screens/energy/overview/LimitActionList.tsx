@@ -8,16 +8,19 @@ import { i18n } from '@/i18n';
 import { capitalizeText, joinDetails } from '@/utils/text';
 import { useFormatters } from '@/utils/useFormatters';
 
+import { truncateName } from '../loads';
+
 const COLLAPSED_ROW_COUNT = 3;
-const ACTION_ICONS = { reduced: 'trending-down', paused: 'pause', restored: 'play' } as const;
+const ACTION_ICONS = { reduced: 'trending-down', paused: 'pause', restored: 'checkmark' } as const;
 
 type RecentAction = PowerLimit['recentActions'][number];
 
 export function describeLimitAction({
-  deviceName: name,
+  deviceName,
   action,
   currentA,
 }: Pick<RecentAction, 'deviceName' | 'action' | 'currentA'>): string {
+  const name = truncateName(deviceName);
   return action === 'reduced' && currentA !== null
     ? i18n.t('energy.actions.reducedTo', { name, current: formatAmperes(currentA) })
     : i18n.t(`energy.actions.${action}`, { name });
@@ -29,7 +32,7 @@ export function LimitActionList({ actions }: { actions: RecentAction[] }) {
   const [isExpanded, setIsExpanded] = useState(false);
 
   function describeCause({ action, projectedKwh }: RecentAction) {
-    if (action === 'restored') return t('energy.actions.restoredCause');
+    if (action === 'restored') return null;
     return t('energy.actions.limitedCause', { energy: formatKwh(projectedKwh) });
   }
 

@@ -9,10 +9,10 @@ import { useAppNavigation } from '@/navigation/stack';
 import { joinDetails } from '@/utils/text';
 import { useFormatters, type Formatters } from '@/utils/useFormatters';
 
-import { useItemsWithDevice } from '../loads';
+import { truncateName, useItemsWithDevice } from '../loads';
 import { formatRun, formatRunTime, listRemainingRuns, type LoadPlan } from '../plannedRuns';
 import { CardNote } from '../CardNote';
-import { listLoadWarnings } from '../planNotes';
+import { usePlanWarnings } from '../planNotes';
 import { usePlanTime } from '../usePlanTime';
 
 function describeNextRun(
@@ -26,7 +26,7 @@ function describeNextRun(
   if (!next) {
     const state = loads.length > 0 ? 'none' : 'noRules';
     return {
-      icon: 'timer',
+      icon: 'time',
       title: i18n.t(`energy.nextRun.${state}.title`),
       subtitle: i18n.t(`energy.nextRun.${state}.hint`),
     };
@@ -40,7 +40,7 @@ function describeNextRun(
   return {
     icon: getDeviceIcon(device.type),
     title: i18n.t('energy.nextRun.title', {
-      name: device.name,
+      name: truncateName(device.name),
       time: formatRun(next.run, nowMs, formatters),
     }),
     subtitle: joinDetails(
@@ -58,7 +58,7 @@ export function NextRunCard({ plan }: { plan: EnergyPlan }) {
   const formatters = useFormatters();
   const nowMs = usePlanTime();
   const loads = useItemsWithDevice(plan.loads);
-  const [warning] = loads.flatMap((load) => listLoadWarnings(load, nowMs, formatters));
+  const [warning] = usePlanWarnings(loads, nowMs);
   return (
     <CardList>
       <CardRow

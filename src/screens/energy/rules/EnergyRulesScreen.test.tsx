@@ -3,6 +3,7 @@ import { screen } from '@testing-library/react-native';
 import type { HomeSnapshot } from '@/api/schema';
 import {
   buildInterval,
+  buildLivePower,
   buildPlan,
   buildPlannedLoad,
   buildPowerLimit,
@@ -13,7 +14,7 @@ import {
   WATER_HEATER_RULE,
 } from '@test/energyFixtures';
 import type { ApiHandlers } from '@test/fakeApi';
-import { buildHub, buildProblem, buildSnapshot } from '@test/fixtures';
+import { buildHub, buildProblem, buildSnapshot, NOW } from '@test/fixtures';
 import { fillField, pressButton, pressControl } from '@test/interactions';
 import { renderScreen } from '@test/renderScreen';
 
@@ -68,6 +69,16 @@ describe('plan', () => {
     });
 
     expect(screen.getByText(expectedText)).toBeOnTheScreen();
+  });
+
+  it('says that the power limit has paused a planned load', async () => {
+    const power = buildLivePower({
+      limitedLoads: [{ deviceId: CHARGER.id, action: 'paused', currentA: null, since: NOW }],
+    });
+
+    await renderRules({ getLivePower: { power } });
+
+    expect(screen.getByText(/^Car charger is paused for now/)).toBeOnTheScreen();
   });
 
   it('says when a provisional plan is updated', async () => {

@@ -10,7 +10,7 @@ import { useFormatters, type Formatters } from '@/utils/useFormatters';
 import { CardNote } from '../CardNote';
 import { useItemsWithDevice } from '../loads';
 import { listRemainingRuns, type Run } from '../plannedRuns';
-import { describeDisplacement, listLoadWarnings } from '../planNotes';
+import { describeDisplacement, usePlanWarnings } from '../planNotes';
 import { usePlanTime } from '../usePlanTime';
 import { LoadTimeline } from './LoadTimeline';
 import { createTimelineTicks, listTimelineHours } from './timelineCells';
@@ -30,6 +30,7 @@ export function PlanCard({ plan }: { plan: EnergyPlan }) {
   const nowMs = usePlanTime();
   const loads = useItemsWithDevice(plan.loads);
   const maxKw = usePowerLimit().data?.maxKw;
+  const warnings = usePlanWarnings(loads, nowMs);
   if (loads.length === 0) return null;
 
   const { saving, updatesAt } = plan;
@@ -37,7 +38,6 @@ export function PlanCard({ plan }: { plan: EnergyPlan }) {
   const runs = loads.flatMap((load) => listRemainingRuns(load, nowMs));
   const isTonight = runs.length > 0 && runs.every((run) => startsAtNight(run, formatters));
   const limit = maxKw ? formatters.formatKw(maxKw) : t('energy.plan.limit');
-  const warnings = loads.flatMap((load) => listLoadWarnings(load, nowMs, formatters));
   const displacements = loads.flatMap((load) => describeDisplacement(load, loads, limit) ?? []);
 
   return (

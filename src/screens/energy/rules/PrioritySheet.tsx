@@ -35,7 +35,7 @@ export function PrioritySheet({ rules, onClose }: Props) {
             <AppText variant="title" color="link" className="min-w-5">
               {index + 1}
             </AppText>
-            <AppText variant="label" numberOfLines={3} className="flex-1">
+            <AppText variant="label" numberOfLines={3} className="min-w-0 flex-1">
               {rule.device.name}
             </AppText>
             <IconButton

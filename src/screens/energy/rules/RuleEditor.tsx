@@ -154,7 +154,7 @@ export function RuleEditor({ rule, devices, initialDevice }: Props) {
         inputMode="decimal"
       />
       <Notice
-        icon="timer"
+        icon="time"
         title={t('energy.editor.preview', { count: hoursNeeded, deadline })}
         message={t(`energy.editor.otherHours.${type}`, { degrees: HEATING_SETBACK_C })}
       />

@@ -22,7 +22,7 @@ export function RuleList({ rules }: { rules: LoadRule[] }) {
   if (rules.length === 0) {
     return (
       <EmptyState
-        icon="timer"
+        icon="time"
         title={t('energy.rules.empty.title')}
         message={t('energy.rules.empty.message')}
         action={addAction}
