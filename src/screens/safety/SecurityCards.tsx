@@ -94,7 +94,6 @@ function MotionCard({ isStacked }: Pick<SecurityCardProps, 'isStacked'>) {
 
 /** One card per door lock and one for motion, two in a row. */
 export function SecurityCards() {
-  const { t } = useTranslation();
   const locks = useDevicesOfType('lock');
   const hasMotionSensor = useHomeSnapshot(({ devices }) =>
     devices.some(({ type }) => type === 'motion'),
