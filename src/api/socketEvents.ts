@@ -1,4 +1,5 @@
 import type { QueryClient, QueryKey } from '@tanstack/react-query';
+import { coalesceCalls } from '@/utils/coalesceCalls';
 import type { Unsubscribe } from '@/utils/store';
 import { getAssociationKey, getHomeKey, queryKeys } from './queryKeys';
 import type { Alarm, AlarmDetail, ServerToAppEvents } from './schema';
@@ -40,6 +41,10 @@ function applyDeviceReport(
 /** Keeps the query cache current from the socket, and refetches everything after a reconnect. */
 export function synchronizeCache(queryClient: QueryClient, socket: ServerSocket): Unsubscribe {
   const refetchKey = (queryKey?: QueryKey) => void refetchQueries(queryClient, queryKey);
+  // A power outage in a building emits one event per unit, and each refetch cancels the previous.
+  const refetchAssociation = coalesceCalls((id) =>
+    refetchQueries(queryClient, getAssociationKey(id)),
+  );
 
   const subscriptions = [
     socket.connection.subscribe(({ status }) => {
@@ -71,7 +76,7 @@ export function synchronizeCache(queryClient: QueryClient, socket: ServerSocket)
       refetchKey(getAssociationKey(associationId)),
     ),
     socket.subscribe('association:changed', ({ associationId }) =>
-      refetchKey(getAssociationKey(associationId)),
+      refetchAssociation(associationId),
     ),
   ];
   return () => subscriptions.forEach((unsubscribe) => unsubscribe());
