@@ -1,6 +1,7 @@
 export { AppText } from './AppText';
 export { Badge } from './Badge';
 export { Button } from './Button';
+export { BadgeRow } from './cards/BadgeRow';
 export { Card } from './cards/Card';
 export { CardList, CardListItem } from './cards/CardList';
 export { CardRow } from './cards/CardRow';
@@ -12,6 +13,7 @@ export { SegmentedControl } from './controls/SegmentedControl';
 export { Stepper } from './controls/Stepper';
 export { Switch } from './controls/Switch';
 export { WeekdayPicker } from './controls/WeekdayPicker';
+export { DestructiveRow } from './DestructiveRow';
 export { EmptyState } from './EmptyState';
 export { FieldFrame } from './forms/FieldFrame';
 export { FormError } from './forms/FormError';

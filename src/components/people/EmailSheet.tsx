@@ -1,5 +1,6 @@
 import { useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
+import { useIsOnline } from '@/api/connection';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { FormError } from '../forms/FormError';
@@ -7,6 +8,7 @@ import { TextField } from '../forms/TextField';
 import { useFormSubmit } from '../forms/useFormSubmit';
 import { BottomSheet } from '../modals/BottomSheet';
 import { showToast } from '../modals/toast';
+import { OfflineNotice } from '../OfflineNotice';
 
 interface Props {
   texts: { title: string; message: string; submit: string; done: string };
@@ -17,6 +19,7 @@ interface Props {
 /** Asks for the email address of a new member or manager. */
 export function EmailSheet({ texts, addPerson, onClose }: Props) {
   const { t } = useTranslation();
+  const isOnline = useIsOnline();
   const form = useForm({ defaultValues: { email: '' } });
   const { submitForm, isSubmitting } = useFormSubmit(
     form,
@@ -30,6 +33,7 @@ export function EmailSheet({ texts, addPerson, onClose }: Props) {
 
   return (
     <BottomSheet title={texts.title} onClose={onClose} hasUnsavedChanges={form.formState.isDirty}>
+      <OfflineNotice />
       <AppText color="textMuted">{texts.message}</AppText>
       <TextField
         control={form.control}
@@ -44,7 +48,12 @@ export function EmailSheet({ texts, addPerson, onClose }: Props) {
         onSubmitEditing={submitForm}
       />
       <FormError control={form.control} />
-      <Button label={texts.submit} isPending={isSubmitting} onPress={submitForm} />
+      <Button
+        label={texts.submit}
+        isDisabled={!isOnline}
+        isPending={isSubmitting}
+        onPress={submitForm}
+      />
     </BottomSheet>
   );
 }

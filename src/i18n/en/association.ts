@@ -45,6 +45,7 @@ export const association = {
     title: 'Units',
     showAll: 'Show all {{total, number}} units',
     search: 'Find a unit',
+    searchExample: 'Such as {{name}}',
     status: 'Status',
     filters: {
       all: 'All {{total, number}}',
@@ -125,7 +126,7 @@ export const association = {
   join: {
     title: 'Join your association',
     introduction:
-      'Its managers hear of leaks and smoke in your home, and you are warned of smoke next door.',
+      'Its managers hear of leaks and smoke in your home, and you are warned of smoke next door. Only what is listed below is shared.',
     codeHint: '8 letters and digits, from your board or caretaker.',
     unitName: 'Unit name',
     unitNameHint: 'What the building calls your home, such as 4B or H0402.',
@@ -157,7 +158,7 @@ export const association = {
       },
       sirens: {
         title: 'Smoke warnings',
-        subtitle: 'Detectors sound in every unit. Neighbours aren’t told whose smoke it is',
+        subtitle: 'All units’ detectors sound, without naming yours to the neighbours',
       },
       waterChecks: { title: 'Water checks', subtitle: 'Managers can ask you to look for water' },
       activity: {

@@ -16,8 +16,11 @@ export const buildingLink = {
       title: 'Control the valve',
       subtitle: 'Open and close, but never open during a leak',
     },
-    silenceCmd: { title: 'Silence the alarm', subtitle: 'Only the water alarm, never smoke' },
-    statusRead: { title: 'Read status', subtitle: 'Leak alarm and valve position' },
+    silenceCmd: { title: 'Silence the alarm', subtitle: 'Water only, never smoke' },
+    statusRead: {
+      title: 'Read status',
+      subtitle: 'Whether there is a leak, and whether the valve is closed',
+    },
   },
   awaitingHub: {
     title: 'Not in effect yet',

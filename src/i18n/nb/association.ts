@@ -50,6 +50,7 @@ export const association: Translations['association'] = {
     title: 'Boliger',
     showAll: 'Vis alle {{total, number}} boliger',
     search: 'Finn en bolig',
+    searchExample: 'For eksempel {{name}}',
     status: 'Status',
     filters: {
       all: 'Alle {{total, number}}',
@@ -130,7 +131,7 @@ export const association: Translations['association'] = {
   join: {
     title: 'Bli med i boligselskapet',
     introduction:
-      'Forvalterne varsles om lekkasje og røyk hos deg, og du varsles om røyk hos naboene.',
+      'Forvalterne varsles om lekkasje og røyk hos deg, og du varsles om røyk hos naboene. Bare det som står nedenfor, deles.',
     codeHint: '8 bokstaver og tall, fra styret eller vaktmesteren.',
     unitName: 'Navn på boligen',
     unitNameHint: 'Det boligen kalles i bygget, for eksempel 4B eller H0402.',

@@ -1,6 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import type { Alarm } from '@/api/schema';
 import { useAppNavigation } from '@/navigation/stack';
+import { BadgeRow } from '@/components';
 import { joinDetails } from '@/utils/text';
 import { useFormatters } from '@/utils/useFormatters';
 import {
@@ -9,7 +10,6 @@ import {
   isUrgentAlarm,
   TONE_BY_ALARM_STATE,
 } from './alarmTypes';
-import { BadgeRow } from './BadgeRow';
 
 export function AlarmRow({ alarm, timeText }: { alarm: Alarm; timeText: string }) {
   const { t } = useTranslation();

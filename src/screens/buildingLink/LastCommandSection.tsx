@@ -1,10 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import type { BuildingLink } from '@/api/schema';
-import { AppText, CardList, CardRow, SectionHeader } from '@/components';
+import { AppText, BadgeRow, CardList, CardRow, SectionHeader } from '@/components';
 import { describeCommandFailure } from '@/i18n/describeError';
 import { capitalizeText } from '@/utils/text';
 import { useFormatters } from '@/utils/useFormatters';
-import { BadgeRow } from '../alarms/BadgeRow';
 
 const STATUS_TONES = { done: 'success', refused: 'warning', failed: 'danger' } as const;
 

@@ -1,11 +1,10 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useCanControl, useHomeSnapshot, type DeviceOfType } from '@/api/snapshot';
-import { AppText, Badge, CardList, SectionHeader } from '@/components';
+import { AppText, Badge, BadgeRow, CardList, SectionHeader } from '@/components';
 import { getDeviceIcon } from '@/devices/deviceTypes';
 import { useAppNavigation } from '@/navigation/stack';
 import { useFormatters } from '@/utils/useFormatters';
-import { BadgeRow } from '../alarms/BadgeRow';
 
 const TERMINALS = [
   { name: 'openInput', direction: 'input', number: 1 },

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
+import { BadgeRow } from '@/components';
 import { joinDetails } from '@/utils/text';
 import { useFormatters } from '@/utils/useFormatters';
-import { BadgeRow } from '../alarms/BadgeRow';
 import { describeEvent } from './eventText';
 import { BADGE_TONES, type HistoryEvent } from './eventTypes';
 

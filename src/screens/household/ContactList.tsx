@@ -61,7 +61,7 @@ export function ContactList({ contacts, isSmsAvailable, isReordering }: Props) {
           key={contact.id}
           contact={contact}
           isSmsAvailable={isSmsAvailable}
-          control={isReordering && renderMoveButtons(contact, index)}
+          moveButtons={isReordering && renderMoveButtons(contact, index)}
         />
       ))}
     </CardList>

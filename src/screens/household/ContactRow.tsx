@@ -8,21 +8,24 @@ import { Avatar } from '@/components/people/Avatar';
 import { formatPhoneNumber } from '@/utils/text';
 import { ContactSheet } from './ContactSheet';
 
+/** Must equal the interval of the server's escalation. */
+const CONTACT_INTERVAL_MS = 30_000;
+
 /** `1 min 30 s` for `order` 2. */
 function formatEscalationDelay(order: number): string {
-  const totalSeconds =
-    (DURATIONS_MS.escalationDelay + (order - 1) * DURATIONS_MS.contactInterval) / 1000;
-  const minutesText = `${Math.floor(totalSeconds / 60)} min`;
-  return totalSeconds % 60 === 0 ? minutesText : `${minutesText} ${totalSeconds % 60} s`;
+  const totalSeconds = (DURATIONS_MS.escalationDelay + (order - 1) * CONTACT_INTERVAL_MS) / 1000;
+  const minutesText = `${Math.floor(totalSeconds / 60)}\u00a0min`;
+  return totalSeconds % 60 === 0 ? minutesText : `${minutesText} ${totalSeconds % 60}\u00a0s`;
 }
 
 interface Props {
   contact: EmergencyContact;
   isSmsAvailable: boolean;
-  control?: ReactNode;
+  /** Present while the list is being reordered. */
+  moveButtons?: ReactNode;
 }
 
-export function ContactRow({ contact, isSmsAvailable, control }: Props) {
+export function ContactRow({ contact, isSmsAvailable, moveButtons }: Props) {
   const { t } = useTranslation();
   const isAdmin = useIsAdmin();
   const [isSheetOpen, setIsSheetOpen] = useState(false);
@@ -34,9 +37,11 @@ export function ContactRow({ contact, isSmsAvailable, control }: Props) {
       <CardRow
         leading={<Avatar text={String(contact.order)} />}
         title={contact.name}
-        subtitle={`${formatPhoneNumber(contact.phone)}\n${deliveryText}`}
-        control={control}
-        onPress={isAdmin && !control ? () => setIsSheetOpen(true) : undefined}
+        subtitle={
+          moveButtons ? deliveryText : `${formatPhoneNumber(contact.phone)}\n${deliveryText}`
+        }
+        control={moveButtons}
+        onPress={isAdmin && !moveButtons ? () => setIsSheetOpen(true) : undefined}
       />
       {isSheetOpen && (
         <ContactSheet

@@ -11,6 +11,7 @@ import type { EmergencyContact } from '@/api/schema';
 import {
   BottomSheet,
   Button,
+  DestructiveRow,
   FormError,
   OfflineNotice,
   showErrorToast,
@@ -19,7 +20,6 @@ import {
   useFormSubmit,
 } from '@/components';
 import { formatPhoneNumber } from '@/utils/text';
-import { DestructiveRow } from '../settings/DestructiveRow';
 
 interface Props {
   /** Omitted when adding a contact. */

@@ -1,9 +1,8 @@
 import { useTranslation } from 'react-i18next';
 import { useLeaveHome } from '@/api/resources/members';
 import { useHome, useIsAdmin } from '@/api/snapshot';
-import { Notice, Screen } from '@/components';
+import { DestructiveRow, Notice, Screen } from '@/components';
 import { useHomeNavigation } from '@/navigation/useHomeNavigation';
-import { DestructiveRow } from '../settings/DestructiveRow';
 import { ContactsSection } from './ContactsSection';
 import { MembersSection } from './MembersSection';
 

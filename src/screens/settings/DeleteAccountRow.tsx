@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useDeleteCurrentUser } from '@/api/resources/account';
 import { useSession } from '@/api/session';
-import { DestructiveRow } from './DestructiveRow';
+import { DestructiveRow } from '@/components';
 
 export function DeleteAccountRow() {
   const { t } = useTranslation();

@@ -4,11 +4,10 @@ import { View } from 'react-native';
 import { useIsOnline } from '@/api/connection';
 import { useDeleteHome, useRemoveHub } from '@/api/resources/homes';
 import { useHub } from '@/api/snapshot';
-import { MenuRow } from '@/components';
+import { DestructiveRow, MenuRow } from '@/components';
 import { useAppNavigation } from '@/navigation/stack';
 import { useHomeNavigation } from '@/navigation/useHomeNavigation';
 import { AdminTransferSheet } from './AdminTransferSheet';
-import { DestructiveRow } from './DestructiveRow';
 
 function RemoveHubRow() {
   const { t } = useTranslation();

@@ -7,11 +7,10 @@ import {
   useRemoveManager,
   useReplaceJoinCode,
 } from '@/api/resources/associations';
-import { MenuRow, Screen, SectionHeader } from '@/components';
+import { DestructiveRow, MenuRow, Screen, SectionHeader } from '@/components';
 import { runDestructiveAction } from '@/components/modals/destructiveAction';
 import { useAppNavigation } from '@/navigation/stack';
 import { useHomeNavigation } from '@/navigation/useHomeNavigation';
-import { DestructiveRow } from '../../settings/DestructiveRow';
 import { useManagedAssociation } from '../AssociationProvider';
 import { JoinCodeCard } from './JoinCodeCard';
 import { ManagersSection } from './ManagersSection';

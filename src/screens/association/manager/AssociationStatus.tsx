@@ -27,6 +27,7 @@ export function AssociationStatus({ alarms }: Props) {
       {alarmTypes.has('smoke') && <CallFireServiceButton variant="danger" />}
       {alarmTypes.has('leak') && (
         <Button
+          variant={alarmTypes.has('smoke') ? 'outline' : 'primary'}
           icon="water"
           label={t('association.waterCheck.open')}
           onPress={() => navigation.navigate('WaterCheck', { associationId: association.id })}

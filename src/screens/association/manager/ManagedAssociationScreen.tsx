@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import { useForwardedAlarms } from '@/api/resources/associations';
 import type { ForwardedAlarm } from '@/api/schema';
 import {
+  BadgeRow,
   CardList,
   CardListItem,
   CardRow,
@@ -15,7 +16,6 @@ import { loadNextPage, NextPageControl } from '@/components/NextPageControl';
 import { useAppNavigation } from '@/navigation/stack';
 import { joinDetails } from '@/utils/text';
 import { useFormatters } from '@/utils/useFormatters';
-import { BadgeRow } from '../../alarms/BadgeRow';
 import { useManagedAssociation } from '../AssociationProvider';
 import { UNIT_STYLES } from '../units/unitStatus';
 import { AssociationStatus } from './AssociationStatus';

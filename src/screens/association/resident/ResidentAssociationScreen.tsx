@@ -2,9 +2,16 @@ import { useTranslation } from 'react-i18next';
 import { useAssociations, useLeaveAssociation, useResidency } from '@/api/resources/associations';
 import type { Residency } from '@/api/schema';
 import { useHub, useIsAdmin, useIsHomeLive } from '@/api/snapshot';
-import { CardList, EmptyState, Notice, QueryView, Screen, StatusBanner } from '@/components';
+import {
+  CardList,
+  DestructiveRow,
+  EmptyState,
+  Notice,
+  QueryView,
+  Screen,
+  StatusBanner,
+} from '@/components';
 import { useFormatters } from '@/utils/useFormatters';
-import { DestructiveRow } from '../../settings/DestructiveRow';
 import { AssociationRow } from '../AssociationRow';
 import { JoinForm } from './JoinForm';
 import { SharingSummary } from './SharingSummary';

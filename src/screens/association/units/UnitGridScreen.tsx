@@ -26,6 +26,7 @@ function FilterFields({ filter: { form, status } }: { filter: UnitFilter }) {
         control={form.control}
         name="searchText"
         label={t('association.units.search')}
+        placeholder={t('association.units.searchExample', { name: units[0]?.name })}
         autoCorrect={false}
         clearButtonMode="while-editing"
         returnKeyType="search"

@@ -53,7 +53,12 @@ const UnitTile = memo(function UnitTile({ unit, isSelected, onPress }: UnitTileP
       </AppText>
       <View className="flex-row items-center gap-[3px]">
         <Icon name={icon} size={13} color={foreground} />
-        <AppText variant="caption" weight="semibold" color={foreground}>
+        <AppText
+          variant="caption"
+          weight="semibold"
+          color={foreground}
+          className="tracking-[-0.5px]"
+        >
           {conditionText}
         </AppText>
       </View>

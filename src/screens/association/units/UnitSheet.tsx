@@ -1,7 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useRemoveUnit } from '@/api/resources/associations';
-import { BottomSheet, Button, CardList, CardRow } from '@/components';
-import { DestructiveRow } from '../../settings/DestructiveRow';
+import { BottomSheet, Button, CardList, CardRow, DestructiveRow } from '@/components';
 import { useManagedAssociation } from '../AssociationProvider';
 import { getUnitCondition, UNIT_STYLES } from './unitStatus';
 import { useWaterCheckAction } from './useWaterCheckAction';
@@ -13,7 +12,7 @@ interface Props {
 
 export function UnitSheet({ unitId, onClose }: Props) {
   const { t } = useTranslation();
-  const { id, units } = useManagedAssociation();
+  const { id, units, isLive } = useManagedAssociation();
   const removal = useRemoveUnit(id);
   const waterCheckAction = useWaterCheckAction([unitId], onClose);
   const unit = units.find((candidate) => candidate.id === unitId);
@@ -26,9 +25,11 @@ export function UnitSheet({ unitId, onClose }: Props) {
       <CardList>
         <CardRow
           icon={icon}
-          tone={tone}
+          tone={isLive ? tone : 'neutral'}
           title={t(`association.conditions.${condition}`)}
-          subtitle={t(`association.conditionHints.${condition}`)}
+          subtitle={t(
+            isLive ? `association.conditionHints.${condition}` : 'common.connection.lastKnown',
+          )}
         />
       </CardList>
       <Button

@@ -1,7 +1,11 @@
 import type { ComponentProps } from 'react';
 import { View } from 'react-native';
-import { AppText, Badge, IconTile, Touchable, type IconName } from '@/components';
 import type { Tone } from '@/theme/colors';
+import { AppText } from '../AppText';
+import { Badge } from '../Badge';
+import type { IconName } from '../Icon';
+import { IconTile } from '../IconTile';
+import { Touchable } from '../Touchable';
 
 interface Props {
   icon: IconName;
