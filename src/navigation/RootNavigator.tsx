@@ -1,4 +1,4 @@
-import { NavigationContainer } from '@react-navigation/native';
+import { NavigationContainer, type InitialState } from '@react-navigation/native';
 import { useEffect, useState } from 'react';
 import { AlarmPresenter } from '@/screens/alarms/AlarmPresenter';
 import { AddHubScreen } from '@/screens/homes/AddHubScreen';
@@ -10,7 +10,6 @@ import { usePushNotifications } from '@/services/usePushNotifications';
 import { useServices } from '@/services/useServices';
 import { managerScreens } from './areas/people';
 import { HomeNavigator } from './HomeNavigator';
-import type { InitialRoute } from './initialRoute';
 import { wrapStackScreen } from './ScreenErrorBoundary';
 import { Stack } from './stack';
 import { useHomeNavigation } from './useHomeNavigation';
@@ -24,10 +23,10 @@ function NotificationRouter() {
 }
 
 interface Props {
-  initialRoute: InitialRoute;
+  initialRoutes: InitialState['routes'];
 }
 
-export function RootNavigator({ initialRoute }: Props) {
+export function RootNavigator({ initialRoutes }: Props) {
   const theme = useNavigationTheme();
   const [isReady, setIsReady] = useState(false);
   usePushNotifications();
@@ -35,7 +34,7 @@ export function RootNavigator({ initialRoute }: Props) {
   return (
     <NavigationContainer
       theme={theme}
-      initialState={{ routes: [initialRoute] }}
+      initialState={{ routes: initialRoutes }}
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >

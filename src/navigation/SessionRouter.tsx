@@ -9,7 +9,7 @@ import { AccountLoadingScreen } from '@/screens/signIn/AccountLoadingScreen';
 import { SignInScreen } from '@/screens/signIn/SignInScreen';
 import { WelcomeScreen } from '@/screens/signIn/WelcomeScreen';
 import { useStore } from '@/utils/store';
-import { selectInitialRoute } from './initialRoute';
+import { selectInitialRoutes } from './initialRoute';
 import { RootNavigator } from './RootNavigator';
 
 function AccountRouter({ overview }: { overview: AccountOverview }) {
@@ -30,7 +30,7 @@ function AccountRouter({ overview }: { overview: AccountOverview }) {
   useEffect(() => () => settleConfirmation(false), []);
 
   if (!user.displayName) return <WelcomeScreen user={user} />;
-  return <RootNavigator initialRoute={selectInitialRoute(overview, getLastHomeId())} />;
+  return <RootNavigator initialRoutes={selectInitialRoutes(overview, getLastHomeId())} />;
 }
 
 function AccountLoader() {

@@ -11,6 +11,7 @@ import {
   SectionHeader,
 } from '@/components';
 import { useAppNavigation, type ScreenProps } from '@/navigation/stack';
+import { AssociationRow } from '../association/AssociationRow';
 import { HomeCard } from './HomeCard';
 import { InvitationCard } from './InvitationCard';
 
@@ -21,15 +22,8 @@ function AssociationSection({ associations }: { associations: Association[] }) {
     <>
       <SectionHeader title={t('homes.associations.title')} />
       <CardList>
-        {associations.map(({ id, name }) => (
-          <CardRow
-            key={id}
-            icon="business"
-            isIconFilled
-            title={name}
-            subtitle={t('homes.associations.manager')}
-            onPress={() => navigation.navigate('ManagedAssociation', { associationId: id })}
-          />
+        {associations.map((association) => (
+          <AssociationRow key={association.id} association={association} />
         ))}
         <CardRow
           icon="add"
