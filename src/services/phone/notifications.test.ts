@@ -1,0 +1,40 @@
+import * as Notifications from 'expo-notifications';
+import { createNotificationService } from './notifications';
+
+const target = { kind: 'alarm', homeId: 'home-1', alarmId: 'alarm-1' } as const;
+
+let mockLastResponse: object | null = null;
+
+jest.mock('expo-notifications', () => ({
+  setNotificationHandler: jest.fn(),
+  scheduleNotificationAsync: jest.fn(),
+  addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
+  getLastNotificationResponse: () => mockLastResponse,
+  clearLastNotificationResponse: () => (mockLastResponse = null),
+}));
+
+describe('notification service', () => {
+  it.each([
+    [true, 'alarms'],
+    [false, 'updates'],
+  ])('displays a message with isCritical %s on the %s channel', async (isCritical, channelId) => {
+    const message = { id: 'push-1', title: 'Water leak', body: 'Kitchen', isCritical, target };
+
+    await createNotificationService().displayMessage(message);
+
+    expect(jest.mocked(Notifications.scheduleNotificationAsync).mock.lastCall).toMatchObject([
+      { content: { data: { target } }, trigger: { channelId } },
+    ]);
+  });
+
+  it('reports the tap that launched the app to the first subscriber only', () => {
+    mockLastResponse = { notification: { request: { content: { data: { target } } } } };
+    const service = createNotificationService();
+    const handleTap = jest.fn();
+
+    service.onTap(handleTap);
+    service.onTap(handleTap);
+
+    expect(handleTap.mock.calls).toEqual([[target]]);
+  });
+});
