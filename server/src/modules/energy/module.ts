@@ -69,7 +69,10 @@ export const energyModule: ServerModule = {
   recurringJobs: [priceTimerJob, replanTimerJob, defineRetentionJob(loadRuns.endedAt, 3 * DAY_MS)],
   hubEvents: {
     loadRan: recordLoadRun,
-    loadLimited: async (transaction, home) => emitHomeChanged(transaction, home.id, ['energy']),
+    loadLimited(transaction, home) {
+      emitHomeChanged(transaction, home.id, ['energy']);
+      return Promise.resolve();
+    },
   },
   onLivePower: storeLivePower,
   onHubDetached: discardLivePower,
