@@ -21,7 +21,7 @@ export const CONDITION_TONES = {
   comfortable: 'success',
 } as const satisfies Record<string, Tone>;
 
-export type ClimateCondition = keyof typeof CONDITION_TONES;
+type ClimateCondition = keyof typeof CONDITION_TONES;
 export type Measurements = Omit<ClimateSample, 'at'>;
 
 export interface RoomClimate extends Measurements {

@@ -12,6 +12,7 @@ import type { EnergyRule } from '@/api/schema';
 import {
   Card,
   CardRow,
+  DestructiveRow,
   FieldFrame,
   FormError,
   Notice,
@@ -28,7 +29,6 @@ import { getDeviceIcon } from '@/devices/deviceTypes';
 import { useAppNavigation } from '@/navigation/stack';
 import { useFormatters } from '@/utils/useFormatters';
 
-import { DestructiveRow } from '../../settings/DestructiveRow';
 import type { LoadDevice } from '../loads';
 import { formatRunTime } from '../plannedRuns';
 
