@@ -110,6 +110,7 @@ export const DURATIONS_MS = {
   smokeSilence: 10 * 60_000,
   detectorTestWindow: 2 * 60_000,
   escalationDelay: 60_000,
+  contactInterval: 30_000,
   buildingAlarm: 15 * 60_000,
   reclaimWindow: 10 * 60_000,
 } as const;

@@ -47,6 +47,7 @@ export const en = {
       body: 'The hub cannot hear your sensors or close the valve. Restart it, and check that its Zigbee adapter is plugged in.',
     },
     reminderTitle: 'Nobody has answered the water leak at {{home}}',
+    valveRecoveryTitle: 'The valve has now closed at {{home}}',
     valveFailureTitle: 'Valve did not close at {{home}}',
   },
   shutoff: {

@@ -49,6 +49,7 @@ export const nb: typeof en = {
       body: 'Huben hører ikke sensorene og kan ikke stenge ventilen. Start den på nytt, og sjekk at Zigbee-adapteren står i.',
     },
     reminderTitle: 'Ingen har svart på vannlekkasjen: {{home}}',
+    valveRecoveryTitle: 'Ventilen er nå stengt: {{home}}',
     valveFailureTitle: 'Ventilen stengte ikke: {{home}}',
   },
   shutoff: {

@@ -138,12 +138,13 @@ describe('shut-off status', () => {
   });
 
   it('withdraws the failure when the valve closes later', async () => {
-    const { home, hub, sensor } = await startHomeWithSensor('leakSensor');
+    const { server, home, hub, admin, sensor } = await startHomeWithSensor('leakSensor');
     const alarm = await triggerAlarm(home, sensor);
     await hub.sendEvent({ type: 'shutoffChanged', status: 'failed' });
 
     await hub.sendEvent({ type: 'shutoffChanged', status: 'closed' });
 
     expect((await getAlarm(home, alarm)).shutoff.status).toBe('closed');
+    expect(listSubjects(server, admin).at(-1)).toBe('The valve has now closed at Solbakken');
   });
 });

@@ -17,7 +17,6 @@ import { findAlarmRow, listOpenAlarmRows } from './queries.js';
 import { escalations, type AlarmRow, type EscalationRow } from './tables.js';
 import { updateAlarm } from './updates.js';
 
-const CONTACT_INTERVAL_MS = 30_000;
 /** For this long after the last contact was messaged, spreading smoke does not start over. */
 const SAME_FIRE_WINDOW_MS = 10 * MINUTE_MS;
 
@@ -129,11 +128,11 @@ async function runEscalationStep(
     })
     .where(eq(escalations.homeId, home.id));
 
-  const nextStepAt = new Date(step.dueAtMs + CONTACT_INTERVAL_MS);
+  const nextStepAt = new Date(step.dueAtMs + DURATIONS_MS.contactInterval);
   for (const row of alarms)
     await updateAlarm(transaction, row, { escalatesAt: isComplete ? null : nextStepAt });
   if (isComplete) {
-    const runAt = getTimeFromNow(transaction.clock, CONTACT_INTERVAL_MS);
+    const runAt = getTimeFromNow(transaction.clock, DURATIONS_MS.contactInterval);
     return enqueueJob(transaction, allClearJob, { homeId: home.id, alarmId: alarm.id }, runAt);
   }
   const messagedContactIds = [...step.messagedContactIds, ...contacts.map(({ id }) => id)];

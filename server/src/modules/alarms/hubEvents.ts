@@ -29,13 +29,13 @@ async function applyShutoffChange(
   const changedAlarms = leakAlarms.filter((row) => row.shutoff?.status !== shutoff.status);
   for (const row of changedAlarms) await updateAlarm(transaction, row, { shutoff });
   const [latestAlarm] = changedAlarms;
-  if (latestAlarm && shutoff.status === 'failed') {
-    await notifyMembersOfAlarm(
-      transaction,
-      home,
-      { ...latestAlarm, shutoff },
-      'alarm.valveFailureTitle',
-    );
+  if (!latestAlarm) return;
+  const alarm = { ...latestAlarm, shutoff };
+  const hadFailed = changedAlarms.some((row) => row.shutoff?.status === 'failed');
+  if (shutoff.status === 'failed') {
+    await notifyMembersOfAlarm(transaction, home, alarm, 'alarm.valveFailureTitle');
+  } else if (shutoff.status === 'closed' && hadFailed) {
+    await notifyMembersOfAlarm(transaction, home, alarm, 'alarm.valveRecoveryTitle');
   }
 }
 

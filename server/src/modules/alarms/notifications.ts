@@ -24,7 +24,7 @@ export function notifyMembersOfAlarm(
   transaction: Context,
   home: Home,
   alarm: AlarmRow,
-  titleKey?: 'alarm.reminderTitle' | 'alarm.valveFailureTitle',
+  titleKey?: 'alarm.reminderTitle' | 'alarm.valveFailureTitle' | 'alarm.valveRecoveryTitle',
 ): Promise<void> {
   const preference = alarm.type === 'leak' || alarm.type === 'smoke' ? undefined : alarm.type;
   const hazardPriority = alarm.isStale ? 'high' : 'critical';
