@@ -8,12 +8,10 @@ import { Avatar } from '@/components/people/Avatar';
 import { formatPhoneNumber } from '@/utils/text';
 import { ContactSheet } from './ContactSheet';
 
-/** Must equal the interval of the server's escalation. */
-const CONTACT_INTERVAL_MS = 30_000;
-
 /** `1 min 30 s` for `order` 2. */
 function formatEscalationDelay(order: number): string {
-  const totalSeconds = (DURATIONS_MS.escalationDelay + (order - 1) * CONTACT_INTERVAL_MS) / 1000;
+  const totalSeconds =
+    (DURATIONS_MS.escalationDelay + (order - 1) * DURATIONS_MS.contactInterval) / 1000;
   const minutesText = `${Math.floor(totalSeconds / 60)}\u00a0min`;
   return totalSeconds % 60 === 0 ? minutesText : `${minutesText} ${totalSeconds % 60}\u00a0s`;
 }
