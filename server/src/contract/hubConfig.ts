@@ -18,7 +18,7 @@ const DeviceConfigSchema = z
 
 const AlarmTriggerStateSchema = z
   .object({
-    deviceId: IdSchema,
+    deviceId: IdSchema.nullable().describe('Null for the device network.'),
     alarmType: AlarmTypeSchema,
     triggerId: IdSchema,
     isResolved: z.boolean(),
@@ -36,7 +36,7 @@ const HomeConfigSchema = z
     alarmTriggers: z
       .array(AlarmTriggerStateSchema)
       .describe(
-        'The latest leak, smoke and motion trigger of each device that the server has applied.',
+        'The latest leak, smoke and motion trigger of each device that the server has applied, and the trigger of every other open alarm that the hub raised.',
       ),
     buildingPermissions: BuildingPermissionsSchema,
     protection: ProtectionSettingsSchema,
@@ -55,4 +55,3 @@ export const HubConfigSchema = z
     home: allowNull(HomeConfigSchema).describe('Null while the hub is unclaimed.'),
   })
   .meta({ id: 'HubConfig' });
-export type HubConfig = z.infer<typeof HubConfigSchema>;

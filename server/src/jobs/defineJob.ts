@@ -1,6 +1,6 @@
 import type { Context } from '../context.js';
 
-export interface JobAttempt {
+interface JobAttempt {
   /** Stable across attempts, so it serves as the idempotency key. */
   jobId: string;
   isLastAttempt: boolean;

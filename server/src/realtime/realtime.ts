@@ -6,7 +6,7 @@ import { connectRedisAdapter } from './redisAdapter.js';
 const PING_INTERVAL_MS = 15_000;
 const PING_TIMEOUT_MS = 15_000;
 
-export interface HubConnection {
+interface HubConnection {
   socket: Socket;
   /** From `performance.now()`. */
   connectedAtMs: number;

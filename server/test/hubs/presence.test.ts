@@ -107,6 +107,24 @@ describe('hub config', () => {
     expect(hub.getLastRequest('applyConfig').home.rooms).toMatchObject([{ id }]);
   });
 
+  it("lists the open alarms that only the hub can clear, but not the server's own", async () => {
+    const { server, hub } = await startHome();
+    const alarmKey = { alarmType: 'offline', deviceId: null };
+    const { id } = await hub.sendEvent({
+      type: 'alarmTriggered',
+      ...alarmKey,
+      offlineCause: 'deviceNetwork',
+    });
+    await hub.disconnect();
+    await server.advanceClock(10 * MINUTE_MS);
+
+    await hub.connect();
+
+    expect(hub.getLastRequest('applyConfig').home.alarmTriggers).toEqual([
+      { ...alarmKey, triggerId: id, isResolved: false },
+    ]);
+  });
+
   it('sends a config again until the hub applies it', async () => {
     const { server, home, hub } = await startHome();
     hub.refusals.applyConfig = 'internalError';

@@ -158,15 +158,16 @@ export async function listLatestTriggers(
   context: Context,
   homeId: string,
 ): Promise<HomeConfig['alarmTriggers']> {
-  const rows = await selectLatestAlarms(context, homeId);
-  return rows.flatMap((row) =>
-    row.deviceId && !isSelfResolving(row.type)
-      ? {
-          deviceId: row.deviceId,
-          alarmType: row.type,
-          triggerId: row.triggerId,
-          isResolved: row.state === 'resolved',
-        }
-      : [],
-  );
+  const latestAlarms = await selectLatestAlarms(context, homeId);
+  const openAlarms = await selectOpenAlarms(context, homeId);
+  return [
+    ...latestAlarms.filter((row) => !isSelfResolving(row.type)),
+    // A hub that has lost its store must learn of these, because only it can clear them.
+    ...openAlarms.filter((row) => isSelfResolving(row.type) && row.offlineCause !== 'hub'),
+  ].map(({ deviceId, type, triggerId, state }) => ({
+    deviceId,
+    alarmType: type,
+    triggerId,
+    isResolved: state === 'resolved',
+  }));
 }

@@ -3,7 +3,7 @@ import { COMMAND_NAMES, RANGES } from '../../contract/constants.js';
 import { createIntegerSchema, createNumberSchema } from '../../contract/inputs.js';
 import { allowNull, IdSchema } from '../../contract/primitives.js';
 
-export const DeviceCommandSchema = z
+const DeviceCommandSchema = z
   .discriminatedUnion('command', [
     z.object({
       command: z.literal('openValve'),
@@ -55,7 +55,7 @@ export const CommandRequestSchema = z
   .and(DeviceActionSchema)
   .meta({ id: 'CommandRequest' });
 
-export const CommandSourceSchema = z
+const CommandSourceSchema = z
   .enum(['app', 'automation', 'energy', 'bms', 'safety', 'away', 'valveTest', 'climate'])
   .meta({ id: 'CommandSource', description: '`safety` is the leak closure and the relock.' });
 

@@ -7,10 +7,6 @@ import { STATE_SCHEMAS } from './stateSchemas.js';
 export const DeviceTypeSchema = z.enum(DEVICE_TYPES).meta({ id: 'DeviceType' });
 export type DeviceType = z.infer<typeof DeviceTypeSchema>;
 
-export type DeviceState<Type extends DeviceType = DeviceType> = z.infer<
-  (typeof STATE_SCHEMAS)[Type]
->;
-
 type TypedStateVariant = {
   [Type in DeviceType]: z.ZodObject<{
     type: z.ZodLiteral<Type>;
