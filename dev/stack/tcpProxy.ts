@@ -2,13 +2,14 @@ import { connect, createServer, type Socket } from 'node:net';
 import { pipeline } from 'node:stream';
 import { bindServer, LOOPBACK_HOST } from './network';
 
-/** A link to a local port that can be cut while both ends keep running. */
+/** A link to a local port that can be cut or stalled while both ends keep running. */
 export class TcpProxy {
   isOnline = true;
   private readonly sockets = new Set<Socket>();
   private readonly server = createServer({ noDelay: true }, (socket) => this.forwardSocket(socket));
 
-  constructor(private readonly targetPort: number) {}
+  /** A change of `targetPort` applies to new connections. */
+  constructor(public targetPort: number) {}
 
   /** Returns the port that clients connect to. */
   startProxy(): Promise<number> {
@@ -18,6 +19,14 @@ export class TcpProxy {
   setOnline(isOnline: boolean): void {
     this.isOnline = isOnline;
     if (!isOnline) this.destroySockets();
+  }
+
+  /** Buffers the data of the open connections, in both directions, until the stall ends. */
+  setStalled(isStalled: boolean): void {
+    for (const socket of this.sockets) {
+      if (isStalled) socket.cork();
+      else socket.uncork();
+    }
   }
 
   stopProxy(): void {
@@ -30,9 +39,12 @@ export class TcpProxy {
       client.destroy();
       return;
     }
-    this.sockets.add(client);
     const target = connect({ host: LOOPBACK_HOST, port: this.targetPort, noDelay: true });
-    pipeline(client, target, client, () => this.sockets.delete(client));
+    this.sockets.add(client).add(target);
+    pipeline(client, target, client, () => {
+      this.sockets.delete(client);
+      this.sockets.delete(target);
+    });
   }
 
   private destroySockets(): void {
