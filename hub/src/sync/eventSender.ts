@@ -18,7 +18,12 @@ export function startEventSender(context: HubContext, socket: ServerSocket): voi
   const { bus, outbox } = context;
   const sendLoop = new SendLoop(context, async () => {
     if (!socket.connected) return;
-    const events = selectBatch(outbox.listEvents()).map((event) => addClearedTime(context, event));
+    const backlog = outbox.listEvents();
+    const events = selectBatch(backlog).map((event) =>
+      event.type === 'alarmTriggered'
+        ? { ...event, clearedForMs: getClearedForMs(context, event, backlog) }
+        : event,
+    );
     if (events.length === 0) return;
     const acknowledgement = await socket.emitWithAck('hub:events', { events });
     const { eventIds } = EventsAcknowledgementSchema.parse(acknowledgement);
@@ -39,7 +44,22 @@ function selectBatch(events: HubEvent[]): HubEvent[] {
   return (alarmEvents.length > 0 ? alarmEvents : events).slice(0, LIMITS.hubEventsPerBatch);
 }
 
-function addClearedTime({ alarms }: HubContext, event: HubEvent): HubEvent {
-  if (event.type !== 'alarmTriggered') return event;
-  return { ...event, clearedForMs: alarms.getClearedForMs(event.alarmType, event.deviceId) };
+/**
+ * A trigger that a later one follows counts from its own clear. Otherwise the server would take it
+ * for current, and its notification would delay that of the later trigger.
+ */
+function getClearedForMs(
+  { alarms, clock }: HubContext,
+  trigger: Extract<HubEvent, { type: 'alarmTriggered' }>,
+  backlog: HubEvent[],
+): number | undefined {
+  const { alarmType, deviceId } = trigger;
+  const laterEvents = backlog
+    .slice(backlog.indexOf(trigger) + 1)
+    .filter((event) => 'alarmType' in event)
+    .filter((event) => event.alarmType === alarmType && event.deviceId === deviceId);
+  const clear = laterEvents.find(({ type }) => type === 'alarmCleared');
+  // The registry has the latest clear on the monotonic clock.
+  if (!clear || clear === laterEvents.at(-1)) return alarms.getClearedForMs(alarmType, deviceId);
+  return Math.max(0, clock.getTime() - Date.parse(clear.occurredAt));
 }

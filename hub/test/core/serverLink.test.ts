@@ -108,6 +108,23 @@ describe('outbox', () => {
     ]);
   });
 
+  it('adds the time since its own clear to a trigger that a later trigger follows', async () => {
+    const { harness, sensor } = await startWaterHome();
+    await harness.stopServer();
+    await harness.runAction(sensor, 'setWet', true);
+    await harness.runAction(sensor, 'setWet', false);
+    await harness.restartHub(HOUR_MS);
+    await harness.runAction(sensor, 'setWet', true);
+
+    harness.server.isAcceptingConnections = true;
+    await harness.restartHub();
+
+    expect(listTriggers(harness, 'leak').map(({ clearedForMs }) => clearedForMs)).toEqual([
+      HOUR_MS,
+      undefined,
+    ]);
+  });
+
   it('does not count a clock jump as time that the cause has been clear', async () => {
     const { harness, sensor } = await startWaterHome();
     harness.server.isStoring = false;
