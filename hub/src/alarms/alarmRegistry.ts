@@ -7,7 +7,7 @@ import { classifySensorReport, type SensorTransition } from './classifySensorRep
 export interface AlarmRecord {
   alarmType: AlarmType;
   deviceId: string | null;
-  /** Null for an inherited alarm, until its sensor reports. */
+  /** Null for an alarm inherited from the server, until the hub has checked its cause. */
   isCausePresent: boolean | null;
   /** The time of the latest trigger while the cause is present, else of the clear. */
   changedAt: number;
@@ -110,7 +110,8 @@ export class AlarmRegistry {
     isPresent: boolean,
     details?: TriggerDetails,
   ): void {
-    if (isPresent === (this.findAlarm(alarmType, deviceId)?.isCausePresent ?? false)) return;
+    const record = this.findAlarm(alarmType, deviceId);
+    if (isPresent === (record ? record.isCausePresent : false)) return;
     if (isPresent) this.triggerAlarm(alarmType, deviceId, details);
     else this.clearAlarm(alarmType, deviceId);
   }

@@ -36,9 +36,11 @@ export class AlarmSync implements Feature {
       if (!home.isRetainedDevice(device.id)) this.transferAlarms(device);
     }
     this.retainedDevices = home.listRetainedDevices();
-    this.deleteAlarms(({ deviceId }) => deviceId !== null && !home.findDevice(deviceId));
+    const hasSource = ({ deviceId }: { deviceId: string | null }) =>
+      deviceId === null || home.findDevice(deviceId) !== undefined;
+    this.deleteAlarms((record) => !hasSource(record));
     for (const trigger of home.getConfig()?.alarmTriggers ?? []) {
-      if (home.findDevice(trigger.deviceId)) alarms.applyServerTrigger(trigger);
+      if (hasSource(trigger)) alarms.applyServerTrigger(trigger);
     }
   }
 

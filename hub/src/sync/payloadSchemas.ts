@@ -64,7 +64,7 @@ export const HomeConfigSchema = z.object({
   ),
   alarmTriggers: z.array(
     z.object({
-      deviceId: IdSchema,
+      deviceId: z.nullable(IdSchema),
       alarmType: z.enum(['leak', 'smoke', 'motion', 'offline', 'lowBattery', 'frost']),
       triggerId: IdSchema,
       isResolved: z.boolean(),

@@ -1,12 +1,14 @@
-import { readdirSync, readFileSync, writeFileSync } from 'node:fs';
-import { join } from 'node:path';
+import { readdirSync } from 'node:fs';
 import Database from 'libsql';
 import { describe, expect, it } from 'vitest';
-import { DATABASE_FILE_NAME } from '../../src/store/database.js';
 import { migrateDatabase, MIGRATIONS } from '../../src/store/migrations.js';
 import { MINUTE_MS } from '../../src/time.js';
 import { listTriggers, startWaterHome } from '../safety/support.js';
-import { blockDatabaseWrites, readDataDirectory } from '../support/dataDirectory.js';
+import {
+  blockDatabaseWrites,
+  corruptDatabase,
+  readDataDirectory,
+} from '../support/dataDirectory.js';
 import { startHubHarness } from '../support/hubHarness.js';
 
 const ADD_COLUMN = 'ALTER TABLE stored_values ADD COLUMN note TEXT';
@@ -74,8 +76,7 @@ describe('store', () => {
   it('replaces a corrupt database and protects again once configured', async () => {
     const { harness, valve, sensor } = await startWaterHome();
     await harness.stopHub();
-    const path = join(harness.dataDirectory, DATABASE_FILE_NAME);
-    writeFileSync(path, readFileSync(path).fill(0xff, 4096));
+    corruptDatabase(harness.dataDirectory);
 
     await harness.startHub();
     await harness.runAction(sensor, 'setWet', true);

@@ -1,4 +1,4 @@
-import { mkdtempSync, readdirSync, readFileSync, rmSync } from 'node:fs';
+import { mkdtempSync, readdirSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import { tmpdir } from 'node:os';
 import { join } from 'node:path';
 import Database from 'libsql';
@@ -16,6 +16,12 @@ export function readDataDirectory(dataDirectory: string) {
   return readdirSync(dataDirectory)
     .map((fileName) => readFileSync(join(dataDirectory, fileName), 'latin1'))
     .join('');
+}
+
+/** Overwrites every page but the first. The hub must be stopped. */
+export function corruptDatabase(dataDirectory: string) {
+  const path = join(dataDirectory, DATABASE_FILE_NAME);
+  writeFileSync(path, readFileSync(path).fill(0xff, 4096));
 }
 
 /** Makes every commit fail while reads go on, as on a full disk. Returns the undo function. */

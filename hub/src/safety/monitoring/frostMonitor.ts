@@ -36,18 +36,19 @@ export class FrostMonitor implements Feature {
     ) {
       for (const { id } of roomDevices) alarms.setCondition('frost', id, false);
     } else if (temperatureC < FROST_THRESHOLD_C) {
-      const hasEpisode = roomDevices.some(
-        ({ id }) => alarms.findAlarm('frost', id)?.isCausePresent,
-      );
+      const hasEpisode = roomDevices.some(({ id }) => this.hasFrostAlarm(id));
       if (!hasEpisode) alarms.triggerAlarm('frost', device.id);
     }
   }
 
   /** An unknown temperature does not clear the alarm that its device raised. */
   private hasRecovered(deviceId: string): boolean {
-    const { alarms, devices } = this.context;
-    const { roomTempC } = devices.getHealth(deviceId);
-    if (roomTempC === null) return !alarms.findAlarm('frost', deviceId)?.isCausePresent;
-    return roomTempC >= FROST_RECOVERY_C;
+    const { roomTempC } = this.context.devices.getHealth(deviceId);
+    return roomTempC === null ? !this.hasFrostAlarm(deviceId) : roomTempC >= FROST_RECOVERY_C;
+  }
+
+  private hasFrostAlarm(deviceId: string): boolean {
+    const record = this.context.alarms.findAlarm('frost', deviceId);
+    return record !== undefined && record.isCausePresent !== false;
   }
 }

@@ -17,7 +17,7 @@ export class OfflineMonitor implements Feature {
     const { bus, driver } = this.context;
     bus.addListener('networkChanged', (isOnline) => this.handleNetworkChange(isOnline));
     bus.addListener('availabilityChanged', () => this.updateAlarms());
-    bus.addListener('deviceListChanged', () => this.updateAlarms());
+    bus.addListener('configChanged', () => this.updateAlarms());
     this.handleNetworkChange(driver.isNetworkOnline());
   }
 
@@ -46,7 +46,13 @@ export class OfflineMonitor implements Feature {
   private updateDeviceAlarm(deviceId: string): void {
     const { alarms, devices } = this.context;
     const availability = devices.getAvailability(deviceId);
-    if (availability === 'available') alarms.setCondition('offline', deviceId, false);
-    else alarms.setCondition('offline', deviceId, true, { offlineCause: availability });
+    if (availability !== 'available') {
+      alarms.setCondition('offline', deviceId, true, { offlineCause: availability });
+    } else if (alarms.findAlarm('offline', deviceId)?.isCausePresent === null) {
+      // After a database loss `available` is only the default, which must not clear the alarm.
+      devices.setAvailability(deviceId, 'unresponsive');
+    } else {
+      alarms.setCondition('offline', deviceId, false);
+    }
   }
 }
