@@ -73,7 +73,7 @@ export class CommandExecutor {
   settleCommands(report: DriverReport): boolean {
     let hasSettledCommand = false;
     for (const command of this.pending.listCommands(report.deviceId)) {
-      const outcome = findReportedOutcome(command, report);
+      const outcome = findReportedOutcome(command, report, this.context.driver);
       if (!outcome) continue;
       hasSettledCommand = true;
       this.pending.finishCommand(command, outcome);

@@ -1,21 +1,26 @@
 import type { CommandOutcome, DeviceAction } from '../contract/schema.js';
-import type { DriverReport } from '../drivers/deviceDriver.js';
+import type { DeviceDriver, DriverReport } from '../drivers/deviceDriver.js';
 import { createFailure } from './command.js';
 
-/** Thermostats round a setpoint to their own step. */
-const SETPOINT_TOLERANCE_C = 0.5;
+/** Covers floating-point error only: a larger one would accept the previous setpoint. */
+const SETPOINT_TOLERANCE_C = 0.05;
 
 /** Returns the outcome that the report proves, or undefined if the command is still pending. */
 export function findReportedOutcome(
   action: DeviceAction,
   report: DriverReport,
+  driver: DeviceDriver,
 ): CommandOutcome | undefined {
   if (report.isCached) return undefined;
   if (report.type === 'lock' && report.state.jammed) return createFailure('jammed');
-  return matchesTarget(action, report.state) ? { status: 'done' } : undefined;
+  return matchesTarget(action, report.state, driver) ? { status: 'done' } : undefined;
 }
 
-function matchesTarget(action: DeviceAction, state: Record<string, unknown>): boolean {
+function matchesTarget(
+  action: DeviceAction,
+  state: Record<string, unknown>,
+  driver: DeviceDriver,
+): boolean {
   switch (action.command) {
     case 'openValve':
       return state.position === 'open';
@@ -29,11 +34,13 @@ function matchesTarget(action: DeviceAction, state: Record<string, unknown>): bo
       return state.on === action.value;
     case 'setLevel':
       return state.on === false ? action.value === 0 : state.level === action.value;
-    case 'setSetpoint':
+    case 'setSetpoint': {
+      const sentSetpoint = driver.roundSetpoint?.(action.deviceId, action.value) ?? action.value;
       return (
         typeof state.setpoint === 'number' &&
-        Math.abs(state.setpoint - action.value) <= SETPOINT_TOLERANCE_C
+        Math.abs(state.setpoint - sentSetpoint) <= SETPOINT_TOLERANCE_C
       );
+    }
     case 'setChargeCurrent':
       return state.currentA === action.value;
     case 'setAutoMode':

@@ -1,4 +1,3 @@
-import type { BaseLogger } from 'pino';
 import type { Clock } from '../clock.js';
 import type {
   DeviceCommand,
@@ -9,13 +8,14 @@ import type {
   PairingSession,
   TypedDeviceState,
 } from '../contract/schema.js';
+import type { Logger } from '../logger.js';
 import type { KeyValueStore } from '../store/keyValueStore.js';
 
 export interface DriverDependencies<Config> {
   config: Config;
   clock: Clock;
   store: KeyValueStore;
-  logger: Pick<BaseLogger, 'debug' | 'info' | 'warn' | 'error'>;
+  logger: Logger;
 }
 
 export type DeviceState<Type extends DeviceType> = Extract<
@@ -59,7 +59,6 @@ export interface DeviceDriver {
   /** Returns at once; the driver connects and reconnects in the background. */
   start(listener: DriverListener): void;
   stop(): Promise<void>;
-  ownsExternalId(externalId: string): boolean;
   /** For the network of `externalId`; without it, for the network of the safety devices. */
   isNetworkOnline(externalId?: string): boolean;
   /** Replaces the set of devices to report on. Valve polarity is applied inside the driver. */
@@ -67,6 +66,8 @@ export interface DeviceDriver {
   /** Undefined until the driver has the device's definition. */
   findDiscoveredDevice(externalId: string): DiscoveredDevice | undefined;
   listDiscoveredDevices(): DiscoveredDevice[];
+  /** Rounds to the device's step, as `sendCommand` does. Absent in a driver without thermostats. */
+  roundSetpoint?(deviceId: string, setpoint: number): number;
   /**
    * Writes the command to the transport without queueing it and returns whether it was written.
    * Confirmation arrives as a report. A started siren sounds until `setSiren` stops it.

@@ -1,5 +1,6 @@
 import type { DeviceDriver, DriverDependencies } from './deviceDriver.js';
 import type { OcppConfig } from './ocpp/centralSystem.js';
+import { EXTERNAL_ID_PREFIX as OCPP_ID_PREFIX } from './ocpp/chargerRegistry.js';
 import { OcppDriver } from './ocpp/ocppDriver.js';
 import type { ZigbeeConfig } from './zigbee/bridgeConnection.js';
 import { ZigbeeDriver } from './zigbee/zigbeeDriver.js';
@@ -11,22 +12,22 @@ export function createProductionDriver(
   const zigbee = new ZigbeeDriver(dependencies);
   const ocpp = new OcppDriver(dependencies);
   const drivers: DeviceDriver[] = [zigbee, ocpp];
-  const selectDriver = (externalId = '') => (ocpp.ownsExternalId(externalId) ? ocpp : zigbee);
+  const selectDriver = (externalId = '') => (externalId.startsWith(OCPP_ID_PREFIX) ? ocpp : zigbee);
 
   return {
     start: (listener) => drivers.forEach((driver) => driver.start(listener)),
     async stop() {
       await Promise.all(drivers.map((driver) => driver.stop()));
     },
-    ownsExternalId: (externalId) => selectDriver(externalId).ownsExternalId(externalId),
     isNetworkOnline: (externalId) => selectDriver(externalId).isNetworkOnline(),
     setDevices(devices) {
       for (const driver of drivers) {
-        driver.setDevices(devices.filter(({ externalId }) => driver.ownsExternalId(externalId)));
+        driver.setDevices(devices.filter(({ externalId }) => selectDriver(externalId) === driver));
       }
     },
     findDiscoveredDevice: (externalId) => selectDriver(externalId).findDiscoveredDevice(externalId),
     listDiscoveredDevices: () => drivers.flatMap((driver) => driver.listDiscoveredDevices()),
+    roundSetpoint: (deviceId, setpoint) => zigbee.roundSetpoint(deviceId, setpoint),
     sendCommand: (deviceId, command) =>
       drivers.some((driver) => driver.sendCommand(deviceId, command)),
     async startInclusion(type, durationMs) {

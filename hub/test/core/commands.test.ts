@@ -92,6 +92,18 @@ describe('executeCommand', () => {
     expect(harness.server.getDeviceReport(valve)?.state).toEqual({ position: 'closed' });
   });
 
+  it('is not confirmed by the previous setpoint, one step from the commanded one', async () => {
+    const harness = await startHubHarness();
+    const thermostat = await harness.addDevice('thermostat', 'thermostat');
+    await harness.runAction(thermostat, 'setUnresponsive', true);
+
+    const result = await harness.sendCommand(thermostat, { command: 'setSetpoint', value: 21.5 });
+    await harness.publishReport(thermostat, { occupied_heating_setpoint: 21 });
+    await harness.advanceTime(30 * SECOND_MS);
+
+    expect(result.outcome).toEqual({ status: 'failed', reason: 'timeout' });
+  });
+
   it('logs a valve movement as manual only when no command caused it', async () => {
     const { harness, valve } = await startWaterHome();
     await harness.sendCommand(valve, { command: 'closeValve' });

@@ -77,6 +77,18 @@ describe('planned heating', () => {
     expect(listSentSetpoints()).toEqual([18, 21, 18]);
   });
 
+  it('keeps the normal setpoint when Zigbee2MQTT republishes an outdated cache', async () => {
+    const { harness, thermostat } = await startHeatedHome();
+    await advanceToMinute(harness, 6);
+    await sendSchedule(harness, { loads: [buildPlan(thermostat, [[8, 10]])] });
+
+    await harness.simulator.setBridgeOnline(false, { isCrash: true });
+    await harness.simulator.setBridgeOnline(true);
+    await advanceToMinute(harness, 9);
+
+    expect(thermostat.state.setpoint).toBe(21);
+  });
+
   it('is not lowered while the normal setpoint cannot be stored', async () => {
     const { harness, thermostat, sendPlan } = await startHeatedHome();
     const unblockWrites = blockDatabaseWrites(harness.dataDirectory);

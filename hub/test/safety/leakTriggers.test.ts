@@ -93,6 +93,20 @@ describe('leak triggers', () => {
     expect(valve.receivedCommands).toEqual([{ state: 'OFF' }]);
   });
 
+  it('does not trigger on what a sensor reported before it was removed and paired again', async () => {
+    const { harness, sensor } = await startLeakingHome();
+    const { externalId } = sensor;
+    await harness.runAction(sensor, 'setUnresponsive', true);
+    await harness.removeDevice(sensor);
+    await harness.sendRequest('removeFromNetwork', { externalId });
+
+    await harness.sendRequest('startPairing', { type: 'leakSensor' });
+    await harness.runAction(sensor, 'pressPairingButton');
+    await harness.configureDevice({ externalId, type: 'leakSensor' });
+
+    expect(listTriggers(harness, 'leak')).toHaveLength(1);
+  });
+
   it('acts on a leak that was reported while the hub was down', async () => {
     const { harness, sensor, valve } = await startWaterHome();
     await harness.stopHub();

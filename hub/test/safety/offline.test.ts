@@ -41,10 +41,22 @@ describe('offline safety devices', () => {
     expect(listTriggers(harness, 'offline')).toMatchObject([{ offlineCause: 'unresponsive' }]);
   });
 
+  it('raise no alarm when their first report repeats the state from before they were added', async () => {
+    const harness = await startHubHarness();
+    const sensor = await harness.addDevice('leakSensor', 'leakSensor');
+    await harness.runAction(sensor, 'setUnresponsive', true);
+    await harness.clock.advanceTime(24 * HOUR_MS);
+
+    await harness.publishReport(sensor, { water_leak: false, battery: 90 });
+    await harness.clock.advanceTime(24 * HOUR_MS);
+    await harness.flushTraffic();
+
+    expect(listTriggers(harness, 'offline')).toEqual([]);
+  });
+
   it('clear the alarm with their next report', async () => {
     const harness = await startHubHarness();
     const sensor = await harness.addDevice('leakSensor', 'leakSensor');
-    await harness.runAction(sensor, 'sendReport');
     await harness.runAction(sensor, 'setUnresponsive', true);
     await harness.clock.advanceTime(26 * HOUR_MS);
 

@@ -69,10 +69,6 @@ export class OcppDriver implements DeviceDriver {
     for (const { session } of this.chargers.listChargers()) await session?.closeConnection();
   }
 
-  ownsExternalId(externalId: string): boolean {
-    return externalId.startsWith(EXTERNAL_ID_PREFIX);
-  }
-
   /** Each charger has its own connection, whose state is its availability. */
   isNetworkOnline(): boolean {
     return true;

@@ -14,18 +14,21 @@ function deleteUndefinedValues<Values extends object>(values: Values): Values {
 
 /** Returns undefined when the physical device cannot act as `config.type`. */
 export function bindDevice(config: DeviceConfig, descriptor: DeviceDescriptor) {
-  const { mapDevice, ...requirements } = TYPE_SUPPORT[config.type];
+  const { mapDevice, needsFreshState, ...requirements } = TYPE_SUPPORT[config.type];
   const mapping = mapDevice(descriptor, config.polarity);
   if (!mapping) return undefined;
   const readHealth = createHealthReader(descriptor.features);
-  const { stateFeatures, siren, encodeCommand } = mapping;
+  const { stateFeatures, siren, encodeCommand, roundSetpoint } = mapping;
+  const stateProperties = stateFeatures.flatMap((feature) => feature?.property ?? []);
 
   return {
     config,
     siren,
     encodeCommand,
+    roundSetpoint,
     ...requirements,
-    stateProperties: stateFeatures.flatMap((feature) => feature?.property ?? []),
+    /** The properties for Zigbee2MQTT's `filtered_cache`. */
+    filteredProperties: needsFreshState ? stateProperties : [],
     gettableProperties: [...stateFeatures, siren?.maxDuration].flatMap((feature) =>
       feature && hasAccess(feature, 'gettable') ? feature.property : [],
     ),

@@ -20,6 +20,8 @@ export interface BridgeMessage {
 interface BridgeListener {
   onMessage(message: BridgeMessage): void;
   onOnlineChange(isOnline: boolean): void;
+  /** Zigbee2MQTT has just connected to the broker. */
+  onBridgeStart(): void;
   onDisconnect(): void;
 }
 
@@ -146,6 +148,7 @@ export class BridgeConnection {
     const topic = fullTopic.slice(this.topicPrefix.length);
     if (topic === 'bridge/state') {
       const state = parsePayload(body)?.state;
+      if (state === 'online' && !isRetained) this.listener.onBridgeStart();
       if (state === 'online' || state === 'offline') this.setBridgeState(state);
     } else if (topic.startsWith('bridge/response/')) {
       const response = parsePayload(body);

@@ -10,11 +10,8 @@ const RETRY_DELAY_MS = 60_000;
 const OptionsResponseSchema = z.object({ from: z.object({ filtered_cache: z.array(z.string()) }) });
 
 function createOptions(devices: BoundDevice[]) {
-  const uncachedProperties = devices
-    .filter((device) => device.needsFreshState)
-    .flatMap((device) => device.stateProperties);
   return {
-    filtered_cache: [...new Set(uncachedProperties)],
+    filtered_cache: [...new Set(devices.flatMap((device) => device.filteredProperties))],
     ...(devices.some((device) => device.needsConfirmation) && { optimistic: false }),
     ...(devices.some((device) => device.needsQueuedReports) && { qos: 1 }),
   };

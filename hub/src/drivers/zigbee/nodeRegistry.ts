@@ -89,10 +89,11 @@ export class NodeRegistry {
     return newBindings;
   }
 
-  /** The node is still heard, in case the list is wrong, unless another device has taken its name. */
+  /** Its topic stays routed, in case the list is wrong, unless another device has taken its name. */
   private markAsLeft(node: ZigbeeNode): void {
     const { descriptor } = node;
     node.availability = 'leftNetwork';
+    node.clearValues();
     if (this.nodesByName.has(descriptor.friendlyName)) {
       node.setDescriptor({ ...descriptor, friendlyName: descriptor.externalId });
     }

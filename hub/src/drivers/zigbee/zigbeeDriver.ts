@@ -7,6 +7,7 @@ import type {
   DriverListener,
 } from '../deviceDriver.js';
 import { BridgeConnection, type ZigbeeConfig } from './bridgeConnection.js';
+import { BridgeStartup } from './bridgeStartup.js';
 import { DeviceConfigurator } from './deviceConfigurator.js';
 import type { DeviceDescriptor } from './deviceList.js';
 import type { Payload } from './features.js';
@@ -21,6 +22,7 @@ export class ZigbeeDriver implements DeviceDriver {
   private readonly registry: NodeRegistry;
   private readonly router: MessageRouter;
   private readonly bridge: BridgeConnection;
+  private readonly startup: BridgeStartup;
   private readonly configurator: DeviceConfigurator;
   private readonly poller: StatePoller;
   private readonly sirens: SirenController;
@@ -37,8 +39,13 @@ export class ZigbeeDriver implements DeviceDriver {
     this.bridge = new BridgeConnection(dependencies, {
       onMessage: (message) => this.router.routeMessage(message),
       onOnlineChange: (isOnline) => this.handleNetworkChange(isOnline),
+      onBridgeStart: () =>
+        this.startup.handleStart(this.registry.listBindings().map(({ node }) => node)),
       onDisconnect: () => this.router.expectDeviceList(),
     });
+    this.startup = new BridgeStartup(dependencies.clock, () =>
+      this.prepareDevices(this.registry.listBindings()),
+    );
     this.configurator = new DeviceConfigurator(dependencies, this.bridge);
     this.poller = new StatePoller(dependencies.clock, this.bridge);
     this.sirens = new SirenController(dependencies, (externalId, payload) => {
@@ -57,13 +64,10 @@ export class ZigbeeDriver implements DeviceDriver {
     // The listener stays until the session is closed: an acknowledged report is never redelivered.
     await this.bridge.closeSession();
     this.listener = undefined;
+    this.startup.cancelTimers();
     this.configurator.cancelTimers();
     this.poller.cancelTimers();
     this.sirens.cancelTimers();
-  }
-
-  ownsExternalId(externalId: string): boolean {
-    return externalId.startsWith('0x');
   }
 
   isNetworkOnline(): boolean {
@@ -84,6 +88,10 @@ export class ZigbeeDriver implements DeviceDriver {
       .listNodes()
       .filter((node) => node.availability !== 'leftNetwork' && !node.descriptor.isInterviewing)
       .map((node) => node.getDiscoveredDevice());
+  }
+
+  roundSetpoint(deviceId: string, setpoint: number): number {
+    return this.registry.findBinding(deviceId)?.device.roundSetpoint?.(setpoint) ?? setpoint;
   }
 
   sendCommand(deviceId: string, command: DriverCommand): boolean {
@@ -137,7 +145,10 @@ export class ZigbeeDriver implements DeviceDriver {
   }
 
   private handleState(node: ZigbeeNode, payload: Payload, isRetained: boolean): void {
-    for (const report of node.readMessage(payload, isRetained)) {
+    const reports = isRetained
+      ? node.readRetainedMessage(payload)
+      : node.readLiveMessage(payload, { isRepublished: this.startup.consumeRepublication(node) });
+    for (const report of reports) {
       if (!report.isCached) this.poller.handleFreshValues(report.deviceId, payload);
       this.listener?.onReport(report);
     }

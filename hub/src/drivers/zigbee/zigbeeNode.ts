@@ -10,6 +10,10 @@ function isSameBinding(first: DeviceConfig, second: DeviceConfig): boolean {
   return first.id === second.id && first.type === second.type && first.polarity === second.polarity;
 }
 
+function omitProperties(payload: Payload, properties: string[]): Payload {
+  return Object.fromEntries(Object.entries(payload).filter(([key]) => !properties.includes(key)));
+}
+
 /** One physical device. It can back several configured devices, such as a valve and its sensor. */
 export class ZigbeeNode {
   devices: BoundDevice[] = [];
@@ -64,32 +68,39 @@ export class ZigbeeNode {
     else if (this.cacheFilter === 'unconfirmed') this.cacheFilter = 'active';
   }
 
-  readMessage(payload: Payload, isRetained: boolean): DriverReport[] {
-    // A retained message can be older than what this process has already received.
-    const values = isRetained ? this.omitKnownValues(payload) : payload;
+  /** As Zigbee2MQTT deletes its own cache when a node leaves the network. */
+  clearValues(): void {
+    this.lastValues = {};
+    this.lastLivePayload = {};
+  }
+
+  /** A retained message can be older than what this process has already received. */
+  readRetainedMessage(payload: Payload): DriverReport[] {
+    const values = omitProperties(payload, Object.keys(this.lastValues));
     this.lastValues = { ...this.lastValues, ...values };
-    const reports = this.devices.map((device) =>
-      device.createReport(values, this.lastValues, isRetained || this.isRepeat(device, payload)),
-    );
-    if (!isRetained) {
-      this.lastLivePayload = payload;
-      if (this.cacheFilter === 'pending') this.cacheFilter = 'active';
-    }
+    return this.devices.map((device) => device.createReport(values, this.lastValues, true));
+  }
+
+  /** `isRepublished` is only a guess, so it never applies to a fresh wet or smoke value. */
+  readLiveMessage(payload: Payload, { isRepublished }: { isRepublished: boolean }): DriverReport[] {
+    this.lastValues = { ...this.lastValues, ...payload };
+    const reports = this.devices.map((device) => {
+      if (this.hasFreshValue(payload, device.filteredProperties)) {
+        return device.createReport(payload, this.lastValues, false);
+      }
+      const values = omitProperties(payload, device.filteredProperties);
+      return device.createReport(values, this.lastValues, isRepublished);
+    });
+    this.lastLivePayload = payload;
+    if (this.cacheFilter === 'pending') this.cacheFilter = 'active';
     return reports;
   }
 
-  private omitKnownValues(payload: Payload): Payload {
-    return Object.fromEntries(
-      Object.entries(payload).filter(([property]) => !(property in this.lastValues)),
-    );
-  }
-
-  private isRepeat(device: BoundDevice, payload: Payload): boolean {
-    if (this.cacheFilter === 'active' || !device.needsFreshState) return false;
-    const properties = device.stateProperties.filter((property) => property in payload);
-    return (
-      properties.length > 0 &&
-      properties.every((property) => payload[property] === this.lastLivePayload[property])
+  private hasFreshValue(payload: Payload, filteredProperties: string[]): boolean {
+    return filteredProperties.some(
+      (property) =>
+        property in payload &&
+        (this.cacheFilter === 'active' || payload[property] !== this.lastLivePayload[property]),
     );
   }
 }

@@ -60,7 +60,7 @@ describe('device options', () => {
 });
 
 describe('cached values', () => {
-  it('marks the one stale message that follows the options as cached', async () => {
+  it('omits the leak state from the one stale message that follows the options', async () => {
     const harness = await startDriverHarness();
     const physicalSensor = harness.home.addDevice('leakSensor');
     await harness.runAction(physicalSensor, 'setWet', true);
@@ -68,11 +68,8 @@ describe('cached values', () => {
 
     await harness.runAction(physicalSensor, 'setBattery', 80);
 
-    expect(harness.listener.getLastReport(sensor)).toMatchObject({
-      state: { wet: true },
-      health: { battery: 80 },
-      isCached: true,
-    });
+    expect(harness.listener.getLastReport(sensor)?.state).toStrictEqual({});
+    expect(harness.listener.getLastReport(sensor)?.health.battery).toBe(80);
   });
 
   it('carries no leak state in a battery report once the cache is filtered', async () => {

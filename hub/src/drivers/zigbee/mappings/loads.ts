@@ -19,10 +19,6 @@ import type { MapDevice, Mapping } from './mapping.js';
 
 const DEFAULT_SETPOINT_STEP = 0.5;
 
-function roundToStep(value: number, step: number): number {
-  return Number((Math.round(value / step) * step).toFixed(2));
-}
-
 function mapHeating(
   { features }: DeviceDescriptor,
   isLikely: boolean,
@@ -40,6 +36,8 @@ function mapHeating(
     offValues: ['idle', 'cool', 'fan_only'],
   });
   const power = findPower(features);
+  const step = setpoint.value_step || DEFAULT_SETPOINT_STEP;
+  const roundSetpoint = (value: number) => Number((Math.round(value / step) * step).toFixed(2));
   return {
     likelihood: isLikely ? 'high' : 'medium',
     stateFeatures: [setpoint, temperature, running, power],
@@ -51,9 +49,8 @@ function mapHeating(
       powerW: readPowerW(power, payload),
     }),
     encodeCommand: ({ command, value }) =>
-      command === 'setSetpoint'
-        ? { [setpoint.property]: roundToStep(value, setpoint.value_step || DEFAULT_SETPOINT_STEP) }
-        : undefined,
+      command === 'setSetpoint' ? { [setpoint.property]: roundSetpoint(value) } : undefined,
+    roundSetpoint,
   };
 }
 

@@ -14,6 +14,7 @@ export interface Mapping<Type extends DeviceType> {
   readState(payload: Payload, lastValues: Payload): Partial<DeviceState<Type>>;
   /** Returns undefined for a command that the device cannot execute. */
   encodeCommand?: (command: DriverCommand) => Payload | undefined;
+  roundSetpoint?: (setpoint: number) => number;
   siren?: SirenProtocol;
   capabilities?: Partial<Omit<DeviceCapabilities, 'hasSiren'>>;
 }
