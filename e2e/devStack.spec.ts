@@ -31,5 +31,5 @@ test('the control API refuses a page from another host', async ({ stack }) => {
 });
 
 test('a reset refuses a database that npm run dev did not create', async ({ stack }) => {
-  await expect(resetDevData(stack.databaseUrl)).rejects.toThrow('left unchanged');
+  await expect(resetDevData(stack)).rejects.toThrow('left unchanged');
 });

@@ -3,13 +3,16 @@ import { randomUUID } from 'node:crypto';
 import { existsSync, readFileSync, rmSync, writeFileSync } from 'node:fs';
 import path from 'node:path';
 import { createDatabase, dropDatabase, getDatabaseName, queryDatabaseServer } from './database';
-import { REPOSITORY_DIRECTORY } from './paths';
 import { SetupError } from './setupError';
 
-export const DEV_DATA_DIRECTORY = path.join(REPOSITORY_DIRECTORY, '.dev-data');
-const SEED_ID_PATH = path.join(DEV_DATA_DIRECTORY, 'seedId');
+const SEED_ID_FILE = 'seedId';
 /** Marks a database as created by `npm run dev`, which drops no other. */
 const MARKER_TABLE = 'dev_seed';
+
+interface DevData {
+  databaseUrl: string;
+  dataDirectory: string;
+}
 
 function queryMarkerTable(databaseUrl: string, sql: string, ...values: string[]) {
   const tableName = `${getDatabaseName(databaseUrl)}.${MARKER_TABLE}`;
@@ -25,20 +28,21 @@ async function listTableNames(databaseUrl: string): Promise<string[]> {
   return rows.map((row) => row.name);
 }
 
-export async function isSeedComplete(databaseUrl: string): Promise<boolean> {
+export async function isSeedComplete({ databaseUrl, dataDirectory }: DevData): Promise<boolean> {
   const tableNames = await listTableNames(databaseUrl);
-  if (!tableNames.includes(MARKER_TABLE) || !existsSync(SEED_ID_PATH)) return false;
+  const seedIdPath = path.join(dataDirectory, SEED_ID_FILE);
+  if (!tableNames.includes(MARKER_TABLE) || !existsSync(seedIdPath)) return false;
   const [row] = await queryMarkerTable(databaseUrl, 'SELECT id FROM ??');
-  return row?.id === readFileSync(SEED_ID_PATH, 'utf8');
+  return row?.id === readFileSync(seedIdPath, 'utf8');
 }
 
-export async function markSeedComplete(databaseUrl: string): Promise<void> {
+export async function markSeedComplete({ databaseUrl, dataDirectory }: DevData): Promise<void> {
   const seedId = randomUUID();
   await queryMarkerTable(databaseUrl, 'INSERT INTO ?? VALUES (?)', seedId);
-  writeFileSync(SEED_ID_PATH, seedId);
+  writeFileSync(path.join(dataDirectory, SEED_ID_FILE), seedId);
 }
 
-export async function resetDevData(databaseUrl: string): Promise<void> {
+export async function resetDevData({ databaseUrl, dataDirectory }: DevData): Promise<void> {
   const tableNames = await listTableNames(databaseUrl);
   if (tableNames.length > 0 && !tableNames.includes(MARKER_TABLE)) {
     throw new SetupError(
@@ -46,7 +50,7 @@ export async function resetDevData(databaseUrl: string): Promise<void> {
         'so it was left unchanged. Set DATABASE_URL to a new or empty database.',
     );
   }
-  rmSync(DEV_DATA_DIRECTORY, { recursive: true, force: true });
+  rmSync(dataDirectory, { recursive: true, force: true });
   await dropDatabase(databaseUrl);
   await createDatabase(databaseUrl);
   await queryMarkerTable(databaseUrl, 'CREATE TABLE ?? (id CHAR(36) PRIMARY KEY)');

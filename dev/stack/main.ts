@@ -3,10 +3,10 @@ import { once } from 'node:events';
 import { parseArgs } from 'node:util';
 import { startControlApi } from './control/controlApi';
 import { getDatabaseUrl } from './database';
-import { DEV_DATA_DIRECTORY, isSeedComplete, markSeedComplete, resetDevData } from './devData';
+import { isSeedComplete, markSeedComplete, resetDevData } from './devData';
 import { formatInstructions } from './instructions';
 import { LOOPBACK_HOST } from './network';
-import { DEV_APP_DIRECTORY } from './paths';
+import { DEV_APP_DIRECTORY, DEV_DATA_DIRECTORY } from './paths';
 import { assertPortAvailable, assertServerPackagesInstalled } from './prerequisites';
 import { spawnExpo } from './processes/expoCli';
 import { SEED_CLOCK_OFFSET_MS, seedHomes } from './seed/seedHomes';
@@ -25,11 +25,11 @@ const STOP_SIGNALS = ['SIGINT', 'SIGTERM', 'SIGHUP'];
 let isStopping = false;
 
 async function startSeededStack(shouldReset: boolean): Promise<Stack> {
-  const databaseUrl = getDatabaseUrl();
-  const shouldSeed = shouldReset || !(await isSeedComplete(databaseUrl));
-  if (shouldSeed) await resetDevData(databaseUrl);
+  const devData = { databaseUrl: getDatabaseUrl(), dataDirectory: DEV_DATA_DIRECTORY };
+  const shouldSeed = shouldReset || !(await isSeedComplete(devData));
+  if (shouldSeed) await resetDevData(devData);
   console.log('Starting the server and the simulated homes…');
-  const stack = await startStack(databaseUrl, DEV_DATA_DIRECTORY, {
+  const stack = await startStack(devData.databaseUrl, devData.dataDirectory, {
     serverAddress: { host: HOST, port: SERVER_PORT },
     clockOffsetMs: SEED_CLOCK_OFFSET_MS,
     writeLog(line) {
@@ -39,7 +39,7 @@ async function startSeededStack(shouldReset: boolean): Promise<Stack> {
   if (shouldSeed) {
     console.log('Creating the sample homes (first start only)…');
     await seedHomes(stack);
-    await markSeedComplete(databaseUrl);
+    await markSeedComplete(devData);
   }
   return stack;
 }
