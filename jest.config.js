@@ -22,4 +22,9 @@ function createProject(platform) {
   };
 }
 
-module.exports = { projects: ['ios', 'android'].map(createProject), testTimeout: 60_000 };
+module.exports = {
+  projects: ['ios', 'android'].map(createProject),
+  // The default reserves one core, which leaves a single worker on a two-core machine.
+  maxWorkers: '100%',
+  testTimeout: 60_000,
+};
