@@ -1,5 +1,6 @@
 import fc from 'fast-check';
 import { describe, expect, it } from 'vitest';
+import { changeHome } from '../../src/modules/homes/service.js';
 import { getAlarm, sendAlarmAction, startHomeWithSensor, triggerAlarm } from '../support/alarms.js';
 import { createHome, getSnapshot, listHistory, startHome } from '../support/builders.js';
 import { connectApp } from '../support/sockets.js';
@@ -17,6 +18,19 @@ describe('hub events', () => {
     await triggerAlarm(home, sensor, { id: alarm.triggerId });
 
     expect((await getAlarm(home, alarm)).state).toBe('acknowledged');
+  });
+
+  it("acknowledges a resent batch without waiting for the home's lock", async () => {
+    const { server, home, hub } = await startHome();
+    const events = [buildArmEvent(hub, true), buildArmEvent(hub, false)];
+    await hub.socket.emitWithAck('hub:events', { events });
+
+    const { eventIds } = await changeHome(server.context, home.id, () =>
+      hub.socket.emitWithAck('hub:events', { events }),
+    );
+
+    expect(eventIds).toEqual(events.map((event) => event.id));
+    expect(await listHistory(home)).toHaveLength(2);
   });
 
   it('applies a batch in order and acknowledges a malformed event in it', async () => {

@@ -1,4 +1,4 @@
-import { sql } from 'drizzle-orm';
+import { and, eq, inArray, sql } from 'drizzle-orm';
 import { z } from 'zod';
 import { MINUTE_MS } from '../../clock.js';
 import type { Context } from '../../context.js';
@@ -58,17 +58,40 @@ function isPermanentFailure(error: unknown): boolean {
   return isDataError(error) || errorClasses.some((errorClass) => error instanceof errorClass);
 }
 
+/**
+ * One query finds the resent events of a backlog. A transaction for each could outlast the hub's
+ * acknowledgement timeout, after which the hub sends the whole batch again.
+ */
+async function findAppliedEventIds(
+  { db }: Context,
+  serial: string,
+  inputs: unknown[],
+): Promise<string[]> {
+  // A live alarm arrives alone and need not wait for this query.
+  if (inputs.length <= 1) return [];
+  const eventIds = inputs.flatMap((input) => HubEventSchema.safeParse(input).data?.id ?? []);
+  const receipts = await db
+    .select({ eventId: hubEventReceipts.eventId })
+    .from(hubEventReceipts)
+    .where(and(eq(hubEventReceipts.serial, serial), inArray(hubEventReceipts.eventId, eventIds)));
+  return receipts.map(({ eventId }) => eventId);
+}
+
 /** Applies the events in order, and returns the ids of those that the hub need not send again. */
 export async function applyHubEvents(
   context: Context,
   serial: string,
   payload: unknown,
 ): Promise<string[]> {
+  const inputs = EventBatchSchema.parse(payload).events.slice(0, LIMITS.hubEventsPerBatch);
+  // `applyEvent` detects a duplicate too, and reports a database failure.
+  const appliedIds = await findAppliedEventIds(context, serial, inputs).catch((): string[] => []);
   const eventIds: string[] = [];
-  for (const input of EventBatchSchema.parse(payload).events.slice(0, LIMITS.hubEventsPerBatch)) {
+  for (const input of inputs) {
     const eventId = EventIdSchema.safeParse(input).data?.id;
     try {
-      await applyEvent(context, serial, HubEventSchema.parse(input));
+      const event = HubEventSchema.parse(input);
+      if (!appliedIds.includes(event.id)) await applyEvent(context, serial, event);
     } catch (error) {
       const isDiscarded = isPermanentFailure(error);
       context.logger.error({ err: error, serial, eventId, isDiscarded }, 'Hub event failed');
