@@ -5,5 +5,5 @@ import { attachToParent, createProcessClock } from './parentProcess.js';
 
 const clock = createProcessClock();
 const hub = createHub({ config: loadConfig(process.env), clock, logger: createLogger('warn') });
-await hub.start();
-attachToParent({ clock, stopServices: () => hub.stop() });
+await hub.startHub();
+attachToParent({ clock, stopServices: () => hub.stopHub() });

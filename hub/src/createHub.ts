@@ -10,8 +10,8 @@ const DEFERRED_COMMIT_INTERVAL_MS = 5 * MINUTE_MS;
 
 export interface Hub {
   /** Resolves when every feature has started. Broker and server connect in the background. */
-  start(): Promise<void>;
-  stop(): Promise<void>;
+  startHub(): Promise<void>;
+  stopHub(): Promise<void>;
 }
 
 export function createHub(dependencies: HubDependencies): Hub {
@@ -20,9 +20,9 @@ export function createHub(dependencies: HubDependencies): Hub {
   const { bus, clock, driver, home, logger, writeQueue } = context;
   const startedFeatures: Feature[] = [];
 
-  function startFeature(feature: Feature): void {
+  function tryStartFeature(feature: Feature): void {
     try {
-      feature.start();
+      feature.startFeature();
       startedFeatures.push(feature);
     } catch (error) {
       logger.error({ err: error }, 'Feature failed to start');
@@ -30,20 +30,20 @@ export function createHub(dependencies: HubDependencies): Hub {
   }
 
   return {
-    async start() {
+    async startHub() {
       driver.setDevices(home.listDevices());
-      driver.start(createDriverListener(context));
-      createSafetyFeatures(context).forEach(startFeature);
+      driver.startDriver(createDriverListener(context));
+      createSafetyFeatures(context).forEach(tryStartFeature);
       clock.setInterval(() => writeQueue.commitAllWrites(), DEFERRED_COMMIT_INTERVAL_MS);
       // Protection does not wait for the libraries that only the other features need.
       const { createSecondaryFeatures } = await import('./secondaryFeatures.js');
-      createSecondaryFeatures(context).forEach(startFeature);
+      createSecondaryFeatures(context).forEach(tryStartFeature);
     },
-    async stop() {
-      for (const feature of startedFeatures.toReversed()) feature.stop?.();
+    async stopHub() {
+      for (const feature of startedFeatures.toReversed()) feature.stopFeature?.();
       writeQueue.commitAllWrites();
       // Reports are handled until the driver has stopped, since it acknowledges them to the broker.
-      await driver.stop();
+      await driver.stopDriver();
       clock.stopTimers();
       bus.removeAllListeners();
       await writeQueue.closeDatabase();

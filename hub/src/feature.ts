@@ -1,5 +1,5 @@
 /** A module of hub behaviour. The hub itself cancels its timers and bus listeners when it stops. */
 export interface Feature {
-  start(): void;
-  stop?(): void;
+  startFeature(): void;
+  stopFeature?(): void;
 }

@@ -5,16 +5,16 @@ import { systemClock } from './systemClock.js';
 
 const logger = createLogger();
 
-// Neither a log file on a full disk nor a stray rejection may end the process that guards the home.
+// Safety rules must keep running after a failed log write (full disk) or an unhandled rejection.
 process.stdout.on('error', () => {});
 process.on('unhandledRejection', (error) => logger.error({ err: error }, 'Unhandled rejection'));
 
 try {
   const hub = createHub({ config: loadConfig(process.env), clock: systemClock, logger });
-  await hub.start();
+  await hub.startHub();
   logger.info('Hub started');
   for (const signal of ['SIGINT', 'SIGTERM']) {
-    process.once(signal, () => void hub.stop().finally(() => process.exit()));
+    process.once(signal, () => void hub.stopHub().finally(() => process.exit()));
   }
 } catch (error) {
   console.error(error instanceof Error ? error.message : error);

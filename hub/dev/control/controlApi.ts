@@ -15,8 +15,9 @@ export interface Route {
 
 async function dispatchRequest(routes: Route[], request: IncomingMessage): Promise<unknown> {
   const target = `${request.method} ${request.url}`;
-  if (target === 'GET /')
+  if (target === 'GET /') {
     return { routes: routes.map(({ pattern, summary }) => ({ pattern, summary })) };
+  }
   for (const route of routes) {
     const match = new RegExp(`^${route.pattern.replaceAll(/:\w+/g, '([^/]+)')}$`).exec(target);
     if (!match) continue;

@@ -21,13 +21,14 @@ export class HomeHost {
       string,
       HomeSnapshot,
     ][];
-    for (const [homeId, snapshot] of snapshots)
+    for (const [homeId, snapshot] of snapshots) {
       await restoreSnapshot(await this.ensureHome(homeId), snapshot);
+    }
   }
 
   async stopHomes(): Promise<void> {
     this.saveHomes();
-    await Promise.all([...this.homes.values()].map((home) => home.stop()));
+    await Promise.all([...this.homes.values()].map((home) => home.stopSimulation()));
   }
 
   getHome(homeId: string): SimulatedHome {
@@ -48,7 +49,7 @@ export class HomeHost {
   }
 
   async deleteHome(homeId: string): Promise<void> {
-    await this.getHome(homeId).stop();
+    await this.getHome(homeId).stopSimulation();
     this.homes.delete(homeId);
     this.saveHomes();
   }

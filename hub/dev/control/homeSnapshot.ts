@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../simulator/building.js';
+import { HOUR_MS } from '../../src/time.js';
 import type { ModelName } from '../simulator/catalogue/index.js';
 import type { SimulatedHome } from '../simulator/simulatedHome.js';
 

@@ -30,8 +30,9 @@ export function runAction(actions: Actions, name: string, value: unknown): void 
       `value of ${name} must be a boolean, received ${JSON.stringify(value)}`,
     );
   }
-  if (typeof value === 'number' && value >= action.min && value <= action.max)
+  if (typeof value === 'number' && value >= action.min && value <= action.max) {
     return action.run(value);
+  }
   throw new InvalidActionError(
     `value of ${name} must be between ${action.min} and ${action.max}, received ${JSON.stringify(value)}`,
   );

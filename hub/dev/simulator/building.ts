@@ -1,7 +1,6 @@
 /** The air and the power use of a home. Each step is in closed form, so it can span days. */
+import { HOUR_MS } from '../../src/time.js';
 
-const MINUTE_MS = 60_000;
-export const HOUR_MS = 60 * MINUTE_MS;
 export const THERMOSTAT_HYSTERESIS_C = 0.3;
 
 const STATIC_BASE_LOAD_W = 400;

@@ -35,9 +35,11 @@ export function createHealthActions(device: SimulatedDevice): Actions {
       run: (value) => device.updateState({ battery: value }, ['battery']),
     };
   }
-  if (isTampered !== undefined)
+  if (isTampered !== undefined) {
     actions.setTampered = device.createToggle('Tampered', 'isTampered', ['tamper']);
-  if (hasFault !== undefined)
+  }
+  if (hasFault !== undefined) {
     actions.setFault = device.createToggle('Fault', 'hasFault', ['fault']);
+  }
   return actions;
 }

@@ -1,5 +1,6 @@
 import type { Clock } from '../../src/clock.js';
 import { parsePayload } from '../../src/drivers/zigbee/bridgeConnection.js';
+import { MINUTE_MS } from '../../src/time.js';
 import type { Broker, PublishOptions } from './broker.js';
 import type { Payload } from './catalogue/deviceModel.js';
 import { ACCESS } from './catalogue/exposes.js';
@@ -7,7 +8,7 @@ import { createDeviceList } from './deviceList.js';
 import type { SimulatedDevice } from './simulatedDevice.js';
 
 const TOPIC_PREFIX = 'zigbee2mqtt/';
-const CACHE_SAVE_INTERVAL_MS = 5 * 60_000;
+const CACHE_SAVE_INTERVAL_MS = 5 * MINUTE_MS;
 /** Zone alarms are only ever pushed; no read returns them. */
 const UNREADABLE_PROPERTIES = ['water_leak', 'smoke', 'test', 'occupancy'];
 
@@ -103,7 +104,7 @@ export class FakeBridge {
   }
 
   leaveNetwork(device: SimulatedDevice): void {
-    this.forgetDevice(device);
+    this.deleteDevice(device);
     this.publishEvent('device_leave', device);
   }
 
@@ -113,7 +114,7 @@ export class FakeBridge {
     this.savedCache = { time, values: new Map(this.cache) };
   }
 
-  private forgetDevice(device: SimulatedDevice): void {
+  private deleteDevice(device: SimulatedDevice): void {
     device.networkStatus = 'left';
     this.cache.delete(device);
     this.publishDeviceList();
@@ -141,8 +142,9 @@ export class FakeBridge {
     if (device.state.isUnresponsive) return;
     const reported = listProperties(device, ACCESS.report);
     const echo = filterProperties(payload, (property) => reported.includes(property));
-    if (device.options.optimistic !== false && Object.keys(echo).length > 0)
+    if (device.options.optimistic !== false && Object.keys(echo).length > 0) {
       this.publishState(device, echo);
+    }
     device.model.applySet?.(device, payload);
   }
 
@@ -183,11 +185,12 @@ export class FakeBridge {
     }
     if (name !== 'device/remove') return { error: `Request '${name}' is not simulated` };
     const isAsleep = device.state.battery !== undefined || device.state.isUnresponsive;
-    if (isAsleep && !force)
+    if (isAsleep && !force) {
       return { error: `Device '${String(id)}' did not answer the leave request` };
+    }
     device.options = {};
     this.publishMessage(device.friendlyName, '', { retain: true });
-    this.forgetDevice(device);
+    this.deleteDevice(device);
     return { data: { id, force: Boolean(force) } };
   }
 

@@ -1,12 +1,13 @@
 import { randomBytes } from 'node:crypto';
 import type { Clock } from '../../src/clock.js';
+import { MINUTE_MS } from '../../src/time.js';
 import { TimerMap } from '../../src/timerMap.js';
 import { runAction, type Action, type Actions } from './actions.js';
 import type { Building, DeviceEffect, Room } from './building.js';
 import type { DeviceModel, Payload, PhysicalState } from './catalogue/deviceModel.js';
 import { createHealthActions, createHealthReport } from './deviceHealth.js';
 
-export const CHECK_IN_INTERVAL_MS = 30 * 60_000;
+export const CHECK_IN_INTERVAL_MS = 30 * MINUTE_MS;
 
 export interface DeviceOptions {
   optimistic?: boolean;

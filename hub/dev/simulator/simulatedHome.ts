@@ -128,7 +128,7 @@ export class SimulatedHome implements DeviceHost {
     return this.broker.flushMessages();
   }
 
-  async stop(): Promise<void> {
+  async stopSimulation(): Promise<void> {
     this.cancelStep?.();
     await Promise.all(this.chargers.map((charger) => charger.setConnectionEnabled(false)));
     await this.broker.stopListening();

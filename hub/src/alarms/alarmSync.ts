@@ -13,7 +13,7 @@ export class AlarmSync implements Feature {
     this.retainedDevices = context.home.listRetainedDevices();
   }
 
-  start(): void {
+  startFeature(): void {
     const { alarms, bus, devices, home, requests } = this.context;
     requests.setHandler('silenceAlarm', ({ triggerId }) => {
       const record = alarms.listAlarms().find((record) => record.triggerId === triggerId);

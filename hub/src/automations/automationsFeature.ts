@@ -23,7 +23,7 @@ export class AutomationsFeature implements Feature {
     this.timer = new MinuteTimer(context.clock, () => this.runDueAutomations(POLLED_TRIGGER_KINDS));
   }
 
-  start(): void {
+  startFeature(): void {
     const { bus, requests } = this.context;
     requests.setHandler('runGoodNight', ({ userId }) => this.runGoodNight(userId));
     requests.setHandler('runActions', async ({ actions, userId }) => ({

@@ -1,6 +1,6 @@
 import { isDeepStrictEqual } from 'node:util';
 import type { HomeConfig, HubAutomation, Trigger } from '../contract/schema.js';
-import { readWorstAir } from '../climate/airReadings.js';
+import { getMaxAirReadings } from '../climate/airReadings.js';
 import { findPrice, readSchedule } from '../energy/schedule.js';
 import { getHourStart } from '../energy/units.js';
 import type { HubContext } from '../hubContext.js';
@@ -42,8 +42,9 @@ export class PolledTriggers {
 
   deleteObsoleteRecords(automations: HubAutomation[]): void {
     for (const automationId of this.records.listKeys()) {
-      if (!automations.some(({ id }) => id === automationId))
+      if (!automations.some(({ id }) => id === automationId)) {
         this.records.deleteEntry(automationId);
+      }
     }
   }
 
@@ -59,7 +60,7 @@ export class PolledTriggers {
         return price === undefined ? undefined : price < trigger.params.pricePerKwh;
       }
       case 'co2Above': {
-        const { co2 } = readWorstAir(this.context, trigger.params.roomId);
+        const { co2 } = getMaxAirReadings(this.context, trigger.params.roomId);
         if (co2 === undefined) return undefined;
         if (co2 > trigger.params.ppm) return true;
         return co2 <= trigger.params.ppm - CO2_HYSTERESIS_PPM ? false : undefined;

@@ -11,7 +11,7 @@ export interface AirReadings {
 }
 
 /** The highest recent values in the room, or in the whole home without `roomId`. */
-export function readWorstAir(
+export function getMaxAirReadings(
   { clock, devices, home }: Pick<HubContext, 'clock' | 'devices' | 'home'>,
   roomId?: string,
 ): AirReadings {

@@ -9,7 +9,7 @@ import type { HubContext } from '../hubContext.js';
 import { MinuteTimer } from '../minuteTimer.js';
 import { StoredMap } from '../store/storedMap.js';
 import { formatInstant } from '../time.js';
-import { readWorstAir } from './airReadings.js';
+import { getMaxAirReadings } from './airReadings.js';
 import { BASE_LEVEL, selectVentilationLevel } from './ventilationLevel.js';
 
 interface FanRecord {
@@ -42,7 +42,7 @@ export class ClimateFeature implements Feature {
     this.timer = new MinuteTimer(context.clock, () => this.reconcileFans());
   }
 
-  start(): void {
+  startFeature(): void {
     const { bus } = this.context;
     bus.addListener('deviceReported', (report, isCommandConfirmation) => {
       if (report.type === 'ventilation') this.recordLevel(report, isCommandConfirmation);
@@ -95,7 +95,10 @@ export class ClimateFeature implements Feature {
   private reconcileFans(): void {
     for (const fan of this.context.home.listDevices('ventilation')) {
       const record = this.getRecord(fan.id);
-      const demandLevel = selectVentilationLevel(readWorstAir(this.context), record.demandLevel);
+      const demandLevel = selectVentilationLevel(
+        getMaxAirReadings(this.context),
+        record.demandLevel,
+      );
       this.updateRecord(fan.id, { demandLevel });
       if (record.isAuto && demandLevel !== null) this.sendLevel(fan, demandLevel);
     }

@@ -48,7 +48,7 @@ export class TargetSender {
       });
   }
 
-  /** After an outage the device is heard first, since someone may have changed it meanwhile. */
+  /** False after an outage until the device reports, since a user may have changed it meanwhile. */
   private isStateCurrent(deviceId: string): boolean {
     const { clock, devices, driver, home } = this.context;
     const lastSeenAt = devices.getLastSeenAt(deviceId);

@@ -18,8 +18,9 @@ export function createDriverListener(context: HubContext): DriverListener {
       const isInitialValue = !deviceIdsWithAvailability.has(deviceId);
       deviceIdsWithAvailability.add(deviceId);
       // A driver starts by assuming `available`, which must not clear a stored offline alarm.
-      if (isInitialValue && availability === 'available' && device && isSafetyDevice(device))
+      if (isInitialValue && availability === 'available' && device && isSafetyDevice(device)) {
         return;
+      }
       devices.setAvailability(deviceId, availability);
     },
     onNetworkChange(isOnline) {

@@ -6,7 +6,7 @@ import { RequestError } from '../sync/requestRouter.js';
 export class Pairing implements Feature {
   constructor(private readonly context: HubContext) {}
 
-  start(): void {
+  startFeature(): void {
     const { driver, requests } = this.context;
     requests.setHandler('startPairing', async ({ type }) => {
       const durationMs = DURATIONS_MS.pairingWindow;

@@ -57,8 +57,8 @@ export interface DriverListener {
 /** Translates between one device protocol and Varde's device types. It holds no safety rule. */
 export interface DeviceDriver {
   /** Returns at once; the driver connects and reconnects in the background. */
-  start(listener: DriverListener): void;
-  stop(): Promise<void>;
+  startDriver(listener: DriverListener): void;
+  stopDriver(): Promise<void>;
   /** For the network of `externalId`; without it, for the network of the safety devices. */
   isNetworkOnline(externalId?: string): boolean;
   /** Replaces the set of devices to report on. Valve polarity is applied inside the driver. */

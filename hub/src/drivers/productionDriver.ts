@@ -15,9 +15,9 @@ export function createProductionDriver(
   const selectDriver = (externalId = '') => (externalId.startsWith(OCPP_ID_PREFIX) ? ocpp : zigbee);
 
   return {
-    start: (listener) => drivers.forEach((driver) => driver.start(listener)),
-    async stop() {
-      await Promise.all(drivers.map((driver) => driver.stop()));
+    startDriver: (listener) => drivers.forEach((driver) => driver.startDriver(listener)),
+    async stopDriver() {
+      await Promise.all(drivers.map((driver) => driver.stopDriver()));
     },
     isNetworkOnline: (externalId) => selectDriver(externalId).isNetworkOnline(),
     setDevices(devices) {

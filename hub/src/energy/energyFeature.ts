@@ -26,7 +26,7 @@ export class EnergyFeature implements Feature {
     this.timer = new MinuteTimer(context.clock, () => this.controller.reconcileLoads());
   }
 
-  start(): void {
+  startFeature(): void {
     const { bus, commands, requests } = this.context;
     requests.setHandler('applyEnergySchedule', (schedule) => this.applySchedule(schedule));
     // An automation is not refused: its value becomes the normal one, and the limit is reapplied.

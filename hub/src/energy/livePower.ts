@@ -27,7 +27,7 @@ export function createLivePower(
   };
 }
 
-/** Meters report every few seconds, which is more often than the server needs to hear. */
+/** Meters report every few seconds, which is more often than the server needs. */
 export function shouldPublishLivePower(previous: LivePower | undefined, next: LivePower): boolean {
   if (!previous || !isDeepStrictEqual(previous.limitedLoads, next.limitedLoads)) return true;
   if (previous.currentKw === null || next.currentKw === null) {

@@ -10,7 +10,7 @@ export function applyHomeConfig(context: HubContext, config: HomeConfig | null):
   const previousDevices = home.listDevices();
   const isRelease = previousConfig !== null && previousConfig.id !== config?.id;
   if (isRelease) releaseHome(context);
-  else if (config) announceRemovedDevices(context, config);
+  else if (config) emitDeviceRemovals(context, config);
   if (config) home.setConfig(config);
   const hasDeviceListChanged =
     isRelease || !isDeepStrictEqual(config?.devices, previousConfig?.devices);
@@ -24,7 +24,7 @@ export function applyHomeConfig(context: HubContext, config: HomeConfig | null):
   if (isRelease) context.writeQueue.checkpointDatabase();
 }
 
-function announceRemovedDevices({ bus, home }: HubContext, config: HomeConfig): void {
+function emitDeviceRemovals({ bus, home }: HubContext, config: HomeConfig): void {
   const remainingIds = new Set(config.devices.map(({ id }) => id));
   for (const { id } of home.getConfig()?.devices ?? []) {
     if (!remainingIds.has(id)) bus.emitEvent('deviceRemoving', id);

@@ -1,7 +1,7 @@
 import type { DeviceType } from '../contract/schema.js';
 import type { HubContext } from '../hubContext.js';
 
-/** Keeps the sirens of some device types in step with `shouldSound`. */
+/** Synchronises the sirens of `deviceTypes` with the result of `shouldSound`. */
 export class SirenGroup {
   /** By external id, since a valve and its built-in leak sensor share one sounder. */
   private readonly sentValues = new Map<string, boolean>();

@@ -1,7 +1,7 @@
-import { TimerMap } from '../timerMap.js';
 import type { HubContext } from '../hubContext.js';
 import { StoredMap } from '../store/storedMap.js';
 import { formatInstant } from '../time.js';
+import { TimerMap } from '../timerMap.js';
 
 interface Deadline {
   startedAt: number;

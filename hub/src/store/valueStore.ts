@@ -46,11 +46,6 @@ export class ValueStore implements KeyValueStore {
     this.writeQueue.deferWrite(`value:${key}`, () => this.writeRow(key));
   }
 
-  /** Blocks until every staged value survives a power cut, and returns whether it does. */
-  commitStagedValues(): boolean {
-    return this.writeQueue.commitDurably();
-  }
-
   deletePersonalValues(): void {
     for (const key of this.values.keys()) {
       const isRetained = RETAINED_KEY_PREFIXES.some((prefix) => key.startsWith(prefix));

@@ -28,7 +28,7 @@ export class WriteQueue {
     this.scheduledCommit ??= setImmediate(() => this.commitStagedWrites());
   }
 
-  /** Waits for `commitAllWrites`, which spares flash storage one fsync per report. */
+  /** Waits for `commitAllWrites`, which avoids one fsync per report on flash storage. */
   deferWrite(rowKey: string, write: Write): void {
     const writes = this.stagedWrites.has(rowKey) ? this.stagedWrites : this.deferredWrites;
     writes.set(rowKey, write);

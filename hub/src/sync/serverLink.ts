@@ -24,7 +24,7 @@ export class ServerLink implements Feature {
     this.socket = createServerSocket(context.config);
   }
 
-  start(): void {
+  startFeature(): void {
     this.receiveRequests();
     startEventSender(this.context, this.socket);
     new StateSender(this.context, this.socket).startSending();
@@ -41,7 +41,7 @@ export class ServerLink implements Feature {
     this.connectSocket();
   }
 
-  stop(): void {
+  stopFeature(): void {
     this.socket.off().disconnect();
   }
 

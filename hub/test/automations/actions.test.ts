@@ -19,6 +19,7 @@ describe('good night', () => {
     await harness.updateConfig({ automations });
     const envelope = await harness.sendRequest('runGoodNight', { userId: USER_ID });
     const results = [{ deviceId: light.id, status: 'done' }];
+
     expect(envelope).toEqual({ ok: true, response: { results } });
     expect([light.state.isOn, otherLight.state.isOn]).toEqual([true, false]);
   });
@@ -32,8 +33,11 @@ describe('good night', () => {
     await harness.flushTraffic();
     await harness.stopServer();
     await harness.advanceTime(MINUTE_MS);
+
     expect(valve.state.isOpen).toBe(false);
+
     await harness.startServer();
+
     expect(harness.server.events).toMatchObject([
       { type: 'goodNightStarted', userId: USER_ID },
       { type: 'commandFinished', source: 'automation', automationId: automation.id },
@@ -52,6 +56,7 @@ describe('runActions', () => {
     ];
     const envelope = await harness.sendRequest('runActions', { userId: USER_ID, actions });
     const results = [{ status: 'failed', reason: 'outOfRange' }, { status: 'done' }];
+
     expect(envelope).toMatchObject({ response: { results } });
     expect(harness.server.listEvents('automationRan')).toEqual([]);
   });
@@ -71,8 +76,11 @@ describe('an automation with an unresponsive device', () => {
 
   it('runs its other actions at once, and reports a partial outcome', async () => {
     const { harness, light } = await startStalledAutomation();
+
     expect(light.state.isOn).toBe(true);
+
     await harness.advanceTime(MINUTE_MS);
+
     expect(harness.server.listEvents('automationRan')).toMatchObject([{ outcome: 'partial' }]);
   });
 
@@ -81,6 +89,7 @@ describe('an automation with an unresponsive device', () => {
     const valve = await harness.addDevice('valve', 'valve');
     const sensor = await harness.addDevice('leakSensor', 'leakSensor');
     await harness.runAction(sensor, 'setWet', true);
+
     expect(valve.receivedCommands).toEqual([{ state: 'OFF' }]);
   });
 });
@@ -97,6 +106,7 @@ describe('forbidden actions', () => {
     await harness.advanceTime(MINUTE_MS);
     await harness.sendRequest('runActions', { userId: USER_ID, actions });
     const refusal = { status: 'refused', reason: 'notPermitted' };
+
     expect(device.receivedCommands).toEqual([]);
     expect(listLoggedCommands(harness, 'automation')).toMatchObject([refusal, refusal]);
     expect(harness.server.listEvents('automationRan')).toMatchObject([{ outcome: 'failed' }]);

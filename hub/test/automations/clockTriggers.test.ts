@@ -13,8 +13,11 @@ describe('a time trigger with no server', () => {
   it('fires at its time', async () => {
     const { harness, countRuns } = await startTimedLight('13:02');
     await harness.advanceTime(2 * MINUTE_MS - 1);
+
     expect(countRuns()).toBe(0);
+
     await harness.advanceTime(1);
+
     expect(countRuns()).toBe(1);
   });
 
@@ -24,6 +27,7 @@ describe('a time trigger with no server', () => {
       await harness.advanceTime(MINUTE_MS);
       harness.clock.shiftWallClock(24 * HOUR_MS - MINUTE_MS);
     }
+
     expect(countRuns()).toBe(4);
   });
 
@@ -32,6 +36,7 @@ describe('a time trigger with no server', () => {
     await harness.advanceTime(MINUTE_MS);
     await harness.restartHub();
     await harness.advanceTime(MINUTE_MS);
+
     expect(countRuns()).toBe(1);
   });
 
@@ -40,6 +45,7 @@ describe('a time trigger with no server', () => {
     await harness.advanceTime(MINUTE_MS);
     harness.clock.shiftWallClock(-2 * MINUTE_MS);
     await harness.advanceTime(2 * MINUTE_MS);
+
     expect(countRuns()).toBe(1);
   });
 
@@ -63,12 +69,14 @@ describe('a time trigger with no server', () => {
     await harness.advanceTime(MINUTE_MS);
     await harness.simulator.setBridgeOnline(true);
     await harness.flushTraffic();
+
     expect(countRuns()).toBe(1);
   });
 
   it('does not fire for a time just before it was saved', async () => {
     const { harness, countRuns } = await startTimedLight('12:58');
     await harness.advanceTime(MINUTE_MS);
+
     expect(countRuns()).toBe(0);
   });
 
@@ -80,6 +88,7 @@ describe('a time trigger with no server', () => {
     await harness.advanceTime(2 * MINUTE_MS);
     harness.clock.shiftWallClock(58 * MINUTE_MS);
     await harness.advanceTime(2 * MINUTE_MS);
+
     expect(countRuns()).toBe(1);
   });
 });
@@ -93,6 +102,7 @@ describe('a sunset trigger with no server', () => {
     const trigger = { kind: 'sunset', params: { offsetMinutes: 0 } } as const;
     const countRuns = await automateLightOffline(harness, trigger);
     await harness.advanceTime(5 * MINUTE_MS);
+
     expect(countRuns()).toBe(1);
   });
 });

@@ -37,6 +37,7 @@ describe('a time trigger', () => {
 
   it("takes the weekday from the home's timezone", () => {
     const thursdayTrigger = buildTimeTrigger('00:30', [4]);
+
     expect(listTimesOfDay(thursdayTrigger, '2026-01-14')).toEqual(['23:30']);
     expect(listTimesOfDay(thursdayTrigger, '2026-01-15')).toEqual([]);
   });
@@ -48,16 +49,19 @@ describe('a sunset trigger', () => {
     [-30, /^13:4\d$/],
   ])('with an offset of %d min follows the sunset in Oslo at midwinter', (offset, expected) => {
     const occurrences = listTimesOfDay(buildSunsetTrigger(offset), '2026-12-21');
+
     expect(occurrences).toEqual([expect.stringMatching(expected)]);
   });
 
   it('occurs when its offset moves it past midnight', () => {
     const occurrences = listTimesOfDay(buildSunsetTrigger(120), '2026-06-21');
+
     expect(occurrences).toEqual([expect.stringMatching(/^22:4\d$/)]);
   });
 
   it('occurs at solar noon in Tromsø in December', () => {
     const occurrences = listTimesOfDay(buildSunsetTrigger(), '2026-12-21', TROMSO);
+
     expect(occurrences).toEqual([expect.stringMatching(/^10:4\d$/)]);
   });
 

@@ -17,8 +17,11 @@ describe('a motion trigger with no server', () => {
   it('fires for motion in its room only', async () => {
     const { harness, sensor, otherSensor, countRuns } = await startMotionHome();
     await harness.runAction(otherSensor, 'detectMotion');
+
     expect(countRuns()).toBe(0);
+
     await harness.runAction(sensor, 'detectMotion');
+
     expect(countRuns()).toBe(1);
   });
 
@@ -26,6 +29,7 @@ describe('a motion trigger with no server', () => {
     const { harness, sensor, countRuns } = await startMotionHome();
     await harness.runAction(sensor, 'detectMotion');
     await harness.runAction(sensor, 'setBattery', 50);
+
     expect(countRuns()).toBe(1);
   });
 });
@@ -38,6 +42,7 @@ describe('a door trigger', () => {
     for (const isLocked of [false, false, true, false]) {
       await harness.runAction(lock, 'setLocked', isLocked);
     }
+
     expect(countRuns()).toBe(2);
   });
 
@@ -49,8 +54,11 @@ describe('a door trigger', () => {
     const countRuns = await automateLightOffline(harness, trigger);
     await harness.startServer();
     await harness.sendCommand(otherLock, { command: 'unlockDoor' });
+
     expect(countRuns()).toBe(0);
+
     await harness.sendCommand(lock, { command: 'unlockDoor' });
+
     expect(countRuns()).toBe(1);
   });
 });
@@ -81,6 +89,7 @@ describe('a CO₂ trigger at 1000 ppm with no server', () => {
   ])('%s', async (_name, initialPpm, levels, expected) => {
     const { setCo2, countRuns } = await startAirHome(initialPpm);
     for (const ppm of levels) await setCo2(ppm);
+
     expect(countRuns()).toBe(expected);
   });
 
@@ -89,12 +98,14 @@ describe('a CO₂ trigger at 1000 ppm with no server', () => {
     await setCo2(1100);
     await harness.restartHub();
     await setCo2(1150);
+
     expect(countRuns()).toBe(1);
   });
 
   it('ignores other rooms', async () => {
     const { harness, otherSensor, countRuns } = await startAirHome(600);
     await harness.runAction(otherSensor, 'setCo2', 2000);
+
     expect(countRuns()).toBe(0);
   });
 });

@@ -18,6 +18,7 @@ describe('automatic ventilation', () => {
     const { harness, setCo2, getFanState } = await startVentilatedHome();
     await harness.advanceTime(MINUTE_MS);
     await setCo2(1100);
+
     expect(getFanState()).toEqual({ level: 3, auto: true, levelChangedAt: formatMinute(1) });
   });
 
@@ -28,6 +29,7 @@ describe('automatic ventilation', () => {
     await harness.stopServer();
     await harness.runAction(bathroomSensor, 'setHumidity', 85);
     await setCo2(450);
+
     expect(fan.state.speed).toBe(9);
   });
 
@@ -36,12 +38,14 @@ describe('automatic ventilation', () => {
     await setCo2(1010);
     await harness.restartHub();
     for (const ppm of [980, 1020, 950, 850]) await setCo2(ppm);
+
     expect(listLoggedCommands(harness, 'climate').map(({ value }) => value)).toEqual([3, 2]);
   });
 
   it('runs a fan on a switch only while the air needs it', async () => {
     const { fan, setCo2 } = await startVentilatedHome('ventilationSwitch');
     for (const ppm of [900, 1600, 600]) await setCo2(ppm);
+
     expect(fan.receivedCommands.map(({ state }) => state)).toEqual(['OFF', 'ON', 'OFF']);
   });
 
@@ -49,6 +53,7 @@ describe('automatic ventilation', () => {
     const harness = await startHubHarness();
     const fan = await harness.addDevice('ventilation', 'ventilation');
     await harness.advanceTime(2 * MINUTE_MS);
+
     expect(fan.receivedCommands).toEqual([]);
   });
 
@@ -57,6 +62,7 @@ describe('automatic ventilation', () => {
     await setCo2(1800);
     await harness.runAction(sensor, 'setUnresponsive', true);
     await harness.restartHub(2 * HOUR_MS + MINUTE_MS);
+
     expect(getFanState()).toMatchObject({ level: 2, auto: true });
   });
 
@@ -68,6 +74,7 @@ describe('automatic ventilation', () => {
     await harness.runAction(fan, 'setUnresponsive', false);
     await harness.advanceTime(MINUTE_MS);
     const statuses = listLoggedCommands(harness, 'climate').map(({ status }) => status);
+
     expect(statuses).toEqual(['failed', 'done']);
   });
 
@@ -77,6 +84,7 @@ describe('automatic ventilation', () => {
     await harness.stopHub();
     fan.updateState({ speed: 0 });
     await harness.startHub();
+
     expect(getFanState()).toMatchObject({ level: 3, auto: true });
   });
 });
@@ -87,8 +95,11 @@ describe('a manual level', () => {
     await harness.sendCommand(fan, { command: 'setLevel', value: 2 });
     await harness.restartHub();
     await setCo2(1800);
+
     expect(getFanState()).toMatchObject({ level: 2, auto: false });
+
     await harness.sendCommand(fan, { command: 'setAutoMode', value: true });
+
     expect(getFanState()).toMatchObject({ level: 4, auto: true });
   });
 
@@ -96,6 +107,7 @@ describe('a manual level', () => {
     const { fan, setCo2, getFanState } = await startVentilatedHome();
     fan.updateState({ speed: 9 });
     await setCo2(450);
+
     expect(getFanState()).toMatchObject({ level: 4, auto: false });
   });
 });

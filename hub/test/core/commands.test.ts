@@ -2,7 +2,7 @@ import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { VALVE_TRAVEL_MS } from '../../dev/simulator/catalogue/water.js';
 import { MINUTE_MS, SECOND_MS } from '../../src/time.js';
-import { startWaterHome } from '../safety/support.js';
+import { startWaterHome } from '../safety/safetyFixtures.js';
 import { startHubHarness, USER_ID } from '../support/hubHarness.js';
 
 describe('executeCommand', () => {
@@ -16,7 +16,7 @@ describe('executeCommand', () => {
     ['evCharger', 'evCharger', { command: 'setChargeCurrent', value: 10 }],
     ['ventilation', 'ventilation', { command: 'setLevel', value: 3 }],
     ['ventilation', 'ventilation', { command: 'setAutoMode', value: true }],
-  ] as const)('is done when a %s (%s) obeys %o', async (model, type, command) => {
+  ] as const)('is done when a %s (%s) executes %o', async (model, type, command) => {
     const harness = await startHubHarness();
     const device = await harness.addDevice(model, type);
 

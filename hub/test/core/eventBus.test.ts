@@ -1,9 +1,10 @@
 import { describe, expect, it, vi } from 'vitest';
 import { EventBus } from '../../src/eventBus.js';
+import { createLoggerSpy } from '../support/loggerSpy.js';
 
 describe('EventBus', () => {
   it('logs a listener that throws or rejects, and calls the others', async () => {
-    const logger = { debug() {}, info() {}, warn() {}, error: vi.fn() };
+    const logger = createLoggerSpy();
     const bus = new EventBus(logger);
     const lastListener = vi.fn();
     bus.addListener('networkChanged', () => {

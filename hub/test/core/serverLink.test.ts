@@ -1,8 +1,9 @@
 import { randomUUID } from 'node:crypto';
 import { describe, expect, it } from 'vitest';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/time.js';
-import { listTriggers, startWaterHome } from '../safety/support.js';
-import { startHubHarness, USER_ID, waitUntil, type HubHarness } from '../support/hubHarness.js';
+import { listTriggers, startWaterHome } from '../safety/safetyFixtures.js';
+import { startHubHarness, USER_ID, type HubHarness } from '../support/hubHarness.js';
+import { waitUntil } from '../support/waitUntil.js';
 
 describe('server connection', () => {
   it('authenticates with serial, secret and firmware', async () => {

@@ -3,7 +3,7 @@ import { describe, expect, it } from 'vitest';
 import { VALVE_TRAVEL_MS } from '../../dev/simulator/catalogue/water.js';
 import type { HubRequest, RequestName } from '../../src/sync/requestRouter.js';
 import { HOUR_MS, MINUTE_MS } from '../../src/time.js';
-import { listTriggers, startWaterHome } from '../safety/support.js';
+import { listTriggers, startWaterHome } from '../safety/safetyFixtures.js';
 import { USER_ID, type HubHarness } from '../support/hubHarness.js';
 
 const SEED = 20_260_114;

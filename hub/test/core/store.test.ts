@@ -3,7 +3,7 @@ import Database from 'libsql';
 import { describe, expect, it } from 'vitest';
 import { migrateDatabase, MIGRATIONS } from '../../src/store/migrations.js';
 import { MINUTE_MS } from '../../src/time.js';
-import { listTriggers, startWaterHome } from '../safety/support.js';
+import { listTriggers, startWaterHome } from '../safety/safetyFixtures.js';
 import {
   blockDatabaseWrites,
   corruptDatabase,

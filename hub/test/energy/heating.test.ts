@@ -26,6 +26,7 @@ describe('planned heating', () => {
     await sendPlan();
     await advanceToMinute(harness, 4);
     await harness.restartHub(2 * MINUTE_MS);
+
     expect(listSentSetpoints()).toEqual([18, 21, 18]);
   });
 
@@ -34,6 +35,7 @@ describe('planned heating', () => {
     await sendPlan();
     await harness.sendCommand(thermostat, { command: 'setSetpoint', value: 23 });
     await advanceToMinute(harness, 5);
+
     expect(listSentSetpoints()).toEqual([18, 23, 20]);
   });
 
@@ -42,6 +44,7 @@ describe('planned heating', () => {
     await sendPlan();
     thermostat.updateState({ setpoint: 18.5 });
     await advanceToMinute(harness, 5);
+
     expect(listSentSetpoints()).toEqual([18, 15.5]);
   });
 
@@ -52,6 +55,7 @@ describe('planned heating', () => {
     thermostat.updateState({ setpoint: 24 });
     await advanceToMinute(harness, 4);
     await harness.startHub();
+
     expect(thermostat.state.setpoint).toBe(24);
   });
 
@@ -62,6 +66,7 @@ describe('planned heating', () => {
     await harness.restartHub(4 * MINUTE_MS);
     thermostat.updateState({ setpoint: 18, isUnresponsive: false });
     await harness.flushTraffic();
+
     expect(thermostat.state.setpoint).toBe(21);
   });
 
@@ -74,6 +79,7 @@ describe('planned heating', () => {
     await harness.runAction(thermostat, 'setUnresponsive', true);
     await harness.restartHub();
     await advanceToMinute(harness, 5);
+
     expect(listSentSetpoints()).toEqual([18, 21, 18]);
   });
 
@@ -93,9 +99,12 @@ describe('planned heating', () => {
     const { harness, thermostat, sendPlan } = await startHeatedHome();
     const unblockWrites = blockDatabaseWrites(harness.dataDirectory);
     await sendPlan();
+
     expect(thermostat.state.setpoint).toBe(21);
+
     unblockWrites();
     await advanceToMinute(harness, 1);
+
     expect(thermostat.state.setpoint).toBe(18);
   });
 });
@@ -106,6 +115,7 @@ describe('heating during Away', () => {
     await setAway(true);
     await harness.restartHub();
     await setAway(false);
+
     expect(listSentSetpoints()).toEqual([18, 21]);
   });
 
@@ -114,6 +124,7 @@ describe('heating during Away', () => {
     const away = { closeValve: true, lowerHeating: false };
     await harness.updateConfig({ protection: { ...harness.home.protection, away } });
     await setAway(true);
+
     expect(listSentSetpoints()).toEqual([]);
   });
 
@@ -122,8 +133,11 @@ describe('heating during Away', () => {
     await setAway(true);
     await harness.sendCommand(thermostat, { command: 'setSetpoint', value: 23 });
     await setAway(false);
+
     expect(listSentSetpoints()).toEqual([18, 23]);
+
     await setAway(true);
+
     expect(thermostat.state.setpoint).toBe(20);
   });
 
@@ -133,6 +147,7 @@ describe('heating during Away', () => {
     const actions = [{ deviceId: thermostat.id, command: 'setSetpoint', value: 23 } as const];
     await harness.sendRequest('runActions', { userId: USER_ID, actions });
     await setAway(false);
+
     expect(listSentSetpoints()).toEqual([18, 23, 20, 23]);
   });
 });

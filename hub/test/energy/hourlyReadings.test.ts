@@ -20,26 +20,31 @@ function buildReading(hourIndex: number, kWh: number, isEstimated = false) {
 describe('applyMeterTotal', () => {
   it('assigns a total that arrives just after the hour to the hour that ended', () => {
     const readings = collectReadings({ 1: 100, 63: 102.5, 120: 103.5 });
+
     expect(readings).toEqual([buildReading(0, 2.5), buildReading(1, 1)]);
   });
 
   it('ignores the repeats of an hourly total', () => {
     const readings = collectReadings({ 0: 100, 59: 100, 60: 100, 61: 103 });
+
     expect(readings).toEqual([buildReading(0, 3)]);
   });
 
   it('adds up the totals of a meter that sends them often', () => {
     const readings = collectReadings({ 0: 100, 30: 101, 60: 102, 62: 102.5, 120: 104 });
+
     expect(readings).toEqual([buildReading(0, 2), buildReading(1, 2)]);
   });
 
   it('splits a short interval at the end of the hour without marking it estimated', () => {
     const readings = collectReadings({ 0: 100, 54: 101, 66: 102, 120: 103 });
+
     expect(readings).toEqual([buildReading(0, 1.5), buildReading(1, 1.5)]);
   });
 
   it('spreads a gap over its hours and marks only those estimated', () => {
     const readings = collectReadings({ 0: 100, 120: 106, 180: 107 });
+
     expect(readings).toEqual([
       buildReading(0, 3, true),
       buildReading(1, 3, true),
@@ -56,21 +61,25 @@ describe('applyMeterTotal', () => {
     ['a single zero', 0],
   ])('adds no consumption for %s', (_name, wrongTotal) => {
     const readings = collectReadings({ 0: 35548.8, 60: wrongTotal, 90: wrongTotal, 120: 35550.3 });
+
     expect(readings).toEqual([buildReading(0, 0.75, true), buildReading(1, 0.75, true)]);
   });
 
   it('counts on from the new total after a counter reset', () => {
     const readings = collectReadings({ 0: 35548, 60: 35550, 120: 1, 180: 4 });
+
     expect(readings).toEqual([buildReading(0, 2), buildReading(2, 3)]);
   });
 
   it('keeps the consumption before a reset within the same hour', () => {
     const readings = collectReadings({ 0: 500, 20: 501, 30: 0, 60: 2 });
+
     expect(readings).toEqual([buildReading(0, 3, true)]);
   });
 
   it('keeps the partial hour before a reset in a later hour', () => {
     const readings = collectReadings({ 0: 500, 20: 501, 60: 0, 120: 2 });
+
     expect(readings).toEqual([buildReading(0, 1, true), buildReading(1, 2)]);
   });
 

@@ -52,11 +52,13 @@ const car = buildCar(32);
 describe('calculateHourBudget', () => {
   it('allows power above maxKw when the hour has consumption to spare', () => {
     const budget = calculateHourBudget({ time: getTimeAt(45), hourKwh: 2, currentKw: 14 }, 10);
+
     expect(budget.headroomKw).toBeGreaterThan(0);
   });
 
   it('requires power below maxKw after a peak earlier in the hour', () => {
     const budget = calculateHourBudget({ time: getTimeAt(30), hourKwh: 8, currentKw: 5 }, 10);
+
     expect(budget.headroomKw).toBeLessThan(-1);
   });
 
@@ -65,6 +67,7 @@ describe('calculateHourBudget', () => {
       const usage = { time: getTimeAt(minute), hourKwh: (9.5 * minute) / 60, currentKw: 9.5 };
       return calculateHourBudget(usage, 10).headroomKw;
     };
+
     expect(getHeadroomKw(30)).toBeLessThan(0);
     expect(getHeadroomKw(59)).toBeGreaterThan(0);
   });

@@ -20,6 +20,7 @@ describe('live power', () => {
     const { harness, publishReport } = await startMeteredHome();
     await advanceToMinute(harness, 4);
     await publishReport({ power: 6000 });
+
     expect(harness.server.power).toEqual({
       at: formatMinute(4),
       currentKw: 6,
@@ -33,6 +34,7 @@ describe('live power', () => {
     const { harness, publishReport } = await startMeteredHome();
     await advanceToMinute(harness, 4);
     await publishReport({ power: 6000, energy: 35_000.35 });
+
     expect(harness.server.power?.hourKwh).toBe(0.35);
   });
 
@@ -41,6 +43,7 @@ describe('live power', () => {
     await advanceToMinute(harness, 4);
     await harness.restartHub();
     await publishReport({ power: 0 });
+
     expect(harness.server.power).toMatchObject({ currentKw: 0, hourKwh: 0.2 });
   });
 
@@ -49,6 +52,7 @@ describe('live power', () => {
     await harness.restartHub(HOUR_MS - 120_000);
     await publishReport({ power: 6000 });
     await advanceToMinute(harness, 61);
+
     expect(harness.server.power?.hourKwh).toBe(0.1);
   });
 
@@ -56,18 +60,21 @@ describe('live power', () => {
     const { harness, publishReport } = await startMeteredHome();
     await publishReport({ power: -2000 });
     await advanceToMinute(harness, 2);
+
     expect(harness.server.power).toMatchObject({ currentKw: -2, hourKwh: 0, projectedHourKwh: 0 });
   });
 
   it('is unknown once the meter has been unresponsive for five minutes', async () => {
     const { harness } = await startMeteredHome();
     await advanceToMinute(harness, 6);
+
     expect(harness.server.power).toMatchObject({ currentKw: null, projectedHourKwh: null });
   });
 
   it('ignores an impossible power value', async () => {
     const { harness, publishReport } = await startMeteredHome();
     await publishReport({ power: 8_388_607 });
+
     expect(harness.server.power?.currentKw).toBe(3);
   });
 
@@ -75,6 +82,7 @@ describe('live power', () => {
     const { harness } = await startMeteredHome();
     const submeter = await harness.addDevice('meterReader', 'meterReader');
     await harness.publishReport(submeter, { power: 500 });
+
     expect(harness.server.power?.currentKw).toBe(3);
   });
 });
@@ -87,6 +95,7 @@ describe('hourly readings', () => {
     await publishReport({ power: 3000, energy: 35_002.5 });
     await harness.restartHub();
     await harness.startServer();
+
     expect(listReadings()).toEqual([{ hourStart: formatMinute(0), kWh: 2.5, isEstimated: false }]);
   });
 
@@ -95,6 +104,7 @@ describe('hourly readings', () => {
     harness.clock.shiftWallClock(50 * HOUR_MS);
     await publishReport({ energy: 35_100 });
     const events = harness.server.listEvents('readingsRecorded');
+
     expect(events.map(({ readings }) => readings.length)).toEqual([48, 2]);
   });
 });

@@ -1,6 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import type { EvChargerState, PairingSession } from '../../src/contract/schema.js';
-import { startHubHarness, waitUntil } from '../support/hubHarness.js';
+import { startHubHarness } from '../support/hubHarness.js';
+import { POLL_OPTIONS, waitUntil } from '../support/waitUntil.js';
 import { advanceToMinute, buildPlan, sendSchedule } from './energyFixtures.js';
 
 async function startChargingHome() {
@@ -11,13 +12,23 @@ async function startChargingHome() {
   const id = await harness.configureDevice({ externalId: charger.externalId, type: 'evCharger' });
   const waitForReportedState = (expected: Partial<EvChargerState>) =>
     expect
-      .poll(() => harness.server.getDeviceReport({ id })?.state, { timeout: 20_000, interval: 5 })
+      .poll(() => harness.server.getDeviceReport({ id })?.state, POLL_OPTIONS)
       .toMatchObject(expected);
   await waitForReportedState({ on: true, currentA: 32, powerW: 7360 });
   return { harness, charger, id, waitForReportedState };
 }
 
 describe('an OCPP charger', () => {
+  it('confirms a pause command when it has paused', async () => {
+    const { harness, charger, id } = await startChargingHome();
+
+    const result = await harness.sendCommand({ id }, { command: 'setPowerState', value: false });
+    await waitUntil(() => result.outcome);
+
+    expect(result.outcome).toEqual({ status: 'done' });
+    expect(charger.state.isCharging).toBe(false);
+  });
+
   it('stays paused through a reboot and starts at the planned time', async () => {
     const { harness, charger, id, waitForReportedState } = await startChargingHome();
     await sendSchedule(harness, { loads: [buildPlan({ id }, [[1, 60]])] });

@@ -34,12 +34,14 @@ describe('plan execution', () => {
       await advanceToMinute(harness, minute);
       states.push(charger.state.isOn);
     }
+
     expect(states).toEqual([false, true, true, false]);
   });
 
   it('logs each command once with source energy', async () => {
     const { harness } = await startPlannedHeater([[2, 60]]);
     await advanceToMinute(harness, 5);
+
     expect(listLoggedCommands(harness, 'energy')).toMatchObject([
       { ...SWITCH_OFF, status: 'done' },
       { ...SWITCH_ON, status: 'done' },
@@ -49,6 +51,7 @@ describe('plan execution', () => {
   it('ignores a schedule that is older than the last one of the connection', async () => {
     const { harness, heater } = await startPlannedHeater([]);
     await sendSchedule(harness, { version: 0 });
+
     expect(heater.state.isOn).toBe(false);
   });
 
@@ -57,12 +60,14 @@ describe('plan execution', () => {
     await harness.stopServer();
     await harness.startServer();
     await sendSchedule(harness, { version: 0 });
+
     expect(heater.state.isOn).toBe(true);
   });
 
   it('rejects the schedule of another home', async () => {
     const { harness } = await startPlannedHeater([]);
     const response = await sendSchedule(harness, { homeId: randomUUID() });
+
     expect(response).toEqual({ ok: false, code: 'notFound' });
   });
 });
@@ -71,6 +76,7 @@ describe('return to normal operation', () => {
   it('follows the deletion of the rule', async () => {
     const { harness, listSentStates } = await startPlannedHeater([]);
     await sendSchedule(harness, { loads: [] });
+
     expect(listSentStates()).toEqual(['OFF', 'ON']);
   });
 
@@ -79,18 +85,21 @@ describe('return to normal operation', () => {
       validUntil: formatMinute(2),
     });
     await advanceToMinute(harness, 2);
+
     expect(listSentStates()).toEqual(['OFF', 'ON']);
   });
 
   it('precedes the removal of the device', async () => {
     const { harness, heater, listSentStates } = await startPlannedHeater([]);
     await harness.removeDevice(heater);
+
     expect(listSentStates()).toEqual(['OFF', 'ON']);
   });
 
   it('precedes the release of the hub', async () => {
     const { harness, listSentStates } = await startPlannedHeater([]);
     await harness.releaseHub();
+
     expect(listSentStates()).toEqual(['OFF', 'ON']);
   });
 
@@ -98,6 +107,7 @@ describe('return to normal operation', () => {
     const { harness, heater } = await startPlannedHeater([[0, 60]]);
     await harness.sendCommand(heater, SWITCH_OFF);
     await sendSchedule(harness, { loads: [] });
+
     expect(heater.state.isOn).toBe(false);
   });
 });
@@ -108,8 +118,11 @@ describe('holds', () => {
     await harness.sendCommand(heater, SWITCH_ON);
     await harness.restartHub();
     await advanceToMinute(harness, 4);
+
     expect(listSentStates()).toEqual(['OFF', 'ON']);
+
     await advanceToMinute(harness, 5);
+
     expect(heater.state.isOn).toBe(false);
   });
 
@@ -118,6 +131,7 @@ describe('holds', () => {
     const actions = [{ deviceId: heater.id, ...SWITCH_ON }];
     await harness.sendRequest('runActions', { userId: USER_ID, actions });
     await advanceToMinute(harness, 2);
+
     expect(heater.state.isOn).toBe(true);
   });
 
@@ -126,6 +140,7 @@ describe('holds', () => {
     await harness.runAction(heater, 'setOn', false);
     await advanceToMinute(harness, 2);
     await sendSchedule(harness, { loads: [buildPlan(heater, [[2, 62]])] });
+
     expect(heater.state.isOn).toBe(false);
   });
 
@@ -135,6 +150,7 @@ describe('holds', () => {
     await sendSchedule(harness, { loads: [buildPlan(charger, [[30, 60]])] });
     charger.updateState({ isOn: true });
     await harness.flushTraffic();
+
     expect(charger.state.isOn).toBe(false);
   });
 
@@ -145,8 +161,11 @@ describe('holds', () => {
       loads: [buildPlan(heater, [], { runNowUntil: formatMinute(3) })],
     });
     await advanceToMinute(harness, 2);
+
     expect(heater.state.isOn).toBe(true);
+
     await advanceToMinute(harness, 3);
+
     expect(heater.state.isOn).toBe(false);
   });
 
@@ -157,17 +176,19 @@ describe('holds', () => {
     await advanceToMinute(harness, 1);
     await harness.runAction(heater, 'setUnresponsive', false);
     await advanceToMinute(harness, 3);
+
     expect(heater.state.isOn).toBe(false);
   });
 });
 
 describe('retries', () => {
-  it('repeats a command until the device obeys, and logs one failure', async () => {
+  it('repeats a command until the device confirms it, and logs one failure', async () => {
     const { harness, heater } = await startPlannedHeater([[1, 60]]);
     await harness.runAction(heater, 'setUnresponsive', true);
     await advanceToMinute(harness, 10);
     await harness.runAction(heater, 'setUnresponsive', false);
     await advanceToMinute(harness, 12);
+
     expect(listLoggedCommands(harness, 'energy').slice(1)).toMatchObject([
       { ...SWITCH_ON, status: 'failed', reason: 'timeout' },
       { ...SWITCH_ON, status: 'done' },
@@ -180,6 +201,7 @@ describe('retries', () => {
     await advanceToMinute(harness, 3);
     await harness.simulator.setBridgeOnline(true);
     await advanceToMinute(harness, 4);
+
     expect(listLoggedCommands(harness, 'energy').slice(1)).toMatchObject([
       { ...SWITCH_ON, status: 'done' },
     ]);
@@ -190,8 +212,11 @@ describe('water heater off time', () => {
   it('is at most 24 hours, also across a restart', async () => {
     const { harness, heater } = await startPlannedHeater([]);
     await harness.restartHub(24 * HOUR_MS - 10 * MINUTE_MS);
+
     expect(heater.state.isOn).toBe(false);
+
     await advanceToMinute(harness, 24 * 60);
+
     expect(heater.state.isOn).toBe(true);
   });
 
@@ -199,8 +224,11 @@ describe('water heater off time', () => {
     const { harness, listSentStates } = await startPlannedHeater([]);
     await harness.restartHub(24 * HOUR_MS);
     await harness.restartHub(2 * HOUR_MS - MINUTE_MS);
+
     expect(listSentStates()).toEqual(['OFF', 'ON']);
+
     await harness.advanceTime(MINUTE_MS);
+
     expect(listSentStates()).toEqual(['OFF', 'ON', 'OFF']);
   });
 
@@ -209,6 +237,7 @@ describe('water heater off time', () => {
     const heater = await harness.addDevice('waterHeater', 'waterHeater');
     await harness.sendCommand(heater, SWITCH_OFF);
     await harness.restartHub(25 * HOUR_MS);
+
     expect(heater.state.isOn).toBe(false);
   });
 });

@@ -21,6 +21,7 @@ describe('live power limit', () => {
   it('does nothing while the projected hour is well under the limit', async () => {
     const { harness } = await startLimitedHome(0);
     await advanceToMinute(harness, 1);
+
     expect(harness.server.listEvents('loadLimited')).toEqual([]);
   });
 
@@ -31,6 +32,7 @@ describe('live power limit', () => {
       action: 'reduced',
       currentA: charger.state.currentLimitA,
     };
+
     expect([heater.state.isOn, charger.state.isOn]).toEqual([true, true]);
     expect(harness.simulator.building.getPowerW()).toBeLessThan(12_000);
     expect(harness.server.power?.limitedLoads).toMatchObject([limitedLoad]);
@@ -43,14 +45,18 @@ describe('live power limit', () => {
     const { harness, heater, charger, setExtraLoad } = await startLimitedHome(0);
     await harness.stopServer();
     await setExtraLoad(7.5);
+
     expect([heater.state.isOn, charger.state.isOn]).toEqual([true, false]);
+
     await setExtraLoad(10);
     await advanceToMinute(harness, 1);
+
     expect(heater.state.isOn).toBe(false);
   });
 
   it('limits a charger with no rule, but no other load without one', async () => {
     const { heater, charger } = await startLimitedHome(12, { hasRules: false });
+
     expect([heater.state.isOn, charger.state.isOn]).toEqual([true, false]);
   });
 
@@ -59,8 +65,11 @@ describe('live power limit', () => {
     await setExtraLoad(0);
     await harness.restartHub();
     await advanceToMinute(harness, 4.5);
+
     expect(charger.state.isOn).toBe(false);
+
     await advanceToMinute(harness, 5.5);
+
     expect(charger.state.isOn).toBe(true);
   });
 
@@ -74,15 +83,17 @@ describe('live power limit', () => {
     await harness.restartHub();
     await setExtraLoad(0);
     const actions = harness.server.listEvents('loadLimited').map(({ action }) => action);
+
     expect(actions).toEqual(['reduced', 'reduced', 'restored']);
     expect(charger.state.currentLimitA).toBe(25);
   });
 
-  it('pauses the next load when the charger does not obey', async () => {
+  it('pauses the next load when the charger is unresponsive', async () => {
     const { harness, heater, charger, setExtraLoad } = await startLimitedHome(0);
     await harness.runAction(charger, 'setUnresponsive', true);
     await setExtraLoad(3);
     await advanceToMinute(harness, 1.5);
+
     expect(heater.state.isOn).toBe(false);
   });
 
@@ -90,12 +101,14 @@ describe('live power limit', () => {
     const { harness, heater, charger, meter } = await startLimitedHome(12);
     await harness.runAction(meter, 'setUnresponsive', true);
     await advanceToMinute(harness, 6);
+
     expect([heater.state.isOn, charger.state.isOn]).toEqual([true, true]);
   });
 
   it('restores every load when the limit is removed', async () => {
     const { harness, heater, charger, loads } = await startLimitedHome(12);
     await sendSchedule(harness, { maxKw: null, loads });
+
     expect([heater.state.isOn, charger.state.isOn]).toEqual([true, true]);
     expect(harness.server.power?.limitedLoads).toEqual([]);
   });
@@ -117,8 +130,11 @@ describe('live power limit', () => {
     const limitedCurrentA = charger.state.currentLimitA;
     const actions = [{ deviceId: charger.id, command: 'setChargeCurrent', value: 28 } as const];
     await harness.sendRequest('runActions', { userId: USER_ID, actions });
+
     expect(charger.state.currentLimitA).toBe(limitedCurrentA);
+
     await sendSchedule(harness, { maxKw: null, loads });
+
     expect(charger.state.currentLimitA).toBe(28);
   });
 
@@ -128,6 +144,7 @@ describe('live power limit', () => {
     await advanceToMinute(harness, 2);
     await harness.runAction(charger, 'setPluggedIn', false);
     const runs = harness.server.listEvents('loadRan');
+
     expect(runs.map(({ start, end }) => Date.parse(end) - Date.parse(start))).toEqual([
       expectedRunMs,
     ]);
@@ -135,6 +152,7 @@ describe('live power limit', () => {
 
   it('leaves no preventable hour and no unreported shortfall in three simulated days', async () => {
     const { planAlone, liveLimit } = await measureSeed(1, 3);
+
     expect(planAlone.preventable).toBeGreaterThan(0);
     expect(liveLimit).toMatchObject({ preventable: 0, unreported: 0 });
   });

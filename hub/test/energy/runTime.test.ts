@@ -34,6 +34,7 @@ describe('run time', () => {
     await advanceToMinute(harness, 5);
     await harness.runAction(device, 'setPluggedIn', true);
     await advanceToMinute(harness, 8);
+
     expect(listRuns()).toEqual(['5-8']);
   });
 
@@ -41,6 +42,7 @@ describe('run time', () => {
     const { harness, device, listRuns } = await startPlannedLoad('waterHeater', [1, 3]);
     await harness.runAction(device, 'setUnresponsive', true);
     await advanceToMinute(harness, 15);
+
     expect(listRuns()).toEqual([]);
   });
 
@@ -49,6 +51,7 @@ describe('run time', () => {
     await harness.runAction(device, 'setOn', true);
     await advanceToMinute(harness, 4);
     await harness.runAction(device, 'setOn', false);
+
     expect(listRuns()).toEqual(['0-4']);
   });
 
@@ -57,6 +60,7 @@ describe('run time', () => {
     await advanceToMinute(harness, 3);
     await harness.restartHub(2 * MINUTE_MS);
     await advanceToMinute(harness, 8);
+
     expect(listRuns()).toEqual(['0-3', '5-8']);
   });
 
@@ -64,6 +68,7 @@ describe('run time', () => {
     const { harness, listRuns } = await startPlannedLoad('waterHeater', [0, 600]);
     harness.clock.shiftWallClock(3 * HOUR_MS);
     await harness.advanceTime(MINUTE_MS);
+
     expect(listRuns()).toEqual(['0-1']);
   });
 });

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { VALVE_TRAVEL_MS } from '../../dev/simulator/catalogue/water.js';
 import { HOUR_MS, MINUTE_MS } from '../../src/time.js';
 import { USER_ID, type HubHarness } from '../support/hubHarness.js';
-import { dryAndResolveLeak, setAway, startWaterHome } from './support.js';
+import { dryAndResolveLeak, setAway, startWaterHome } from './safetyFixtures.js';
 
 async function startAwayHome() {
   const home = await startWaterHome();

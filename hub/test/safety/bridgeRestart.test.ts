@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/time.js';
-import { listClears, listTriggers, startWaterHome } from './support.js';
+import { listClears, listTriggers, startWaterHome } from './safetyFixtures.js';
 
 const BRIDGE_STATE_TOPIC = 'zigbee2mqtt/bridge/state';
 

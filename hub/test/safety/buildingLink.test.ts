@@ -1,8 +1,8 @@
 import { describe, expect, it } from 'vitest';
 import { VALVE_TRAVEL_MS } from '../../dev/simulator/catalogue/water.js';
 import { SECOND_MS } from '../../src/time.js';
-import { type HubHarness } from '../support/hubHarness.js';
-import { dryAndResolveLeak, startWaterHome } from './support.js';
+import type { HubHarness } from '../support/hubHarness.js';
+import { dryAndResolveLeak, startWaterHome } from './safetyFixtures.js';
 
 const ALL_PERMISSIONS = { valveCmd: true, silenceCmd: true, statusRead: true };
 

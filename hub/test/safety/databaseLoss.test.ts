@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '../../src/time.js';
 import { corruptDatabase } from '../support/dataDirectory.js';
 import type { HubHarness } from '../support/hubHarness.js';
-import { listClears, startWaterHome } from './support.js';
+import { listClears, startWaterHome } from './safetyFixtures.js';
 
 /** Stops the hub. The server's next configuration lists every trigger so far as unresolved. */
 async function loseDatabase(harness: HubHarness) {

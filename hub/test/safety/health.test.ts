@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { startHubHarness } from '../support/hubHarness.js';
-import { listTriggers } from './support.js';
+import { listTriggers } from './safetyFixtures.js';
 
 async function startSensorHome() {
   const harness = await startHubHarness();

@@ -11,7 +11,7 @@ import {
   silenceLatestTrigger,
   startLeakingHome,
   startWaterHome,
-} from './support.js';
+} from './safetyFixtures.js';
 
 const REFUSED = { status: 'failed', reason: 'leakAlarmOpen' };
 

@@ -3,7 +3,12 @@ import { VALVE_TRAVEL_MS } from '../../dev/simulator/catalogue/water.js';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/time.js';
 import { blockDatabaseWrites } from '../support/dataDirectory.js';
 import { startHubHarness } from '../support/hubHarness.js';
-import { listShutoffStatuses, listTriggers, startLeakingHome, startWaterHome } from './support.js';
+import {
+  listShutoffStatuses,
+  listTriggers,
+  startLeakingHome,
+  startWaterHome,
+} from './safetyFixtures.js';
 
 describe('leak shut-off', () => {
   it('closes every valve, whatever its protocol and polarity', async () => {

@@ -10,7 +10,7 @@ import {
   silenceLatestTrigger,
   startLeakingHome,
   startWaterHome,
-} from './support.js';
+} from './safetyFixtures.js';
 
 describe('classifySensorReport', () => {
   it.each`

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { MINUTE_MS, formatInstant } from '../../src/time.js';
 import { startHubHarness, USER_ID } from '../support/hubHarness.js';
-import { listTriggers } from './support.js';
+import { listTriggers } from './safetyFixtures.js';
 
 const UNLOCK_FOR_DELIVERY = { command: 'unlockDoor', value: { suspendMotion: true } } as const;
 

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../../src/time.js';
 import { startHubHarness } from '../support/hubHarness.js';
-import { listClears, listTriggers, startWaterHome } from './support.js';
+import { listClears, listTriggers, startWaterHome } from './safetyFixtures.js';
 
 describe('offline safety devices', () => {
   it.each([

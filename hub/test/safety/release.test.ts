@@ -4,7 +4,7 @@ import { MINUTE_MS } from '../../src/time.js';
 import { readDataDirectory } from '../support/dataDirectory.js';
 import { buildHomeConfig } from '../support/homeConfig.js';
 import { startHubHarness, USER_ID } from '../support/hubHarness.js';
-import { listTriggers, setAway, startLeakingHome, startWaterHome } from './support.js';
+import { listTriggers, setAway, startLeakingHome, startWaterHome } from './safetyFixtures.js';
 
 async function startReclaimedHome() {
   const home = await startWaterHome();

@@ -1,7 +1,7 @@
 import { describe, expect, it } from 'vitest';
 import { HOUR_MS, MINUTE_MS, SECOND_MS } from '../../src/time.js';
 import { startHubHarness } from '../support/hubHarness.js';
-import { listClears, listTriggers, silenceLatestTrigger } from './support.js';
+import { listClears, listTriggers, silenceLatestTrigger } from './safetyFixtures.js';
 
 async function startSmokeHome() {
   const harness = await startHubHarness();

@@ -10,7 +10,7 @@ import {
   resolveTriggers,
   setAway,
   startWaterHome,
-} from './support.js';
+} from './safetyFixtures.js';
 
 const SEED = 20_260_114;
 const RUN_COUNT = Number(process.env.PROPERTY_RUN_COUNT ?? 30);

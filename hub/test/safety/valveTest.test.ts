@@ -3,8 +3,8 @@ import { VALVE_TRAVEL_MS } from '../../dev/simulator/catalogue/water.js';
 import { HOUR_MS, MINUTE_MS } from '../../src/time.js';
 import { blockDatabaseWrites } from '../support/dataDirectory.js';
 import { buildHomeConfig } from '../support/homeConfig.js';
-import { type HubHarness } from '../support/hubHarness.js';
-import { dryAndResolveLeak, startWaterHome } from './support.js';
+import type { HubHarness } from '../support/hubHarness.js';
+import { dryAndResolveLeak, startWaterHome } from './safetyFixtures.js';
 
 async function startValveTest() {
   const home = await startWaterHome();

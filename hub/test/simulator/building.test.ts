@@ -1,5 +1,6 @@
 import { describe, expect, it } from 'vitest';
-import { Building, HOUR_MS, type DeviceEffect } from '../../dev/simulator/building.js';
+import { Building, type DeviceEffect } from '../../dev/simulator/building.js';
+import { HOUR_MS } from '../../src/time.js';
 
 function createBuilding() {
   const effects: DeviceEffect[] = [];

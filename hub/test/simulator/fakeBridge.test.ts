@@ -12,7 +12,7 @@ async function observeDevice(modelName: ModelName) {
   const client = await connectAsync(home.mqttUrl, { clientId: 'observer', clean: false });
   onTestFinished(async () => {
     await client.endAsync();
-    await home.stop();
+    await home.stopSimulation();
   });
   const messages: object[] = [];
   client.on('message', (topic, body, { qos }) => {

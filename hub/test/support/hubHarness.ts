@@ -1,5 +1,5 @@
 import { randomUUID } from 'node:crypto';
-import { onTestFinished, vi } from 'vitest';
+import { onTestFinished } from 'vitest';
 import type { ModelName } from '../../dev/simulator/catalogue/index.js';
 import type { SimulatedDevice } from '../../dev/simulator/simulatedDevice.js';
 import { startSimulatedHome, type SimulatedHome } from '../../dev/simulator/simulatedHome.js';
@@ -16,13 +16,11 @@ import type { HubRequest, RequestName } from '../../src/sync/requestRouter.js';
 import { createDataDirectory } from './dataDirectory.js';
 import { FakeServer } from './fakeServer.js';
 import { buildHomeConfig } from './homeConfig.js';
+import { createLoggerSpy } from './loggerSpy.js';
 import { ManualClock } from './manualClock.js';
+import { waitUntil } from './waitUntil.js';
 
 export const USER_ID = '5b1f0c52-7d0e-4a53-9c1b-2f6a8e4d7c30';
-
-export function waitUntil(condition: () => unknown) {
-  return vi.waitUntil(condition, { timeout: 20_000, interval: 2 });
-}
 
 /** Starts a claimed hub with no devices. It stops when the test ends. */
 export async function startHubHarness(
@@ -49,7 +47,7 @@ export async function startHubHarness(
 /** The real hub and its production driver, between the simulator and a fake server. */
 export class HubHarness {
   readonly dataDirectory = createDataDirectory();
-  readonly logger = { debug() {}, info() {}, warn: vi.fn(), error: vi.fn() };
+  readonly logger = createLoggerSpy();
   private hub: Hub | undefined;
   private isClaimed = true;
   private isStopped = false;
@@ -75,13 +73,13 @@ export class HubHarness {
     });
     this.hub = createHub({ config, clock: this.clock, logger: this.logger });
     const { broker } = this.simulator;
-    await Promise.all([broker.isOnline && broker.waitForSubscription(), this.hub.start()]);
+    await Promise.all([broker.isOnline && broker.waitForSubscription(), this.hub.startHub()]);
     if (this.server.isAcceptingConnections) await this.awaitServerConnection();
     await this.flushTraffic();
   }
 
   async stopHub() {
-    await this.hub?.stop();
+    await this.hub?.stopHub();
     this.hub = undefined;
     await waitUntil(() => !this.server.isHubConnected());
   }
@@ -96,7 +94,7 @@ export class HubHarness {
     if (this.isStopped) return;
     this.isStopped = true;
     await this.stopHub();
-    await Promise.all([this.server.stopListening(), this.simulator.stop()]);
+    await Promise.all([this.server.stopListening(), this.simulator.stopSimulation()]);
   }
 
   async stopServer() {

@@ -1,4 +1,4 @@
-import { HOUR_MS } from '../building.js';
+import { HOUR_MS } from '../../../src/time.js';
 import type { SimulatedDevice } from '../simulatedDevice.js';
 import type { DeviceModel } from './deviceModel.js';
 import { ACCESS, createBinary, createNumeric, parseNumber, parseOnOff } from './exposes.js';

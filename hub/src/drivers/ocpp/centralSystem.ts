@@ -3,6 +3,7 @@ import type { Server } from 'node:http';
 import { isIPv6, type AddressInfo, type Socket } from 'node:net';
 import { hostname, networkInterfaces } from 'node:os';
 import type { RPCClient } from 'ocpp-rpc';
+import { SECOND_MS } from '../../time.js';
 import type { DriverDependencies } from '../deviceDriver.js';
 
 export interface OcppConfig {
@@ -15,8 +16,8 @@ interface ConnectionHandlers {
   onConnection(client: RPCClient): void;
 }
 
-const PORT_KEY = 'ocpp.assignedPort.v1';
-const CALL_TIMEOUT_MS = 10_000;
+const PORT_KEY = 'ocpp/assignedPort';
+const CALL_TIMEOUT_MS = 10 * SECOND_MS;
 const MAX_MESSAGE_BYTES = 256 * 1024;
 const WILDCARD_HOSTS = ['0.0.0.0', '::'];
 const VIRTUAL_INTERFACE_NAME = /^(docker|br-|veth|tailscale|tun|wg)/;

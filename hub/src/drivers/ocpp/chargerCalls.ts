@@ -57,7 +57,7 @@ export class ChargerCalls {
   }
 
   /**
-   * Sets the limit for every purpose, since chargers differ in which they accept and obey, and the
+   * Sets the limit for every purpose, since chargers differ in which they accept and apply, and the
    * lowest installed limit wins. Resolves with whether any was accepted.
    */
   async setCurrentLimit(currentA: number): Promise<boolean> {
@@ -70,16 +70,18 @@ export class ChargerCalls {
   }
 
   async clearCurrentLimit(): Promise<void> {
-    for (const id of Object.values(PROFILE_IDS))
+    for (const id of Object.values(PROFILE_IDS)) {
       await this.sendCall('ClearChargingProfile', { id });
+    }
   }
 
   private async setProfile(purpose: keyof typeof PROFILE_IDS, currentA: number): Promise<boolean> {
     for (const rateUnit of this.rateUnits) {
       for (const stackLevel of this.stackLevels) {
         const request = this.createProfileRequest(purpose, currentA, { rateUnit, stackLevel });
-        if (AcceptedSchema.safeParse(await this.sendCall('SetChargingProfile', request)).success)
+        if (AcceptedSchema.safeParse(await this.sendCall('SetChargingProfile', request)).success) {
           return true;
+        }
       }
     }
     return false;

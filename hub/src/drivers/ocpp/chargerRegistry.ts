@@ -6,7 +6,7 @@ import type { ChargerRecord, ChargerSession } from './chargerSession.js';
 import { hashPassword, PendingCredentials } from './credentials.js';
 
 export const EXTERNAL_ID_PREFIX = 'ocpp:';
-const STORE_KEY = 'ocpp.chargers.v1';
+const STORE_KEY = 'ocpp/chargers';
 
 export interface Charger {
   externalId: string;

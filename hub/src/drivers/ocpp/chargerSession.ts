@@ -50,8 +50,9 @@ export class ChargerSession {
     const { clock } = this.dependencies;
     const expiryUptime = clock.getUptime() + DURATIONS_MS.commandTimeout;
     this.enqueueOperation(async () => {
-      if (clock.getUptime() < expiryUptime)
+      if (clock.getUptime() < expiryUptime) {
         await this.applyLimit({ ...this.record.limit, ...change });
+      }
     });
   }
 
@@ -120,8 +121,9 @@ export class ChargerSession {
   }
 
   private async startWaitingConnector(): Promise<void> {
-    if (this.record.limit.isOn && this.connector.status === 'Preparing')
+    if (this.record.limit.isOn && this.connector.status === 'Preparing') {
       await this.calls.startTransaction();
+    }
   }
 
   private enqueueOperation(operation: () => Promise<void>): void {

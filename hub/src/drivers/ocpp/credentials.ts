@@ -1,8 +1,9 @@
 import { createHash, randomInt, timingSafeEqual } from 'node:crypto';
+import { HOUR_MS } from '../../time.js';
 import type { DriverDependencies } from '../deviceDriver.js';
 
-const STORE_KEY = 'ocpp.pendingCredentials.v1';
-const PENDING_LIFETIME_MS = 24 * 3_600_000;
+const STORE_KEY = 'ocpp/pendingCredentials';
+const PENDING_LIFETIME_MS = 24 * HOUR_MS;
 /** Has no characters that look alike, since the values are typed in. */
 const ALPHABET = 'abcdefghjkmnpqrstuvwxyz23456789';
 /** The minimum that OCPP 1.6's security profile 1 allows: 79 bits with this alphabet. */

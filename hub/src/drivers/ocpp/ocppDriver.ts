@@ -6,21 +6,22 @@ import type {
   DiscoveredDevice,
   PairingSession,
 } from '../../contract/schema.js';
+import { MINUTE_MS, SECOND_MS } from '../../time.js';
+import { TimerMap } from '../../timerMap.js';
 import type {
   DeviceDriver,
   DriverCommand,
   DriverDependencies,
   DriverListener,
 } from '../deviceDriver.js';
-import { TimerMap } from '../../timerMap.js';
 import { CentralSystem, type OcppConfig } from './centralSystem.js';
 import { ChargerRegistry, EXTERNAL_ID_PREFIX, type Charger } from './chargerRegistry.js';
 import { ChargerSession } from './chargerSession.js';
 import { verifyPassword } from './credentials.js';
 
 /** How long a charger that connected during pairing waits to be named and added. */
-const CANDIDATE_LIFETIME_MS = 15 * 60_000;
-const LISTEN_RETRY_DELAY_MS = 30_000;
+const CANDIDATE_LIFETIME_MS = 15 * MINUTE_MS;
+const LISTEN_RETRY_DELAY_MS = 30 * SECOND_MS;
 
 function describeCharger({ externalId, record, deviceId }: Charger): DiscoveredDevice {
   return {
@@ -57,12 +58,12 @@ export class OcppDriver implements DeviceDriver {
     });
   }
 
-  start(listener: DriverListener): void {
+  startDriver(listener: DriverListener): void {
     this.listener = listener;
     void this.updateListening();
   }
 
-  async stop(): Promise<void> {
+  async stopDriver(): Promise<void> {
     this.listener = undefined;
     this.timers.cancelAllTimers();
     await this.updateListening();
@@ -141,9 +142,9 @@ export class OcppDriver implements DeviceDriver {
 
   private async updateListening(): Promise<void> {
     try {
-      if (this.listener && this.chargers.listChargers().length > 0)
+      if (this.listener && this.chargers.listChargers().length > 0) {
         await this.centralSystem.startListening();
-      else await this.centralSystem.stopListening();
+      } else await this.centralSystem.stopListening();
     } catch (error) {
       this.dependencies.logger.error({ err: error }, 'OCPP server did not start');
       this.timers.setTimer('listenRetry', () => void this.updateListening(), LISTEN_RETRY_DELAY_MS);

@@ -1,6 +1,7 @@
 import { randomUUID } from 'node:crypto';
 import { Socket } from 'node:net';
 import { connect, type MqttClient } from 'mqtt';
+import { SECOND_MS } from '../../time.js';
 import type { DriverDependencies } from '../deviceDriver.js';
 import type { Payload } from './features.js';
 
@@ -27,7 +28,7 @@ interface BridgeListener {
 
 const RECONNECT_PERIOD_MS = 500;
 const KEEPALIVE_SECONDS = 15;
-const REQUEST_TIMEOUT_MS = 5000;
+const REQUEST_TIMEOUT_MS = 5 * SECOND_MS;
 
 export function parseJson(body: Buffer): unknown {
   try {

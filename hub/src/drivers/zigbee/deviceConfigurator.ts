@@ -1,11 +1,12 @@
 import * as z from 'zod/mini';
-import type { DriverDependencies } from '../deviceDriver.js';
+import { MINUTE_MS } from '../../time.js';
 import { TimerMap } from '../../timerMap.js';
+import type { DriverDependencies } from '../deviceDriver.js';
 import type { BoundDevice } from './boundDevice.js';
 import type { BridgeConnection } from './bridgeConnection.js';
 import type { ZigbeeNode } from './zigbeeNode.js';
 
-const RETRY_DELAY_MS = 60_000;
+const RETRY_DELAY_MS = MINUTE_MS;
 
 const OptionsResponseSchema = z.object({ from: z.object({ filtered_cache: z.array(z.string()) }) });
 

@@ -26,8 +26,9 @@ function omitValveConflicts(mappings: Mappings, addedTypes: DeviceType[]): Mappi
       mapping !== valve &&
       mapping.stateFeatures.some((feature) => valveProperties.includes(feature?.property)),
   );
-  if (conflicts.some(({ type }) => addedTypes.includes(type)))
+  if (conflicts.some(({ type }) => addedTypes.includes(type))) {
     return mappings.filter((mapping) => mapping !== valve);
+  }
   const isValve = valve.likelihood === 'high' || addedTypes.includes('valve');
   return isValve ? mappings.filter((mapping) => !conflicts.includes(mapping)) : mappings;
 }

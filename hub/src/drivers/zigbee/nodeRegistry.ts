@@ -6,7 +6,7 @@ import type { BoundDevice } from './boundDevice.js';
 import type { DeviceDescriptor } from './deviceList.js';
 import { ZigbeeNode } from './zigbeeNode.js';
 
-const STORE_KEY = 'zigbee.descriptors.v1';
+const STORE_KEY = 'zigbee/descriptors';
 
 export interface Binding {
   node: ZigbeeNode;
@@ -82,8 +82,9 @@ export class NodeRegistry {
     for (const [externalId, node] of this.nodesByExternalId) {
       const configs = this.configs.filter((config) => config.externalId === externalId);
       for (const device of node.bindDevices(configs)) newBindings.push({ node, device });
-      for (const device of node.devices)
+      for (const device of node.devices) {
         this.bindingsByDeviceId.set(device.config.id, { node, device });
+      }
     }
     this.storeDescriptors();
     return newBindings;
@@ -102,7 +103,7 @@ export class NodeRegistry {
 
   private getAvailability(config: DeviceConfig): DeviceAvailability {
     const availability = this.findNode(config.externalId)?.availability ?? 'leftNetwork';
-    // A device whose definition no longer fits its type cannot be heard.
+    // A device whose definition no longer fits its type produces no reports.
     return availability === 'available' && !this.findBinding(config.id)
       ? 'unavailable'
       : availability;

@@ -1,11 +1,11 @@
-import type { DriverDependencies } from '../deviceDriver.js';
 import { TimerMap } from '../../timerMap.js';
+import type { DriverDependencies } from '../deviceDriver.js';
 import type { Payload } from './features.js';
 import type { Binding } from './nodeRegistry.js';
 import { getSirenDurationSeconds, type SirenProtocol } from './sirenProtocols.js';
 import type { ZigbeeNode } from './zigbeeNode.js';
 
-const STORE_KEY = 'zigbee.startedSirens.v1';
+const STORE_KEY = 'zigbee/startedSirens';
 
 interface StartedSiren {
   stopPayload: Payload;
@@ -37,7 +37,7 @@ export class SirenController {
   }
 
   /** Sends the stops that could not be written earlier, and stops the sirens of removed devices. */
-  stopAbandonedSirens(isConfigured: (externalId: string) => boolean): void {
+  stopOrphanedSirens(isConfigured: (externalId: string) => boolean): void {
     for (const [externalId, siren] of this.startedSirens) {
       if (siren.isStopPending || !isConfigured(externalId)) this.stopSiren(externalId);
     }

@@ -1,15 +1,16 @@
 import type { CancelTimeout, Clock } from '../../clock.js';
 import { DURATIONS_MS } from '../../contract/constants.js';
+import { HOUR_MS, SECOND_MS } from '../../time.js';
 import { TimerMap } from '../../timerMap.js';
 import type { BridgeConnection } from './bridgeConnection.js';
 import type { Payload } from './features.js';
 import type { Binding } from './nodeRegistry.js';
 
-const POLL_INTERVAL_MS = 2000;
+const POLL_INTERVAL_MS = 2 * SECOND_MS;
 const MAX_POLL_COUNT = DURATIONS_MS.commandTimeout / POLL_INTERVAL_MS;
 /** Reads are paced, because a burst on the radio network would delay a valve command. */
 const REFRESH_BATCH_SIZE = 20;
-const LIVENESS_INTERVAL_MS = 3_600_000;
+const LIVENESS_INTERVAL_MS = HOUR_MS;
 
 /** Reads state with `get`, since some devices report only when asked. */
 export class StatePoller {

@@ -54,13 +54,13 @@ export class ZigbeeDriver implements DeviceDriver {
     });
   }
 
-  start(listener: DriverListener): void {
+  startDriver(listener: DriverListener): void {
     this.listener = listener;
     this.bridge.openSession();
     this.poller.scheduleLivenessReads(() => this.registry.listBindings());
   }
 
-  async stop(): Promise<void> {
+  async stopDriver(): Promise<void> {
     // The listener stays until the session is closed: an acknowledged report is never redelivered.
     await this.bridge.closeSession();
     this.listener = undefined;
@@ -116,7 +116,7 @@ export class ZigbeeDriver implements DeviceDriver {
 
   async removeFromNetwork(externalId: string): Promise<void> {
     if (this.registry.findNode(externalId)?.availability === 'leftNetwork') return;
-    // A sleeping device cannot be asked to leave; a forced removal only forgets it.
+    // A sleeping device does not answer the leave request; `force` only deletes its entry.
     await this.bridge
       .sendRequest('device/remove', { id: externalId })
       .catch(() => this.bridge.sendRequest('device/remove', { id: externalId, force: true }));
@@ -189,7 +189,7 @@ export class ZigbeeDriver implements DeviceDriver {
 
   private prepareDevices(bindings: Binding[]): void {
     if (!this.bridge.isOnline()) return;
-    this.sirens.stopAbandonedSirens((externalId) => this.registry.isConfigured(externalId));
+    this.sirens.stopOrphanedSirens((externalId) => this.registry.isConfigured(externalId));
     for (const node of new Set(bindings.map(({ node }) => node))) {
       void this.configurator.applyOptions(node);
     }

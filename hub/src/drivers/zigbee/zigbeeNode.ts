@@ -68,7 +68,7 @@ export class ZigbeeNode {
     else if (this.cacheFilter === 'unconfirmed') this.cacheFilter = 'active';
   }
 
-  /** As Zigbee2MQTT deletes its own cache when a node leaves the network. */
+  /** For a node that left the network: after a new pairing, its old values must raise no alarm. */
   clearValues(): void {
     this.lastValues = {};
     this.lastLivePayload = {};
@@ -81,7 +81,7 @@ export class ZigbeeNode {
     return this.devices.map((device) => device.createReport(values, this.lastValues, true));
   }
 
-  /** `isRepublished` is only a guess, so it never applies to a fresh wet or smoke value. */
+  /** `isRepublished` is a heuristic, so it never applies to a fresh wet or smoke value. */
   readLiveMessage(payload: Payload, { isRepublished }: { isRepublished: boolean }): DriverReport[] {
     this.lastValues = { ...this.lastValues, ...payload };
     const reports = this.devices.map((device) => {

@@ -2,7 +2,7 @@ import { HOUR_MS, MINUTE_MS } from '../../time.js';
 import type { HourUsage } from '../metering/hourUsage.js';
 import { getHourRemainderMs } from '../units.js';
 
-/** The share of the limit that covers measurement error and the time that a load takes to obey. */
+/** The share of the limit that covers measurement error and the response time of a load. */
 const MARGIN_SHARE = 0.02;
 /** The share kept for a household peak so late in the hour that shedding could not offset it. */
 const RESERVE_SHARE = 0.08;
@@ -10,7 +10,7 @@ const RESERVE_SHARE = 0.08;
 const RESERVE_RELEASE_MS = 10 * MINUTE_MS;
 const HYSTERESIS_SHARE = 0.05;
 
-/** These spare relays and contactors, and cars that stop charging after repeated interruptions. */
+/** These limit relay wear. Some cars also stop charging after repeated interruptions. */
 export const MIN_ON_TIME_MS = 5 * MINUTE_MS;
 export const MIN_OFF_TIME_MS = 5 * MINUTE_MS;
 

@@ -27,7 +27,7 @@ export function estimateDrawKw({ type, plan, normal, reported, state }: Load): n
   return (loadKw * reported.currentA) / normal.currentA;
 }
 
-/** Undefined also for a charger that has not obeyed a reduction, which leaves pausing it. */
+/** Undefined also for a charger that has not applied `restriction`, so that it is paused. */
 export function findAdjustableCurrent(
   { minCurrentA, normal, reported }: Load,
   restriction: Restriction | undefined,

@@ -9,7 +9,7 @@ type InputName = 'openInput' | 'closeInput' | 'silenceInput';
 export class BuildingInputs implements Feature {
   constructor(private readonly context: HubContext) {}
 
-  start(): void {
+  startFeature(): void {
     const { bus, commands, home } = this.context;
     commands.addInterlock(({ command, source }) => {
       if (source !== 'bms') return undefined;

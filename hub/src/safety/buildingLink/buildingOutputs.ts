@@ -16,7 +16,7 @@ export class BuildingOutputs implements Feature {
 
   constructor(private readonly context: HubContext) {}
 
-  start(): void {
+  startFeature(): void {
     const { bus, clock, home } = this.context;
     bus.addListener('configChanged', () => this.updateModules());
     bus.addListener('alarmsChanged', () => this.updateModules());
@@ -37,8 +37,9 @@ export class BuildingOutputs implements Feature {
       devices.setDerivedState<'ioModule'>(id, { ...home.getConfig()?.buildingPermissions });
       const value = this.getExpectedOutputs();
       if (isDeepStrictEqual(value, this.sentOutputs.get(id))) continue;
-      if (commands.sendSignal(id, { command: 'setOutputs', value }))
+      if (commands.sendSignal(id, { command: 'setOutputs', value })) {
         this.sentOutputs.set(id, value);
+      }
     }
   }
 

@@ -10,7 +10,7 @@ const FROST_RECOVERY_C = FROST_THRESHOLD_C + 1;
 export class FrostMonitor implements Feature {
   constructor(private readonly context: HubContext) {}
 
-  start(): void {
+  startFeature(): void {
     const { bus, devices, home } = this.context;
     bus.addListener('deviceReported', ({ deviceId, health }) => {
       const device = home.findDevice(deviceId);

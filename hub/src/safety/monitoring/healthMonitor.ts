@@ -16,7 +16,7 @@ const PROBLEM_FIELDS = [
 export class HealthMonitor implements Feature {
   constructor(private readonly context: HubContext) {}
 
-  start(): void {
+  startFeature(): void {
     const { alarms, bus, devices } = this.context;
     bus.addListener('deviceReported', (report) => {
       const isLow = isBatteryDepleted(devices.getHealth(report.deviceId));

@@ -7,8 +7,8 @@ const UNRESPONSIVE_AFTER_MS = 25 * HOUR_MS;
 const IDLE_TIMES_KEY = 'heartbeat/idleMs';
 
 /**
- * Marks a safety device as unresponsive after 25 h without a report. Only time in which the hub
- * could have heard it counts, so neither an outage nor a clock jump marks every device.
+ * Marks a safety device as unresponsive after 25 h without a report. Only time with the device
+ * network online counts, so neither an outage nor a clock jump marks every device.
  */
 export class HeartbeatMonitor implements Feature {
   private idleMsByDeviceId: Record<string, number>;
@@ -20,7 +20,7 @@ export class HeartbeatMonitor implements Feature {
     this.countedUntilUptime = context.clock.getUptime();
   }
 
-  start(): void {
+  startFeature(): void {
     const { bus, clock } = this.context;
     bus.addListener('deviceReported', (report) => {
       if (report.isCached || !isSafetyDevice(report)) return;

@@ -13,7 +13,7 @@ export class OfflineMonitor implements Feature {
 
   constructor(private readonly context: HubContext) {}
 
-  start(): void {
+  startFeature(): void {
     const { bus, driver } = this.context;
     bus.addListener('networkChanged', (isOnline) => this.handleNetworkChange(isOnline));
     bus.addListener('availabilityChanged', () => this.updateAlarms());

@@ -7,7 +7,7 @@ export class UnansweredCommandMonitor implements Feature {
 
   constructor(private readonly context: HubContext) {}
 
-  start(): void {
+  startFeature(): void {
     const { bus, devices, home } = this.context;
     bus.addListener('commandStarted', ({ deviceId }) => {
       const type = home.findDevice(deviceId)?.type;
@@ -17,8 +17,9 @@ export class UnansweredCommandMonitor implements Feature {
       if (!isCached && Object.keys(state).length > 0) this.unansweredDeviceIds.delete(deviceId);
     });
     bus.addListener('commandFinished', ({ deviceId }, { reason }) => {
-      if (reason === 'timeout' && this.unansweredDeviceIds.has(deviceId))
+      if (reason === 'timeout' && this.unansweredDeviceIds.has(deviceId)) {
         devices.resetState(deviceId);
+      }
     });
   }
 }

@@ -17,7 +17,7 @@ export class AwayMode implements Feature {
     private readonly closures: ValveClosures,
   ) {}
 
-  start(): void {
+  startFeature(): void {
     const { bus, home, requests, status, store } = this.context;
     requests.setHandler('setAway', ({ isAway, userId }) => {
       if (isAway && !this.isAway()) this.startAway(userId);
@@ -61,8 +61,9 @@ export class AwayMode implements Feature {
     const owner = this.closures.getOwner(deviceId);
     const isClosed = devices.getEffectiveState(deviceId, 'valve').position === 'closed';
     const isMeantToBeOpen = owner === 'valveTest' || (owner === undefined && !isClosed);
-    if (isMeantToBeOpen && !alarms.hasOpenAlarm('leak'))
+    if (isMeantToBeOpen && !alarms.hasOpenAlarm('leak')) {
       this.closures.acquireClosure(deviceId, 'away');
+    }
     void commands.executeCommand({ deviceId, command: 'closeValve' }, { source: 'away', userId });
   }
 

@@ -5,13 +5,14 @@ import type { HubContext } from '../../hubContext.js';
 export class DoorLog implements Feature {
   constructor(private readonly context: HubContext) {}
 
-  start(): void {
+  startFeature(): void {
     const { bus, outbox } = this.context;
     bus.addListener('deviceReported', (report, isCommandConfirmation) => {
       if (report.type !== 'lock' || report.isCached) return;
       const { deviceId, state, previousState } = report;
-      if (state.jammed && !previousState.jammed)
+      if (state.jammed && !previousState.jammed) {
         outbox.appendEvent({ type: 'lockJammed', deviceId });
+      }
 
       // An unlock from an unknown state is logged too, so that none is missing.
       const wasUnlocked = state.locked === false && previousState.locked !== false;

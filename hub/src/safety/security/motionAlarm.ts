@@ -19,7 +19,7 @@ export class MotionAlarm implements Feature {
     );
   }
 
-  start(): void {
+  startFeature(): void {
     const { bus, requests, status } = this.context;
     requests.setHandler('setMotionArmed', ({ isArmed, userId }) => {
       this.setArmSource(isArmed ? 'user' : undefined, userId);

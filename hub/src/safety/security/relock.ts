@@ -1,11 +1,11 @@
 import type { Command } from '../../commands/command.js';
 import { getRelockMinutes } from '../../commands/validateAction.js';
 import type { CommandFailureReason } from '../../contract/schema.js';
-import { TimerMap } from '../../timerMap.js';
 import type { Feature } from '../../feature.js';
 import type { HubContext } from '../../hubContext.js';
 import { StoredMap } from '../../store/storedMap.js';
 import { MINUTE_MS } from '../../time.js';
+import { TimerMap } from '../../timerMap.js';
 import { StoredDeadlines } from '../storedDeadlines.js';
 
 /** A jam is reported at once; retrying at once would drain the lock's battery. */
@@ -26,7 +26,7 @@ export class Relock implements Feature {
     );
   }
 
-  start(): void {
+  startFeature(): void {
     const { bus, commands, home } = this.context;
     commands.addPreparation((command) => this.prepareUnlock(command));
     bus.addListener('homeReleasing', () => {
@@ -43,7 +43,7 @@ export class Relock implements Feature {
     const hadRelock = this.deadlines.hasDeadline(deviceId) || !!this.dueRelocks.getEntry(deviceId);
     this.deadlines.setDeadline(deviceId, getRelockMinutes(command) * MINUTE_MS);
     this.dueRelocks.deleteEntry(deviceId);
-    if (this.context.store.commitStagedValues()) {
+    if (this.context.writeQueue.commitDurably()) {
       this.updateCountdown(deviceId);
       return undefined;
     }

@@ -27,7 +27,7 @@ export class SmokeDetection implements Feature {
     });
   }
 
-  start(): void {
+  startFeature(): void {
     const { bus, home, requests } = this.context;
     requests.setHandler('startDetectorTest', ({ deviceId }) => {
       if (home.findDevice(deviceId)?.type !== 'smoke') throw new RequestError('notFound');

@@ -25,7 +25,7 @@ export class SmokeSirens implements Feature {
     this.relay = new StoredDeadlines(context, 'smoke/relay', () => this.sirens.updateSirens());
   }
 
-  start(): void {
+  startFeature(): void {
     const { bus, requests } = this.context;
     requests.setHandler('applyRelayedSirens', ({ remainingMs }) => this.applyRelay(remainingMs));
     bus.addListener('homeReleasing', () => this.applyRelay(0));

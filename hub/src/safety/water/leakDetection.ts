@@ -17,7 +17,7 @@ export class LeakDetection implements Feature {
     );
   }
 
-  start(): void {
+  startFeature(): void {
     const { bus } = this.context;
     bus.addListener('deviceReported', (report) => this.handleReport(report));
     bus.addListener('alarmsChanged', (alarmType) => {

@@ -25,7 +25,7 @@ export class LeakShutoff implements Feature {
     });
   }
 
-  start(): void {
+  startFeature(): void {
     const { alarms, bus, commands } = this.context;
     commands.addInterlock((command) => {
       const needsOverride = command.command === 'openValve' && alarms.hasOpenAlarm('leak');

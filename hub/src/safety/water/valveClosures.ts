@@ -7,7 +7,7 @@ import type { HubContext } from '../../hubContext.js';
 import { StoredMap } from '../../store/storedMap.js';
 import { SECOND_MS } from '../../time.js';
 
-/** An older `open` at the timeout leaves time for the valve to have closed unheard. */
+/** At a `closeValve` timeout, an older `open` report does not prove that the valve is open. */
 const MAX_REPORT_AGE_MS = 5 * SECOND_MS;
 
 /** The sources that close a valve with the intent to reopen it. */
@@ -26,7 +26,7 @@ export class ValveClosures implements Feature {
     this.startUptime = context.clock.getUptime();
   }
 
-  start(): void {
+  startFeature(): void {
     const { bus, commands } = this.context;
     commands.addInterlock(({ command, deviceId, source }) => {
       if (command !== 'openValve' || source === 'app' || source === 'bms') return undefined;

@@ -9,7 +9,7 @@ export class ValveMovement implements Feature {
 
   constructor(private readonly context: HubContext) {}
 
-  start(): void {
+  startFeature(): void {
     const { bus } = this.context;
     bus.addListener('commandStarted', ({ deviceId, source }) => {
       if (!this.isValve(deviceId)) return;

@@ -28,7 +28,7 @@ export class ValveTest implements Feature {
     this.tests = new StoredMap(context.store, 'protection/valveTests');
   }
 
-  start(): void {
+  startFeature(): void {
     const { bus, driver, requests } = this.context;
     requests.setHandler('startValveTest', ({ deviceId }) => {
       const refusalCode = this.startTest(deviceId);
@@ -62,7 +62,7 @@ export class ValveTest implements Feature {
     this.closures.acquireClosure(valveId, 'valveTest');
     this.tests.setEntry(valveId, { phase: 'closing', travelTimeMs: null });
     // Without the record, a restart would leave the home without water.
-    if (!this.context.store.commitStagedValues()) {
+    if (!this.context.writeQueue.commitDurably()) {
       this.endTest(valveId);
       return 'internalError';
     }

@@ -1,6 +1,6 @@
 import type { DeviceTestOutcome } from '../../contract/schema.js';
 
-/** `restoring` reopens after a failed close, since the valve may have closed partly or unheard. */
+/** `restoring` reopens after a failed close, since the valve may have moved without a report. */
 export type ValveTestPhase = 'closing' | 'opening' | 'restoring';
 
 /** How the phase's command ended. `cancelled`: another source has taken over the valve. */

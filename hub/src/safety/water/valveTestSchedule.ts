@@ -14,7 +14,7 @@ export class ValveTestSchedule implements Feature {
     private readonly valveTest: ValveTest,
   ) {}
 
-  start(): void {
+  startFeature(): void {
     this.context.clock.setInterval(() => this.startDueTests(), MINUTE_MS);
   }
 

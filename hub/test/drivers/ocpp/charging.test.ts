@@ -1,6 +1,6 @@
 import { describe, expect, it } from 'vitest';
 import { CHARGER_QUIRKS } from '../../../dev/simulator/ocpp/profileStore.js';
-import { waitUntil } from '../../support/hubHarness.js';
+import { POLL_OPTIONS, waitUntil } from '../../support/waitUntil.js';
 import { pairCharger } from '../support/chargerHarness.js';
 
 const PAUSE = { command: 'setPowerState', value: false } as const;
@@ -25,8 +25,9 @@ describe.each([
   it('resumes at the current that was set while it was paused', async () => {
     const { harness, charger, device, waitForState } = await pairCharger(quirks);
 
-    for (const command of [PAUSE, LIMIT_TO_10_A, RESUME])
+    for (const command of [PAUSE, LIMIT_TO_10_A, RESUME]) {
       await harness.sendCommand(device, command);
+    }
     await waitForState({ on: true, currentA: 10, powerW: 2300 });
 
     expect(charger.state).toMatchObject({ isCharging: true, currentLimitA: 10 });
@@ -40,7 +41,7 @@ describe.each([
     charger.runAction('rebootCharger');
 
     await expect
-      .poll(() => charger.state, { timeout: 20_000 })
+      .poll(() => charger.state, POLL_OPTIONS)
       .toMatchObject({ isCharging: true, currentLimitA: 10 });
   });
 
@@ -91,7 +92,7 @@ describe('OCPP charging', () => {
     const { harness, charger, device, waitForState } = await pairCharger();
     await harness.sendCommand(device, PAUSE);
     await waitForState({ on: false });
-    await harness.driver.stop();
+    await harness.driver.stopDriver();
     await harness.startDriver();
 
     await waitUntil(() => harness.driver.sendCommand(device.id, RESUME));

@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { POLL_OPTIONS } from '../../support/waitUntil.js';
 import { pairBareClient } from '../support/chargerHarness.js';
 
 const timestamp = '2026-01-14T12:00:00.000Z';
@@ -98,7 +99,7 @@ describe('calls from a charger', () => {
 
   it('reports no limit for a charger that refuses every profile', async () => {
     const { harness, client, device } = await pairBareClient();
-    await expect.poll(() => harness.logger.warn, { timeout: 20_000 }).toHaveBeenCalled();
+    await expect.poll(() => harness.logger.warn, POLL_OPTIONS).toHaveBeenCalled();
 
     await client.call('StatusNotification', buildStatus('Available'));
 
@@ -118,6 +119,6 @@ describe('calls from a charger', () => {
 
     await harness.sendCommand(device, { command: 'setChargeCurrent', value: 10 });
 
-    await expect.poll(() => limitsW, { timeout: 20_000 }).toContain(6900);
+    await expect.poll(() => limitsW, POLL_OPTIONS).toContain(6900);
   });
 });

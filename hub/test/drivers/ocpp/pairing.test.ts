@@ -2,7 +2,7 @@ import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { describe, expect, it } from 'vitest';
 import { createChargerClient } from '../../../dev/simulator/ocpp/chargerClient.js';
-import { waitUntil } from '../../support/hubHarness.js';
+import { POLL_OPTIONS, waitUntil } from '../../support/waitUntil.js';
 import { isPortOpen, pairCharger, startChargerPairing } from '../support/chargerHarness.js';
 import { startDriverHarness } from '../support/driverHarness.js';
 
@@ -20,7 +20,7 @@ describe('OCPP pairing', () => {
 
   it('pairs a charger while Zigbee2MQTT is offline', async () => {
     const harness = await startDriverHarness();
-    await harness.home.setBridgeOnline(false);
+    await harness.simulator.setBridgeOnline(false);
 
     expect(await harness.driver.startInclusion('evCharger', 60_000)).toHaveProperty('url');
   });
@@ -29,7 +29,7 @@ describe('OCPP pairing', () => {
     const { harness, credentials } = await startChargerPairing();
     const candidatesBefore = harness.driver.listDiscoveredDevices();
 
-    const charger = await harness.home.connectCharger(credentials);
+    const charger = await harness.simulator.connectCharger(credentials);
     await waitUntil(() => charger.state.isCharging);
 
     expect(candidatesBefore).toEqual([]);
@@ -40,7 +40,7 @@ describe('OCPP pairing', () => {
 
   it('keeps a connected candidate for 15 min', async () => {
     const { harness, credentials } = await startChargerPairing();
-    const charger = await harness.home.connectCharger(credentials);
+    const charger = await harness.simulator.connectCharger(credentials);
     await waitUntil(() => charger.state.isCharging);
 
     await harness.advanceTime(14 * 60_000);
@@ -62,7 +62,7 @@ describe('OCPP pairing', () => {
   it('shows the same settings on a retry, also after a restart', async () => {
     const { harness, credentials } = await startChargerPairing();
     await harness.advanceTime(5 * 60_000);
-    await harness.driver.stop();
+    await harness.driver.stopDriver();
     await harness.startDriver();
 
     expect(await harness.driver.startInclusion('evCharger', 60_000)).toEqual(credentials);
@@ -116,7 +116,7 @@ describe('OCPP pairing', () => {
   it('retries listening when the port was in use at start', async () => {
     const { harness, credentials, charger } = await pairCharger();
     await charger.setConnectionEnabled(false);
-    await harness.driver.stop();
+    await harness.driver.stopDriver();
     const otherServer = createServer().listen(Number(new URL(credentials.url).port), '127.0.0.1');
     await once(otherServer, 'listening');
     await harness.startDriver();
@@ -125,6 +125,6 @@ describe('OCPP pairing', () => {
 
     await harness.advanceTime(30_000);
 
-    await expect.poll(() => isPortOpen(credentials.url), { timeout: 20_000 }).toBe(true);
+    await expect.poll(() => isPortOpen(credentials.url), POLL_OPTIONS).toBe(true);
   });
 });

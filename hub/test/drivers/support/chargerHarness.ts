@@ -3,7 +3,7 @@ import { connect } from 'node:net';
 import { expect, onTestFinished } from 'vitest';
 import { createChargerClient } from '../../../dev/simulator/ocpp/chargerClient.js';
 import type { ChargerQuirk } from '../../../dev/simulator/ocpp/profileStore.js';
-import { waitUntil } from '../../support/hubHarness.js';
+import { POLL_OPTIONS, waitUntil } from '../../support/waitUntil.js';
 import { startDriverHarness } from './driverHarness.js';
 
 export async function startChargerPairing() {
@@ -15,14 +15,12 @@ export async function startChargerPairing() {
 /** Pairs a charging, simulated charger. The test fails if any message violates OCPP's schemas. */
 export async function pairCharger(quirks?: readonly ChargerQuirk[]) {
   const { harness, credentials } = await startChargerPairing();
-  const charger = await harness.home.connectCharger({ ...credentials, quirks });
+  const charger = await harness.simulator.connectCharger({ ...credentials, quirks });
   onTestFinished(() => expect(charger.validationFailures).toEqual([]));
   await waitUntil(() => harness.driver.findDiscoveredDevice(charger.externalId));
   const device = await harness.configureDevice(charger, 'evCharger');
   const waitForState = (expectedState: object) =>
-    expect
-      .poll(() => harness.listener.getState(device), { timeout: 20_000, interval: 2 })
-      .toMatchObject(expectedState);
+    expect.poll(() => harness.listener.getState(device), POLL_OPTIONS).toMatchObject(expectedState);
   await waitForState({ on: true, currentA: 32, powerW: 7360 });
   return { harness, credentials, charger, device, waitForState };
 }

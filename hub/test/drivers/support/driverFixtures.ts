@@ -49,7 +49,3 @@ export class RecordingListener implements DriverListener {
     return Object.assign({}, ...this.listReports(device).map((report) => report.state));
   }
 }
-
-export function createLoggerSpy() {
-  return { debug() {}, info() {}, warn: vi.fn(), error: vi.fn() };
-}

@@ -5,9 +5,10 @@ import { startSimulatedHome, type SimulatedHome } from '../../../dev/simulator/s
 import type { DeviceConfig, DeviceType } from '../../../src/contract/schema.js';
 import type { DeviceDriver, DriverCommand } from '../../../src/drivers/deviceDriver.js';
 import { createProductionDriver } from '../../../src/drivers/productionDriver.js';
-import { waitUntil } from '../../support/hubHarness.js';
+import { createLoggerSpy } from '../../support/loggerSpy.js';
 import { ManualClock } from '../../support/manualClock.js';
-import { createLoggerSpy, MemoryStore, RecordingListener } from './driverFixtures.js';
+import { waitUntil } from '../../support/waitUntil.js';
+import { MemoryStore, RecordingListener } from './driverFixtures.js';
 
 const CUSTOM_DEVICE_ID = '0x00000000000000c1';
 
@@ -16,8 +17,8 @@ export async function startDriverHarness() {
   const clock = new ManualClock();
   const harness = new DriverHarness(clock, await startSimulatedHome({ clock }));
   onTestFinished(async () => {
-    await harness.driver.stop();
-    await harness.home.stop();
+    await harness.driver.stopDriver();
+    await harness.simulator.stopSimulation();
   });
   await harness.startDriver();
   return harness;
@@ -32,40 +33,40 @@ export class DriverHarness {
 
   constructor(
     readonly clock: ManualClock,
-    readonly home: SimulatedHome,
+    readonly simulator: SimulatedHome,
   ) {}
 
   async startDriver() {
     const { clock, store, logger } = this;
     const config = {
       hubSerial: 'VRD-7K3M-9QXT-2HFA',
-      mqttUrl: this.home.mqttUrl,
+      mqttUrl: this.simulator.mqttUrl,
       mqttBaseTopic: 'zigbee2mqtt',
       ocppHost: '127.0.0.1',
       ocppPort: 0,
     };
     this.driver = createProductionDriver({ config, clock, store, logger });
     this.driver.setDevices(this.configs);
-    this.driver.start(this.listener);
+    this.driver.startDriver(this.listener);
     await this.waitUntilOnline();
   }
 
   async restartBroker(runDuringOutage?: () => void) {
-    await this.home.setBrokerOnline(false);
+    await this.simulator.setBrokerOnline(false);
     await waitUntil(() => !this.driver.isNetworkOnline());
     runDuringOutage?.();
-    await this.home.setBrokerOnline(true);
+    await this.simulator.setBrokerOnline(true);
     await this.waitUntilOnline();
   }
 
   private async waitUntilOnline() {
     await waitUntil(() => this.driver.isNetworkOnline());
-    await this.home.flush();
+    await this.simulator.flush();
   }
 
   async addDevice(modelName: ModelName, overrides: Partial<DeviceConfig> = {}) {
-    const device = this.home.addDevice(modelName);
-    await this.home.flush();
+    const device = this.simulator.addDevice(modelName);
+    await this.simulator.flush();
     const { id } = await this.configureDevice(device, device.model.types[0]!, overrides);
     return Object.assign(device, { id });
   }
@@ -98,12 +99,12 @@ export class DriverHarness {
   async setConfigs(configs: DeviceConfig[]) {
     this.configs = configs;
     this.driver.setDevices(configs);
-    await this.home.flush();
+    await this.simulator.flush();
   }
 
   async sendCommand(device: { id: string }, command: DriverCommand) {
     const isWritten = this.driver.sendCommand(device.id, command);
-    await this.home.flush();
+    await this.simulator.flush();
     return isWritten;
   }
 
@@ -113,15 +114,15 @@ export class DriverHarness {
     value?: unknown,
   ) {
     device.runAction(name, value);
-    await this.home.flush();
+    await this.simulator.flush();
   }
 
   async publishMessage(topic: string, payload: unknown, options?: { retain: boolean }) {
-    this.home.publishRaw(`zigbee2mqtt/${topic}`, payload, options);
-    await this.home.flush();
+    this.simulator.publishRaw(`zigbee2mqtt/${topic}`, payload, options);
+    await this.simulator.flush();
   }
 
   advanceTime(durationMs: number) {
-    return this.clock.advanceTime(durationMs, () => this.home.flush());
+    return this.clock.advanceTime(durationMs, () => this.simulator.flush());
   }
 }

@@ -37,21 +37,21 @@ describe('device options', () => {
   it('restores options that were lost while the bridge was offline', async () => {
     const harness = await startDriverHarness();
     const valve = await harness.addDevice('valve');
-    await harness.home.setBridgeOnline(false);
+    await harness.simulator.setBridgeOnline(false);
     valve.options = {};
 
-    await harness.home.setBridgeOnline(true);
+    await harness.simulator.setBridgeOnline(true);
 
     expect(valve.options.optimistic).toBe(false);
   });
 
   it('retries an options request that got no response', async () => {
     const harness = await startDriverHarness();
-    const valve = harness.home.addDevice('valve');
-    await harness.home.flush();
-    harness.home.network.isOnline = false;
+    const valve = harness.simulator.addDevice('valve');
+    await harness.simulator.flush();
+    harness.simulator.network.isOnline = false;
     await harness.configureDevice(valve, 'valve');
-    harness.home.network.isOnline = true;
+    harness.simulator.network.isOnline = true;
 
     await harness.advanceTime(65_000);
 
@@ -62,7 +62,7 @@ describe('device options', () => {
 describe('cached values', () => {
   it('omits the leak state from the one stale message that follows the options', async () => {
     const harness = await startDriverHarness();
-    const physicalSensor = harness.home.addDevice('leakSensor');
+    const physicalSensor = harness.simulator.addDevice('leakSensor');
     await harness.runAction(physicalSensor, 'setWet', true);
     const sensor = await harness.configureDevice(physicalSensor, 'leakSensor');
 
@@ -98,7 +98,7 @@ describe('cached values', () => {
   it('reports smoke as fresh when it repeats a report that was queued during a restart', async () => {
     const harness = await startDriverHarness();
     const detector = await harness.addDevice('smokeBasic');
-    await harness.driver.stop();
+    await harness.driver.stopDriver();
     await harness.runAction(detector, 'setSmoke', true);
     await harness.startDriver();
 
@@ -115,7 +115,7 @@ describe('retained messages', () => {
   async function restartWithRetainedWetMessage() {
     const harness = await startDriverHarness();
     const sensor = await harness.addDevice('leakSensor');
-    await harness.driver.stop();
+    await harness.driver.stopDriver();
     await harness.publishMessage(sensor.friendlyName, { water_leak: true }, { retain: true });
     await harness.startDriver();
     return { harness, sensor };

@@ -155,7 +155,7 @@ describe('other commands', () => {
       { output1: true, output2: false },
       outputs,
     ],
-  ] as const)('%s obeys %j', async (model, command, physicalState, reportedState) => {
+  ] as const)('%s executes %j', async (model, command, physicalState, reportedState) => {
     const harness = await startDriverHarness();
     const device = await harness.addDevice(model);
 
@@ -192,7 +192,7 @@ describe('commands during an outage', () => {
     const harness = await startDriverHarness();
     const valve = await harness.addDevice('valve');
 
-    await harness.home.setBridgeOnline(false);
+    await harness.simulator.setBridgeOnline(false);
 
     expect(await harness.sendCommand(valve, CLOSE_VALVE)).toBe(false);
     expect(harness.listener.onNetworkChange.mock.calls).toEqual([[true], [false]]);

@@ -24,7 +24,7 @@ async function addCustomDevice(
 ) {
   const harness = await startDriverHarness();
   const sentPayloads: unknown[] = [];
-  harness.home.broker.onClientMessage((topic, body) => {
+  harness.simulator.broker.onClientMessage((topic, body) => {
     if (topic === 'zigbee2mqtt/custom/set') sentPayloads.push(JSON.parse(body.toString()));
   });
   const device = await harness.configureDevice(

@@ -76,10 +76,10 @@ describe('malformed MQTT input', () => {
         '__proto__',
       ]);
       for (const body of fc.sample(payload, { seed: SEED, numRuns: 40 })) {
-        harness.home.publishRaw(`zigbee2mqtt/${device.friendlyName}`, body);
+        harness.simulator.publishRaw(`zigbee2mqtt/${device.friendlyName}`, body);
       }
     }
-    await harness.home.flush();
+    await harness.simulator.flush();
 
     expect(harness.listener.reports.length).toBeGreaterThan(modelNames.length * 40);
     expect(listInvalidValues(harness)).toEqual([]);
@@ -118,7 +118,7 @@ describe('malformed MQTT input', () => {
       fc.uint8Array().map((bytes) => Buffer.from(bytes)),
     );
     for (const [name, bytes] of fc.sample(fc.tuple(topic, body), { seed: SEED, numRuns: 600 })) {
-      harness.home.publishRaw(`zigbee2mqtt/${name}`, bytes);
+      harness.simulator.publishRaw(`zigbee2mqtt/${name}`, bytes);
     }
 
     await harness.runAction(sensor, 'setWet', true);

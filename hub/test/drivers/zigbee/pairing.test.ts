@@ -7,9 +7,9 @@ describe('discovery', () => {
     const harness = await startDriverHarness();
 
     const devices = (Object.keys(CATALOGUE) as ModelName[]).map((name) =>
-      harness.home.addDevice(name),
+      harness.simulator.addDevice(name),
     );
-    await harness.home.flush();
+    await harness.simulator.flush();
 
     for (const { externalId, model, modelName } of devices) {
       const supportedTypes = harness.driver.findDiscoveredDevice(externalId)?.supportedTypes;
@@ -36,8 +36,8 @@ describe('discovery', () => {
   it('lists an unsupported device by name, and not the coordinator', async () => {
     const harness = await startDriverHarness();
 
-    harness.home.addDevice('remote');
-    await harness.home.flush();
+    harness.simulator.addDevice('remote');
+    await harness.simulator.flush();
 
     expect(harness.driver.listDiscoveredDevices()).toMatchObject([
       { model: 'RC-100', label: 'Remote control', supportedTypes: [], isNewlyJoined: false },
@@ -54,8 +54,8 @@ describe('discovery', () => {
   ] as const)('describes the capabilities of %s', async (model, capabilities) => {
     const harness = await startDriverHarness();
 
-    harness.home.addDevice(model);
-    await harness.home.flush();
+    harness.simulator.addDevice(model);
+    await harness.simulator.flush();
 
     expect(harness.driver.listDiscoveredDevices()).toMatchObject([{ capabilities }]);
   });
@@ -90,12 +90,12 @@ describe('inclusion', () => {
   it('marks only the device that joined during the latest window', async () => {
     const harness = await startDriverHarness();
     await harness.driver.startInclusion('valve', 60_000);
-    harness.home.pressPairingButton('valve');
-    await harness.home.flush();
+    harness.simulator.pressPairingButton('valve');
+    await harness.simulator.flush();
     await harness.driver.startInclusion('leakSensor', 60_000);
 
-    harness.home.pressPairingButton('leakSensor');
-    await harness.home.flush();
+    harness.simulator.pressPairingButton('leakSensor');
+    await harness.simulator.flush();
 
     expect(harness.driver.listDiscoveredDevices()).toMatchObject([
       { model: 'WV-100', isNewlyJoined: false },
@@ -109,7 +109,7 @@ describe('inclusion', () => {
 
     await harness.advanceTime(60_000);
 
-    expect(harness.home.pressPairingButton('valve').networkStatus).toBe('pairing');
+    expect(harness.simulator.pressPairingButton('valve').networkStatus).toBe('pairing');
   });
 
   it('admits no device after stopInclusion', async () => {
@@ -118,12 +118,12 @@ describe('inclusion', () => {
 
     await harness.driver.stopInclusion();
 
-    expect(harness.home.pressPairingButton('valve').networkStatus).toBe('pairing');
+    expect(harness.simulator.pressPairingButton('valve').networkStatus).toBe('pairing');
   });
 
   it('rejects while the bridge is offline', async () => {
     const harness = await startDriverHarness();
-    await harness.home.setBridgeOnline(false);
+    await harness.simulator.setBridgeOnline(false);
 
     await expect(harness.driver.startInclusion('valve', 60_000)).rejects.toThrow('offline');
   });

@@ -5,7 +5,7 @@ describe('persistent session', () => {
   it('delivers every report that was queued during a restart, in order', async () => {
     const harness = await startDriverHarness();
     const sensor = await harness.addDevice('leakSensor');
-    await harness.driver.stop();
+    await harness.driver.stopDriver();
     const expectedStates = Array.from({ length: 50 }, (_, index) => ({ wet: index % 2 === 0 }));
     for (const { wet } of expectedStates) await harness.runAction(sensor, 'setWet', wet);
 
@@ -19,7 +19,7 @@ describe('persistent session', () => {
     const harness = await startDriverHarness();
     const valve = await harness.addDevice('valve');
     const sensor = await harness.addDevice('leakSensor');
-    await harness.driver.stop();
+    await harness.driver.stopDriver();
     await harness.runAction(sensor, 'setWet', true);
     harness.listener.onDiscoveryChange.mockClear();
     harness.listener.handleReport = () => {
@@ -35,8 +35,8 @@ describe('persistent session', () => {
   it('delivers the queued report of a sensor that was renamed during the restart', async () => {
     const harness = await startDriverHarness();
     const sensor = await harness.addDevice('leakSensor');
-    await harness.driver.stop();
-    harness.home.renameDevice(sensor, 'Kitchen sink');
+    await harness.driver.stopDriver();
+    harness.simulator.renameDevice(sensor, 'Kitchen sink');
     await harness.runAction(sensor, 'setWet', true);
 
     await harness.startDriver();
@@ -51,7 +51,7 @@ describe('persistent session', () => {
     const harness = await startDriverHarness();
     const lights = [];
     for (let index = 0; index < 25; index++) lights.push(await harness.addDevice('lightSwitch'));
-    await harness.driver.stop();
+    await harness.driver.stopDriver();
     for (const light of lights) await harness.runAction(light, 'setOn', true);
 
     await harness.startDriver();
@@ -64,8 +64,8 @@ describe('persistent session', () => {
 
   it('deletes the stored name of a removed device', async () => {
     const harness = await startDriverHarness();
-    harness.home.renameDevice(await harness.addDevice('lock'), 'Karis dør');
-    await harness.home.flush();
+    harness.simulator.renameDevice(await harness.addDevice('lock'), 'Karis dør');
+    await harness.simulator.flush();
 
     await harness.setConfigs([]);
 
@@ -79,8 +79,8 @@ describe('names', () => {
     async (name) => {
       const harness = await startDriverHarness();
       const light = await harness.addDevice('lightSwitch');
-      harness.home.renameDevice(light, name);
-      await harness.home.flush();
+      harness.simulator.renameDevice(light, name);
+      await harness.simulator.flush();
 
       await harness.sendCommand(light, { command: 'setPowerState', value: true });
 
@@ -91,10 +91,10 @@ describe('names', () => {
   it('sends no command to a device that has taken the name of one that left', async () => {
     const harness = await startDriverHarness();
     const valve = await harness.addDevice('valve');
-    harness.home.renameDevice(valve, 'Kitchen');
+    harness.simulator.renameDevice(valve, 'Kitchen');
     await harness.runAction(valve, 'leaveNetwork');
-    const light = harness.home.addDevice('lightSwitch', { friendlyName: 'Kitchen' });
-    await harness.home.flush();
+    const light = harness.simulator.addDevice('lightSwitch', { friendlyName: 'Kitchen' });
+    await harness.simulator.flush();
 
     await harness.sendCommand(valve, { command: 'closeValve' });
 
@@ -124,7 +124,7 @@ describe('availability', () => {
   it('reports a device that left the network during a restart', async () => {
     const harness = await startDriverHarness();
     const sensor = await harness.addDevice('leakSensor');
-    await harness.driver.stop();
+    await harness.driver.stopDriver();
     await harness.runAction(sensor, 'leaveNetwork');
 
     await harness.startDriver();

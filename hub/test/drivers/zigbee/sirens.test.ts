@@ -36,7 +36,7 @@ describe.each([
     const harness = await startDriverHarness();
     const detector = await harness.addDevice(model);
     await harness.sendCommand(detector, START_SIREN);
-    await harness.driver.stop();
+    await harness.driver.stopDriver();
     await harness.startDriver();
 
     await harness.sendCommand(detector, STOP_SIREN);
@@ -87,10 +87,10 @@ describe('sirens', () => {
     const harness = await startDriverHarness();
     const detector = await harness.addDevice('smokeAlarmControl');
     await harness.sendCommand(detector, START_SIREN);
-    await harness.home.setBridgeOnline(false);
+    await harness.simulator.setBridgeOnline(false);
     await harness.sendCommand(detector, STOP_SIREN);
 
-    await harness.home.setBridgeOnline(true);
+    await harness.simulator.setBridgeOnline(true);
 
     expect(detector.state.isSounding).toBe(false);
   });

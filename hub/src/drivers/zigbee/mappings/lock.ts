@@ -16,8 +16,9 @@ export const mapLock: MapDevice<'lock'> = ({ features }) => {
       if (bolt === 'not_fully_locked' || payload.action === 'jammed') {
         return { locked: null, jammed: true };
       }
-      if (bolt === 'locked' || bolt === 'unlocked')
+      if (bolt === 'locked' || bolt === 'unlocked') {
         return { locked: bolt === 'locked', jammed: false };
+      }
       const locked = readFlag(control, payload);
       return { locked, jammed: typeof locked === 'boolean' ? false : undefined };
     },
