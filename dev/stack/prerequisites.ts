@@ -27,7 +27,7 @@ export async function assertPortAvailable(address: ListenAddress): Promise<void>
 
 export function findChromium(): string {
   const configuredPath = process.env.CHROMIUM_PATH;
-  const directories = process.env.PATH?.split(path.delimiter) ?? [];
+  const directories: string[] = process.env.PATH?.split(path.delimiter) ?? [];
   const candidatePaths = configuredPath
     ? [configuredPath]
     : CHROMIUM_FILE_NAMES.flatMap((fileName) =>

@@ -4,14 +4,14 @@ import { startHttpServer } from './network';
 import { DEV_APP_DIRECTORY } from './paths';
 import { runExpo } from './processes/expoCli';
 
-const OUTPUT_DIRECTORY = path.join(DEV_APP_DIRECTORY, 'dist');
+const DEFAULT_OUTPUT_DIRECTORY = path.join(DEV_APP_DIRECTORY, 'dist');
 
 /** Bundles the dev entry for a browser. */
-export function exportWebApp(): Promise<void> {
-  return runExpo(DEV_APP_DIRECTORY, ['export', '--platform=web', '--output-dir', OUTPUT_DIRECTORY]);
+export function exportWebApp(outputDirectory = DEFAULT_OUTPUT_DIRECTORY): Promise<void> {
+  return runExpo(DEV_APP_DIRECTORY, ['export', '--platform=web', '--output-dir', outputDirectory]);
 }
 
 /** Serves the output of `exportWebApp`. */
-export function serveWebApp() {
-  return startHttpServer(express().use(express.static(OUTPUT_DIRECTORY)));
+export function serveWebApp(outputDirectory = DEFAULT_OUTPUT_DIRECTORY) {
+  return startHttpServer(express().use(express.static(outputDirectory)));
 }

@@ -1,1 +1,5 @@
-export { exportWebApp as default } from '../../dev/stack/webApp';
+import { exportWebApp } from '../../dev/stack/webApp';
+
+export default function runGlobalSetup(): Promise<void> {
+  return exportWebApp();
+}
