@@ -10,7 +10,7 @@ const AVAILABILITY_SUFFIX = '/availability';
 const MAX_DEFERRED_MESSAGES = 2000;
 
 const DeviceEventSchema = z.object({
-  type: z.enum(['device_joined', 'device_interview', 'device_leave']),
+  type: z.enum(['device_joined', 'device_interview', 'device_announce', 'device_leave']),
   data: z.object({ ieee_address: z.string() }),
 });
 
@@ -19,6 +19,8 @@ interface MessageHandlers {
   onState(node: ZigbeeNode, payload: Payload, isRetained: boolean): void;
   onAvailability(node: ZigbeeNode, availability: DeviceAvailability): void;
   onJoin(node: ZigbeeNode): void;
+  /** A node announces itself at power-on, which can change its state without a report. */
+  onAnnounce(node: ZigbeeNode): void;
 }
 
 /** Resolves each topic to a node. Names can contain `/`, so a topic is looked up, never split. */
@@ -71,6 +73,7 @@ export class MessageRouter {
     const node = event && this.registry.findNode(event.data.ieee_address);
     if (!node) return;
     if (event.type === 'device_leave') this.handlers.onAvailability(node, 'leftNetwork');
+    else if (event.type === 'device_announce') this.handlers.onAnnounce(node);
     else this.handlers.onJoin(node);
   }
 

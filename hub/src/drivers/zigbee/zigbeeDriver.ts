@@ -35,6 +35,8 @@ export class ZigbeeDriver implements DeviceDriver {
       onState: (node, payload, isRetained) => this.handleState(node, payload, isRetained),
       onAvailability: (node, availability) => this.setAvailability(node, availability),
       onJoin: (node) => this.handleJoin(node),
+      onAnnounce: (node) =>
+        this.poller.refreshState(node.devices.map((device) => ({ node, device }))),
     });
     this.bridge = new BridgeConnection(dependencies, {
       onMessage: (message) => this.router.routeMessage(message),
