@@ -5,7 +5,7 @@ import type { HubCredentials } from '../processes/serverCli';
 import { waitUntil } from '../time';
 import type { ProductionStack } from './productionStack';
 import { createHubService, runBuiltScript } from './productServices';
-import { createMosquitto, type NetworkService } from './systemServices';
+import { createMosquitto, type MosquittoOptions, type NetworkService } from './systemServices';
 import { ZigbeeBridge } from './zigbeeBridge';
 import { createZigbeeDevice, type ZigbeeDevice, type ZigbeeModel } from './zigbeeDevices';
 
@@ -18,8 +18,12 @@ export type InstalledDevice = ZigbeeDevice & { id: string; name: string };
  * Starts a broker, a bridge and a hub, and claims the hub for a new admin whose push token is
  * their email address. `link` is the hub's connection to `server`.
  */
-export async function startProductionHome(stack: ProductionStack, server: NetworkService) {
-  const broker = await stack.addService(await createMosquitto(stack));
+export async function startProductionHome(
+  stack: ProductionStack,
+  server: NetworkService,
+  brokerOptions?: MosquittoOptions,
+) {
+  const broker = await stack.addService(await createMosquitto(stack, brokerOptions));
   const bridge = new ZigbeeBridge(broker.url);
   stack.addCleanup(() => bridge.stopBridge());
   const link = await stack.startProxy(server);
@@ -44,8 +48,10 @@ export async function startProductionHome(stack: ProductionStack, server: Networ
   });
 
   /** Resolves when the hub has set the device's options, if its type needs any. */
-  async function installDevice(type: ZigbeeModel): Promise<InstalledDevice> {
-    const device = createZigbeeDevice(type);
+  async function installDevice(
+    type: ZigbeeModel,
+    device = createZigbeeDevice(type),
+  ): Promise<InstalledDevice> {
     const { externalId } = device;
     bridge.joinDevice(device);
     const { id, name } = await client.addDevice({ externalId, type, name: externalId });

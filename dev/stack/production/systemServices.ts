@@ -52,8 +52,16 @@ export async function createRedis(context: ServiceContext): Promise<NetworkServi
   return Object.assign(service, { port, url: `redis://${LOOPBACK_HOST}:${port}` });
 }
 
-/** Configured as in docs/hub.md, except that each retained or queued message causes a save. */
-export async function createMosquitto(context: ServiceContext): Promise<NetworkService> {
+export interface MosquittoOptions {
+  /** Whether each retained or queued message causes a save, instead of each minute. */
+  shouldSaveOnChange?: boolean;
+}
+
+/** Configured as in docs/hub.md, apart from `shouldSaveOnChange`. */
+export async function createMosquitto(
+  context: ServiceContext,
+  { shouldSaveOnChange = true }: MosquittoOptions = {},
+): Promise<NetworkService> {
   const directory = await mkdtemp(path.join(context.dataDirectory, 'mosquitto-'));
   const configPath = path.join(directory, 'mosquitto.conf');
   const port = await findServicePort();
@@ -63,8 +71,8 @@ export async function createMosquitto(context: ServiceContext): Promise<NetworkS
     'allow_anonymous true',
     'persistence true',
     `persistence_location ${directory}/`,
-    'autosave_on_changes true',
-    'autosave_interval 1',
+    `autosave_on_changes ${shouldSaveOnChange}`,
+    `autosave_interval ${shouldSaveOnChange ? 1 : 60}`,
     'max_queued_messages 10000',
     'set_tcp_nodelay true',
   ];

@@ -49,11 +49,11 @@ const MODELS = {
 
 export type ZigbeeModel = keyof typeof MODELS;
 
-export function createZigbeeDevice(model: ZigbeeModel): ZigbeeDevice {
+export function createZigbeeDevice(model: ZigbeeModel, extraExposes: object[] = []): ZigbeeDevice {
   const { expose, state } = MODELS[model];
   return {
     externalId: `0x${randomBytes(8).toString('hex')}`,
-    definition: { vendor: 'Fake', model, description: model, exposes: [expose] },
+    definition: { vendor: 'Fake', model, description: model, exposes: [expose, ...extraExposes] },
     state: { ...state },
     options: {},
     receivedCommands: [],
