@@ -7,9 +7,24 @@ import type { WriteQueue } from './writeQueue.js';
 
 type EventContent<Event> = Event extends unknown ? Omit<Event, 'id' | 'occurredAt'> : never;
 
+interface OutboxRow {
+  id: string;
+  event: string;
+}
+
+/** Undefined for a damaged row, which the server could never acknowledge. It validates the rest. */
+function parseStoredEvent(row: OutboxRow): HubEvent | undefined {
+  try {
+    const event = JSON.parse(row.event) as HubEvent | null;
+    return event?.id === row.id ? event : undefined;
+  } catch {
+    return undefined;
+  }
+}
+
 /** The events that the server has not acknowledged. They are sent even if their commit failed. */
 export class Outbox {
-  private readonly events: Map<string, HubEvent>;
+  private readonly events = new Map<string, HubEvent>();
   private readonly insertStatement: Database.Statement<[string, string]>;
   private readonly deleteStatement: Database.Statement<[string]>;
 
@@ -18,11 +33,14 @@ export class Outbox {
     private readonly writeQueue: WriteQueue,
     private readonly context: Pick<HubContext, 'bus' | 'clock' | 'home'>,
   ) {
-    const selectStatement = database.prepare('SELECT id, event FROM outbox ORDER BY sequence');
-    const rows = selectStatement.all() as { id: string; event: string }[];
-    this.events = new Map(rows.map(({ id, event }) => [id, JSON.parse(event) as HubEvent]));
     this.insertStatement = database.prepare('INSERT INTO outbox (id, event) VALUES (?, ?)');
     this.deleteStatement = database.prepare('DELETE FROM outbox WHERE id = ?');
+    const selectStatement = database.prepare('SELECT id, event FROM outbox ORDER BY sequence');
+    for (const row of selectStatement.all() as OutboxRow[]) {
+      const event = parseStoredEvent(row);
+      if (event) this.events.set(row.id, event);
+      else this.deleteRow(row.id);
+    }
   }
 
   /** Returns the event id. Nothing is recorded for an unclaimed hub or a retained device. */
@@ -46,12 +64,15 @@ export class Outbox {
 
   /** The deletion is deferred: the server ignores an event that is resent after a power cut. */
   deleteEvent(id: string): void {
-    if (!this.events.delete(id)) return;
-    this.writeQueue.deferWrite(`event:${id}`, () => this.deleteStatement.run(id));
+    if (this.events.delete(id)) this.deleteRow(id);
   }
 
   deleteAllEvents(): void {
     for (const id of this.events.keys()) this.deleteEvent(id);
+  }
+
+  private deleteRow(id: string): void {
+    this.writeQueue.deferWrite(`event:${id}`, () => this.deleteStatement.run(id));
   }
 
   private belongsToHome(content: EventContent<HubEvent>): boolean {

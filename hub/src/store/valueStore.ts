@@ -15,7 +15,10 @@ export class ValueStore implements KeyValueStore {
     database: Database.Database,
     private readonly writeQueue: WriteQueue,
   ) {
-    const selectStatement = database.prepare('SELECT key, value FROM stored_values');
+    // A damaged row counts as absent, so that it cannot prevent the start.
+    const selectStatement = database.prepare(
+      'SELECT key, value FROM stored_values WHERE json_valid(value)',
+    );
     const rows = selectStatement.all() as { key: string; value: string }[];
     this.values = new Map(rows.map(({ key, value }) => [key, JSON.parse(value)]));
     this.upsertStatement = database.prepare(

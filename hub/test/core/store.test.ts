@@ -1,6 +1,8 @@
 import { readdirSync } from 'node:fs';
+import { join } from 'node:path';
 import Database from 'libsql';
 import { describe, expect, it } from 'vitest';
+import { DATABASE_FILE_NAME } from '../../src/store/database.js';
 import { migrateDatabase, MIGRATIONS } from '../../src/store/migrations.js';
 import { MINUTE_MS } from '../../src/time.js';
 import { listTriggers, startWaterHome } from '../safety/safetyFixtures.js';
@@ -71,6 +73,34 @@ describe('store', () => {
     await harness.startServer();
 
     expect(listTriggers(harness, 'leak')).toHaveLength(1);
+  });
+
+  it.each(['{"type":"alarmTrig', 'null', '{}'])('discards the stored event %s', async (event) => {
+    const { harness, sensor } = await startWaterHome();
+    await harness.stopHub();
+    const database = new Database(join(harness.dataDirectory, DATABASE_FILE_NAME));
+    database.prepare('INSERT INTO outbox (id, event) VALUES (?, ?)').run('damaged', event);
+    database.close();
+
+    await harness.startHub();
+    await harness.runAction(sensor, 'setWet', true);
+
+    expect(listTriggers(harness, 'leak')).toHaveLength(1);
+    expect(harness.server.events.filter(({ id }) => id === undefined)).toEqual([]);
+  });
+
+  it('protects with no server although one stored value is not JSON', async () => {
+    const { harness, valve, sensor } = await startWaterHome();
+    await harness.stopServer();
+    await harness.stopHub();
+    const database = new Database(join(harness.dataDirectory, DATABASE_FILE_NAME));
+    database.exec(`REPLACE INTO stored_values VALUES ('energy/schedule', '{"homeId')`);
+    database.close();
+
+    await harness.startHub();
+    await harness.runAction(sensor, 'setWet', true);
+
+    expect(valve.receivedCommands).toEqual([{ state: 'OFF' }]);
   });
 
   it('replaces a corrupt database and protects again once configured', async () => {
