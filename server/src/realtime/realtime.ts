@@ -1,10 +1,13 @@
 import type { Server as HttpServer } from 'node:http';
+import type { Duplex } from 'node:stream';
 import type { Logger } from 'pino';
 import { Server, type Namespace, type Socket } from 'socket.io';
 import { connectRedisAdapter } from './redisAdapter.js';
 
 const PING_INTERVAL_MS = 15_000;
 const PING_TIMEOUT_MS = 15_000;
+/** A suspended phone or a stalled link never answers the WebSocket close frame. */
+const CLOSE_HANDSHAKE_TIMEOUT_MS = 1000;
 
 interface HubConnection {
   socket: Socket;
@@ -24,6 +27,14 @@ export interface Realtime {
   disconnectCluster(): void;
 }
 
+function trackUpgradedSockets(httpServer: HttpServer): Set<Duplex> {
+  const sockets = new Set<Duplex>();
+  httpServer.on('upgrade', (_request, socket) => {
+    sockets.add(socket.once('close', () => sockets.delete(socket)));
+  });
+  return sockets;
+}
+
 export function createRealtime(
   httpServer: HttpServer,
   logger: Logger,
@@ -35,6 +46,15 @@ export function createRealtime(
     pingInterval: PING_INTERVAL_MS,
     pingTimeout: PING_TIMEOUT_MS,
   });
+  const upgradedSockets = trackUpgradedSockets(httpServer);
+
+  async function closeConnections(): Promise<void> {
+    const timer = setTimeout(() => {
+      for (const socket of upgradedSockets) socket.destroy();
+    }, CLOSE_HANDSHAKE_TIMEOUT_MS);
+    await io.close();
+    clearTimeout(timer);
+  }
 
   // Apps missed events and room changes from other instances; reconnecting restores both.
   function reconnectApps(): void {
@@ -47,7 +67,7 @@ export function createRealtime(
     hubNamespace: io.of('/hub'),
     hubConnections: new Map(),
     isClusterReachable: () => redis?.isReady() ?? false,
-    closeConnections: () => io.close(),
+    closeConnections,
     disconnectCluster: () => redis?.disconnectClients(),
   };
 }
