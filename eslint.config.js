@@ -72,6 +72,8 @@ module.exports = defineConfig([
       'no-empty-pattern': ['error', { allowObjectPatternsAsParameters: true }],
     },
   },
+  // Scenes are built from the app's test fixtures and translations.
+  { files: ['e2e/screenshots/**/*.ts'], rules: restrictImports(OTHER_PARTS) },
   {
     files: PRODUCTION_FILES,
     ignores: TEST_FILES,
