@@ -13,10 +13,18 @@ Then set this environment variable and try again:
 
   DATABASE_URL=mysql://varde:varde@127.0.0.1:3306/varde_dev`;
 
+/** A MySQL 8 login without TLS needs the server's RSA key, which is safe to fetch over loopback. */
+function allowLoopbackKeyRetrieval(databaseUrl: string): string {
+  const url = new URL(databaseUrl);
+  const isLoopback = ['127.0.0.1', 'localhost', '[::1]'].includes(url.hostname);
+  if (isLoopback && url.password && !url.search) url.search = 'allowPublicKeyRetrieval=true';
+  return url.href;
+}
+
 export function getDatabaseUrl(): string {
   const databaseUrl = process.env.DATABASE_URL?.trim() || DEFAULT_DATABASE_URL;
   const isMysqlUrl = databaseUrl.startsWith('mysql://') && URL.canParse(databaseUrl);
-  if (isMysqlUrl && getDatabaseName(databaseUrl)) return databaseUrl;
+  if (isMysqlUrl && getDatabaseName(databaseUrl)) return allowLoopbackKeyRetrieval(databaseUrl);
   throw new SetupError(
     'DATABASE_URL must have the form mysql://user:password@host:3306/database, ' +
       'with special characters in the password percent-encoded.',

@@ -1,4 +1,5 @@
 import { z } from 'zod';
+import { allowLoopbackKeyRetrieval } from './db/databaseUrl.js';
 
 const MIN_JWT_SECRET_LENGTH = 32;
 const MIN_DISTINCT_SECRET_CHARACTERS = 8;
@@ -23,10 +24,12 @@ const HttpUrlSchema = createUrlSchema('https', 'http').refine(
 );
 
 const DatabaseConfigSchema = z.object({
-  DATABASE_URL: createUrlSchema('mysql').refine(
-    (url) => new URL(url).pathname.length > 1,
-    'must name a database, as in mysql://user:password@host:3306/varde',
-  ),
+  DATABASE_URL: createUrlSchema('mysql')
+    .refine(
+      (url) => new URL(url).pathname.length > 1,
+      'must name a database, as in mysql://user:password@host:3306/varde',
+    )
+    .transform(allowLoopbackKeyRetrieval),
 });
 
 const ConfigSchema = DatabaseConfigSchema.extend({

@@ -18,6 +18,18 @@ describe('configuration', () => {
     });
   });
 
+  it.each([
+    ['mysql://varde:secret@127.0.0.1/varde', 'true'],
+    ['mysql://varde:secret@127.0.0.1/varde?allowPublicKeyRetrieval=false', 'false'],
+    ['mysql://varde:secret@db.example.com/varde', null],
+  ])('for %s sets allowPublicKeyRetrieval to %s', (DATABASE_URL, expectedValue) => {
+    const { searchParams } = new URL(
+      loadConfig({ ...VALID_ENVIRONMENT, DATABASE_URL }).DATABASE_URL,
+    );
+
+    expect(searchParams.get('allowPublicKeyRetrieval')).toBe(expectedValue);
+  });
+
   it('names every missing setting at once', () => {
     const lines = Object.keys(VALID_ENVIRONMENT).map((name) => `  ${name} is required`);
 
