@@ -25,8 +25,12 @@ export function startWebhookReceiver(secret: string, receiveMessage: ReceiveMess
       const headers = SIGNATURE_HEADERS.map((name) => [name, request.get(name) ?? '']);
       const payload = webhook.verify(request.body, Object.fromEntries(headers)) as WebhookPayload;
       const id = request.get('webhook-id') ?? '';
-      await receiveMessage({ id, channel, payload, ...CONTENT_READERS[channel](payload) });
-      response.sendStatus(204);
+      try {
+        await receiveMessage({ id, channel, payload, ...CONTENT_READERS[channel](payload) });
+        response.sendStatus(204);
+      } catch {
+        response.sendStatus(503);
+      }
     });
   }
   return startHttpServer(app);

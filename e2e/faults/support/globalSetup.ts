@@ -1,0 +1,1 @@
+export { buildServerAndHub as default } from '../../../dev/stack/production/productServices';
