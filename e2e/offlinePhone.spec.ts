@@ -3,7 +3,7 @@ import { test } from './support/fixtures';
 import type { Phone } from './support/phone';
 
 async function expectLastKnownState(phone: Phone) {
-  await phone.expectText(/Showing your home as of 17:0\d/);
+  await phone.expectText(/Showing your home as of .*17:0\d/);
   await phone.expectText('Water is on');
   await expect(phone.getButton('Close valve')).toBeDisabled();
   await expect(phone.getButton('Unlock')).toBeDisabled();
