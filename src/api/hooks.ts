@@ -1,6 +1,5 @@
 /** The building blocks of the query and mutation hooks in resources/. */
 import {
-  keepPreviousData,
   useInfiniteQuery,
   useMutation,
   useQuery,
@@ -8,6 +7,8 @@ import {
   type InfiniteData,
   type QueryKey,
 } from '@tanstack/react-query';
+import { useState } from 'react';
+import { useServices } from '@/services/useServices';
 import { readResponse, type ApiClient, type ApiResponse } from './client';
 import { getHomeKey, type HomeQueryScope } from './queryKeys';
 import { useSession } from './session';
@@ -16,8 +17,6 @@ import { useHomeId } from './snapshot';
 export interface QueryOptions {
   enabled?: boolean;
   refetchInterval?: number | false;
-  /** Shows the previous key's data while a new key loads. */
-  keepsPreviousData?: boolean;
 }
 
 interface Page<Item> {
@@ -28,13 +27,12 @@ interface Page<Item> {
 export function useApiQuery<Data>(
   queryKey: QueryKey,
   sendRequest: (api: ApiClient) => ApiResponse<Data>,
-  { keepsPreviousData, ...options }: QueryOptions = {},
+  options?: QueryOptions,
 ) {
   const { api } = useSession();
   return useQuery<Data>({
     queryKey,
     queryFn: () => readResponse(sendRequest(api)),
-    placeholderData: keepsPreviousData ? keepPreviousData : undefined,
     ...options,
   });
 }
@@ -79,6 +77,12 @@ export function useApiMutation<Data, Variables = void>(
     mutationFn: (variables: Variables) => readResponse(sendRequest(api, variables)),
     onSuccess: () => Promise.all(staleKeys.map(refetchStaleKey)),
   });
+}
+
+/** One key per mounted form: Retry, or a second Save after a timeout, then creates no duplicate. */
+export function useIdempotencyKey(): string {
+  const { createUuid } = useServices();
+  return useState(createUuid)[0];
 }
 
 /** A query of the open home, whose id `sendRequest` receives. */

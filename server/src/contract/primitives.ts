@@ -3,6 +3,13 @@ import { LANGUAGES, PRICE_AREAS } from './constants.js';
 
 export const IdSchema = z.uuid();
 
+export const IdempotencyKeySchema = z
+  .uuid()
+  .optional()
+  .describe(
+    'For 24 hours, a repeated body with this key gets the first response and adds nothing.',
+  );
+
 export const InstantSchema = z.iso.datetime();
 
 export const LocalDateSchema = z.iso.date().describe("A day in the home's timezone.");

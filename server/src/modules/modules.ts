@@ -12,6 +12,7 @@ import { healthModule } from './health/module.js';
 import { historyModule } from './history/module.js';
 import { homesModule } from './homes/module.js';
 import { hubsModule } from './hubs/module.js';
+import { idempotencyModule } from './idempotency/module.js';
 import { membersModule } from './members/module.js';
 import { meteringModule } from './metering/module.js';
 import { notificationsModule } from './notifications/module.js';
@@ -25,6 +26,7 @@ export const MODULES: readonly ServerModule[] = [
   alarmsModule,
   associationsModule,
   authModule,
+  idempotencyModule,
   automationsModule,
   buildingLinkModule,
   climateModule,

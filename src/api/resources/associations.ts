@@ -6,6 +6,7 @@ import {
   useApiQuery,
   useHomeMutation,
   useHomeQuery,
+  useIdempotencyKey,
   usePagedQuery,
 } from '../hooks';
 import { getAssociationKey, queryKeys } from '../queryKeys';
@@ -16,9 +17,11 @@ export function useAssociations() {
 }
 
 export function useCreateAssociation() {
+  const idempotencyKey = useIdempotencyKey();
   return useApiMutation(
     [queryKeys.associationList],
-    (api, body: RequestBody<'createAssociation'>) => api.POST('/associations', { body }),
+    (api, body: RequestBody<'createAssociation'>) =>
+      api.POST('/associations', { body: { ...body, idempotencyKey } }),
   );
 }
 

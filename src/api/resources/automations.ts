@@ -1,5 +1,5 @@
 import type { RequestBody } from '../client';
-import { useHomeMutation, useHomeQuery } from '../hooks';
+import { useHomeMutation, useHomeQuery, useIdempotencyKey } from '../hooks';
 
 export function useAutomations() {
   return useHomeQuery(['automations'], (api, id) =>
@@ -8,8 +8,12 @@ export function useAutomations() {
 }
 
 export function useCreateAutomation() {
+  const idempotencyKey = useIdempotencyKey();
   return useHomeMutation(['automations'], (api, id, body: RequestBody<'createAutomation'>) =>
-    api.POST('/homes/{id}/automations', { params: { path: { id } }, body }),
+    api.POST('/homes/{id}/automations', {
+      params: { path: { id } },
+      body: { ...body, idempotencyKey },
+    }),
   );
 }
 

@@ -1,5 +1,5 @@
 import type { RequestBody } from '../client';
-import { useHomeMutation, useHomeQuery } from '../hooks';
+import { useHomeMutation, useHomeQuery, useIdempotencyKey } from '../hooks';
 
 export function useContacts() {
   return useHomeQuery(['contacts'], (api, id) =>
@@ -8,10 +8,14 @@ export function useContacts() {
 }
 
 export function useCreateContact() {
+  const idempotencyKey = useIdempotencyKey();
   return useHomeMutation(
     ['contacts', 'protection'],
     (api, id, body: RequestBody<'createContact'>) =>
-      api.POST('/homes/{id}/contacts', { params: { path: { id } }, body }),
+      api.POST('/homes/{id}/contacts', {
+        params: { path: { id } },
+        body: { ...body, idempotencyKey },
+      }),
   );
 }
 

@@ -1,6 +1,7 @@
 import { bindRoutes } from '../../http/bindRoutes.js';
 import type { ServerModule } from '../../serverModule.js';
 import { changeHome } from '../homes/service.js';
+import { createRecordOnce } from '../idempotency/service.js';
 import { listForwardedAlarms } from './forwarding.js';
 import {
   createAssociation,
@@ -21,7 +22,10 @@ export const associationsModule: ServerModule = {
     listAssociations: async (context, { user }) => ({
       items: await listAssociations(context, user.id),
     }),
-    createAssociation: (context, { user, body }) => createAssociation(context, body.name, user.id),
+    createAssociation: (context, request) =>
+      createRecordOnce(context, request, (transaction, { name }) =>
+        createAssociation(transaction, name, request.user.id),
+      ),
     getAssociation: (context, { params }) => getAssociationDetail(context, params.id),
     deleteAssociation: (context, { params }) => deleteAssociation(context, params.id),
     listForwardedAlarms: (context, { params, query }) =>

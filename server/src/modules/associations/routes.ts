@@ -4,6 +4,7 @@ import { EmailInputSchema, NameInputSchema } from '../../contract/inputs.js';
 import {
   allowNull,
   createListSchema,
+  IdempotencyKeySchema,
   IdSchema,
   PageQuerySchema,
 } from '../../contract/primitives.js';
@@ -30,7 +31,7 @@ export const associationRoutes = {
     path: '/associations',
     summary: 'Create an association with the caller as manager',
     access: 'user',
-    body: z.object({ name: NameInputSchema }),
+    body: z.object({ name: NameInputSchema, idempotencyKey: IdempotencyKeySchema }),
     response: AssociationSchema,
     status: 201,
   }),

@@ -4,7 +4,7 @@ import { createId } from '../../db/ids.js';
 import { assertBelowLimit, requireFound } from '../../http/problemError.js';
 import { emitHomeChanged } from '../../realtime/appEvents.js';
 import { findAutomation } from './queries.js';
-import type { Automation, AutomationInput } from './schemas.js';
+import type { Automation, AutomationFields } from './schemas.js';
 import { automations } from './tables.js';
 import { validateAutomation } from './validation.js';
 
@@ -15,7 +15,7 @@ async function getAutomation(context: Context, homeId: string, id: string): Prom
 export async function createAutomation(
   transaction: Context,
   homeId: string,
-  input: AutomationInput,
+  input: AutomationFields,
 ): Promise<Automation> {
   const { db } = transaction;
   assertBelowLimit(
@@ -40,7 +40,7 @@ export async function updateAutomation(
   transaction: Context,
   homeId: string,
   id: string,
-  changes: Partial<AutomationInput>,
+  changes: Partial<AutomationFields>,
 ): Promise<Automation> {
   const automation = { ...(await getAutomation(transaction, homeId, id)), ...changes };
   // Renaming and turning off must also work for an automation that is no longer valid.

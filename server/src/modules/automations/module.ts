@@ -6,6 +6,7 @@ import type { HubEventOf, ServerModule } from '../../serverModule.js';
 import { recordEvent } from '../history/service.js';
 import type { Home } from '../homes/schemas.js';
 import { changeHubConfig, requestHub } from '../hubs/service.js';
+import { createRecordOnce } from '../idempotency/service.js';
 import { createAutomation, deleteAutomation, updateAutomation } from './editing.js';
 import { findAutomation, listAutomations, listEnabledAutomations } from './queries.js';
 import { getRemovalImpact, removeReferences } from './removal.js';
@@ -38,9 +39,11 @@ export const automationsModule: ServerModule = {
     listAutomations: async (context, { home }) => ({
       items: await listAutomations(context, home.id),
     }),
-    createAutomation: (context, { home, body }) =>
+    createAutomation: (context, { user, home, body }) =>
       changeHubConfig(context, home.id, (transaction) =>
-        createAutomation(transaction, home.id, body),
+        createRecordOnce(transaction, { user, home, body }, (_transaction, fields) =>
+          createAutomation(transaction, home.id, fields),
+        ),
       ),
     updateAutomation: (context, { home, params, body }) =>
       changeHubConfig(context, home.id, (transaction) =>

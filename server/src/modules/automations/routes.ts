@@ -2,7 +2,12 @@ import { z } from 'zod';
 import { createListSchema } from '../../contract/primitives.js';
 import { defineRoute } from '../../http/defineRoute.js';
 import { ActionResultsSchema } from '../commands/schemas.js';
-import { ActionListSchema, AutomationInputSchema, AutomationSchema } from './schemas.js';
+import {
+  ActionListSchema,
+  AutomationFieldsSchema,
+  AutomationInputSchema,
+  AutomationSchema,
+} from './schemas.js';
 
 export const automationRoutes = {
   listAutomations: defineRoute({
@@ -26,7 +31,7 @@ export const automationRoutes = {
     path: '/homes/{id}/automations/{automationId}',
     summary: 'Update or toggle an automation',
     access: 'admin',
-    body: z.object(AutomationInputSchema.shape).partial(),
+    body: AutomationFieldsSchema.partial(),
     response: AutomationSchema,
   }),
   deleteAutomation: defineRoute({

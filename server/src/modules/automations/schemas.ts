@@ -7,7 +7,12 @@ import {
   NameInputSchema,
   TimeOfDayInputSchema,
 } from '../../contract/inputs.js';
-import { allowNull, IdSchema, InstantSchema } from '../../contract/primitives.js';
+import {
+  allowNull,
+  IdempotencyKeySchema,
+  IdSchema,
+  InstantSchema,
+} from '../../contract/primitives.js';
 import { DeviceActionSchema } from '../commands/schemas.js';
 
 function createTriggerSchema<Threshold extends z.ZodType>(pricePerKwh: Threshold, ppm: Threshold) {
@@ -72,12 +77,14 @@ export type Automation = z.infer<typeof AutomationSchema>;
 
 export const ActionListSchema = z.array(DeviceActionSchema).min(1).max(LIMITS.actionsPerAutomation);
 
-export const AutomationInputSchema = z
-  .object({
-    name: NameInputSchema,
-    enabled: z.boolean(),
-    trigger: TriggerInputSchema,
-    actions: ActionListSchema,
-  })
-  .meta({ id: 'AutomationInput' });
-export type AutomationInput = z.infer<typeof AutomationInputSchema>;
+export const AutomationFieldsSchema = z.object({
+  name: NameInputSchema,
+  enabled: z.boolean(),
+  trigger: TriggerInputSchema,
+  actions: ActionListSchema,
+});
+export type AutomationFields = z.infer<typeof AutomationFieldsSchema>;
+
+export const AutomationInputSchema = AutomationFieldsSchema.extend({
+  idempotencyKey: IdempotencyKeySchema,
+}).meta({ id: 'AutomationInput' });

@@ -1,5 +1,6 @@
 import { bindRoutes } from '../../http/bindRoutes.js';
 import type { ServerModule } from '../../serverModule.js';
+import { createRecordOnce } from '../idempotency/service.js';
 import { contactRoutes } from './routes.js';
 import {
   createContact,
@@ -13,7 +14,10 @@ import {
 export const contactsModule: ServerModule = {
   routes: bindRoutes(contactRoutes, {
     listContacts: async (context, { home }) => ({ items: await listContacts(context, home.id) }),
-    createContact: (context, { home, body }) => createContact(context, home.id, body),
+    createContact: (context, request) =>
+      createRecordOnce(context, request, (transaction, fields) =>
+        createContact(transaction, request.home.id, fields),
+      ),
     updateContact: (context, { home, params, body }) =>
       updateContact(context, home.id, params.contactId, body),
     deleteContact: (context, { home, params }) => deleteContact(context, home.id, params.contactId),

@@ -1,6 +1,6 @@
 import { z } from 'zod';
 import { LIMITS } from '../../contract/constants.js';
-import { createListSchema, IdSchema } from '../../contract/primitives.js';
+import { createListSchema, IdempotencyKeySchema, IdSchema } from '../../contract/primitives.js';
 import { defineRoute } from '../../http/defineRoute.js';
 import { ContactInputSchema, EmergencyContactSchema } from './schemas.js';
 
@@ -17,7 +17,7 @@ export const contactRoutes = {
     path: '/homes/{id}/contacts',
     summary: 'Add an emergency contact',
     access: 'admin',
-    body: ContactInputSchema,
+    body: ContactInputSchema.extend({ idempotencyKey: IdempotencyKeySchema }),
     response: EmergencyContactSchema,
     status: 201,
   }),
