@@ -37,14 +37,15 @@ export class DeviceConfigurator {
     try {
       const response = await this.bridge.sendRequest('device/options', { id, options });
       const previousFilter = OptionsResponseSchema.safeParse(response).data?.from.filtered_cache;
-      node.confirmCacheFilter({
-        wasAlreadySet: options.filtered_cache.every((property) =>
+      node.confirmOptions({
+        wasFilterAlreadySet: options.filtered_cache.every((property) =>
           previousFilter?.includes(property),
         ),
       });
     } catch (error) {
       // When the bridge returns, the options of every node are applied again.
       if (!this.bridge.isOnline()) return;
+      node.handleOptionsFailure();
       this.dependencies.logger.warn({ err: error, externalId: id }, 'Device options not applied');
       this.retryTimers.setTimer(node, () => void this.applyOptions(node), RETRY_DELAY_MS);
     }

@@ -26,6 +26,8 @@ export class ZigbeeNode {
   private cacheFilter: 'unconfirmed' | 'pending' | 'active' = 'unconfirmed';
   /** Until the cache filter is active, the next message repeats these values. */
   private lastLivePayload: Payload = {};
+  /** Zigbee2MQTT may still be `optimistic`, and publish a commanded value as the state. */
+  private mayEchoCommands = false;
 
   constructor(public descriptor: DeviceDescriptor) {}
 
@@ -63,9 +65,15 @@ export class ZigbeeNode {
   }
 
   /** Zigbee2MQTT applies a new `filtered_cache` only after it has published one more message. */
-  confirmCacheFilter({ wasAlreadySet }: { wasAlreadySet: boolean }): void {
-    if (!wasAlreadySet) this.cacheFilter = 'pending';
+  confirmOptions({ wasFilterAlreadySet }: { wasFilterAlreadySet: boolean }): void {
+    this.mayEchoCommands = false;
+    if (!wasFilterAlreadySet) this.cacheFilter = 'pending';
     else if (this.cacheFilter === 'unconfirmed') this.cacheFilter = 'active';
+  }
+
+  /** Options that an earlier request confirmed stay in effect. */
+  handleOptionsFailure(): void {
+    this.mayEchoCommands = this.cacheFilter === 'unconfirmed';
   }
 
   /** For a node that left the network: after a new pairing, its old values must raise no alarm. */
@@ -85,7 +93,8 @@ export class ZigbeeNode {
   readLiveMessage(payload: Payload, { isRepublished }: { isRepublished: boolean }): DriverReport[] {
     this.lastValues = { ...this.lastValues, ...payload };
     const reports = this.devices.map((device) => {
-      if (this.hasFreshValue(payload, device.filteredProperties)) {
+      const mayBeEcho = this.mayEchoCommands && device.needsConfirmation;
+      if (!mayBeEcho && this.hasFreshValue(payload, device.filteredProperties)) {
         return device.createReport(payload, this.lastValues, false);
       }
       const values = omitProperties(payload, device.filteredProperties);

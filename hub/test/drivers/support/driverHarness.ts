@@ -10,8 +10,6 @@ import { ManualClock } from '../../support/manualClock.js';
 import { waitUntil } from '../../support/waitUntil.js';
 import { MemoryStore, RecordingListener } from './driverFixtures.js';
 
-const CUSTOM_DEVICE_ID = '0x00000000000000c1';
-
 /** The production driver against the simulator. Both stop when the test ends. */
 export async function startDriverHarness() {
   const clock = new ManualClock();
@@ -30,6 +28,7 @@ export class DriverHarness {
   readonly logger = createLoggerSpy();
   driver!: DeviceDriver;
   configs: DeviceConfig[] = [];
+  private customExternalId: string | undefined;
 
   constructor(
     readonly clock: ManualClock,
@@ -73,10 +72,19 @@ export class DriverHarness {
 
   /** Replaces the device list with one device, named `custom`, that no model simulates. */
   async publishDefinition(exposes: unknown[], description = 'Device') {
+    this.customExternalId ??= this.registerAddress();
     const definition = { vendor: 'Acme', model: 'X1', description, exposes };
-    const entry = { ieee_address: CUSTOM_DEVICE_ID, friendly_name: 'custom', definition };
+    const entry = { ieee_address: this.customExternalId, friendly_name: 'custom', definition };
     await this.publishMessage('bridge/devices', [entry]);
-    return this.driver.findDiscoveredDevice(CUSTOM_DEVICE_ID)!;
+    return this.driver.findDiscoveredDevice(this.customExternalId)!;
+  }
+
+  /** The bridge accepts options only for an address that it knows. Publishes no message. */
+  private registerAddress() {
+    this.simulator.network.isOnline = false;
+    const { externalId } = this.simulator.addDevice('remote');
+    this.simulator.network.isOnline = true;
+    return externalId;
   }
 
   async configureDevice(

@@ -45,17 +45,43 @@ describe('device options', () => {
     expect(valve.options.optimistic).toBe(false);
   });
 
-  it('retries an options request that got no response', async () => {
+  async function addValveWithLostOptionsRequest() {
     const harness = await startDriverHarness();
     const valve = harness.simulator.addDevice('valve');
     await harness.simulator.flush();
     harness.simulator.network.isOnline = false;
-    await harness.configureDevice(valve, 'valve');
+    const device = await harness.configureDevice(valve, 'valve');
     harness.simulator.network.isOnline = true;
+    return { harness, valve, device };
+  }
+
+  it('retries an options request that got no response', async () => {
+    const { harness, valve } = await addValveWithLostOptionsRequest();
 
     await harness.advanceTime(65_000);
 
     expect(valve.options.optimistic).toBe(false);
+  });
+
+  it('ignores the optimistic echo of a jammed valve after its options request failed', async () => {
+    const { harness, valve, device } = await addValveWithLostOptionsRequest();
+    await harness.advanceTime(10_000);
+    await harness.runAction(valve, 'setJammed', true);
+
+    await harness.sendCommand(device, { command: 'closeValve' });
+
+    const states = harness.listener.listReports(device).map((report) => report.state);
+    expect(states).not.toContainEqual({ position: 'closed' });
+  });
+
+  it('reports the position again once a retry has applied the options', async () => {
+    const { harness, device } = await addValveWithLostOptionsRequest();
+    await harness.advanceTime(65_000);
+
+    await harness.sendCommand(device, { command: 'closeValve' });
+    await harness.advanceTime(5_000);
+
+    expect(harness.listener.getState(device)).toEqual({ position: 'closed' });
   });
 });
 
