@@ -34,10 +34,11 @@ export function createServer(dependencies: ServerDependencies): VardeServer {
   const { config, logger } = dependencies;
   const expressApp = express();
   const httpServer = createHttpServer(expressApp);
-  const { db, closeDatabase } = openDatabase(config.DATABASE_URL);
+  const { db, runTransaction, closeDatabase } = openDatabase(config.DATABASE_URL);
   const context: Context = {
     ...dependencies,
     db,
+    runTransaction,
     instanceId: createId(),
     modules: MODULES,
     channels: createChannels(config),

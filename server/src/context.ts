@@ -3,7 +3,7 @@ import type { BackgroundTasks } from './backgroundTasks.js';
 import type { Channels } from './channels/channels.js';
 import type { Clock } from './clock.js';
 import type { Config } from './config.js';
-import type { Database } from './db/database.js';
+import type { Database, RunTransaction } from './db/database.js';
 import type { Realtime } from './realtime/realtime.js';
 import type { ServerModule } from './serverModule.js';
 
@@ -17,6 +17,8 @@ export interface DatabaseContext {
 export type AfterCommitCallback = (context: Context) => unknown;
 
 export interface Context extends DatabaseContext {
+  /** Only for `runInTransaction`. */
+  runTransaction: RunTransaction;
   config: Config;
   logger: Logger;
   /** Identifies this process among the server instances. */

@@ -1,19 +1,30 @@
-import { sql, type SQL } from 'drizzle-orm';
-import type { MySqlColumn, MySqlInsertValue, MySqlTable } from 'drizzle-orm/mysql-core';
+import { getTableColumns, sql, type SQL } from 'drizzle-orm';
+import type { MySqlColumn, MySqlTable } from 'drizzle-orm/mysql-core';
 import type { DatabaseContext } from '../context.js';
+import { definePreparedQuery } from './preparedQuery.js';
 
 const INSERT_CHUNK_SIZE = 100;
 const DELETE_CHUNK_SIZE = 2000;
 
-/** Building one large statement would block the event loop. Accepts an empty list. */
-export async function insertInChunks<Table extends MySqlTable>(
-  { db }: DatabaseContext,
-  table: Table,
-  rows: MySqlInsertValue<Table>[],
-): Promise<void> {
-  for (let offset = 0; offset < rows.length; offset += INSERT_CHUNK_SIZE) {
-    await db.insert(table).values(rows.slice(offset, offset + INSERT_CHUNK_SIZE));
-  }
+function encodeValue(column: MySqlColumn, value: unknown = column.default ?? null): unknown {
+  return value === null ? null : column.mapToDriverValue(value);
+}
+
+/** Defines an INSERT of any number of rows, in chunks that do not block the event loop for long. */
+export function defineBulkInsert<Table extends MySqlTable>(table: Table) {
+  const columns = Object.entries(getTableColumns(table)).filter(([, column]) => !column.generated);
+  // Unlike `values`, `select` takes SQL, in which one placeholder can stand for all rows.
+  const insertValues = definePreparedQuery(['values'], (db, { values }) =>
+    db.insert(table).select(sql`values ${values}`),
+  );
+  const encodeRow = (row: Record<string, unknown>) =>
+    columns.map(([key, column]) => encodeValue(column, row[key]));
+  return async (context: DatabaseContext, rows: Table['$inferInsert'][]): Promise<void> => {
+    for (let offset = 0; offset < rows.length; offset += INSERT_CHUNK_SIZE) {
+      const values = rows.slice(offset, offset + INSERT_CHUNK_SIZE).map(encodeRow);
+      await insertValues(context, { values });
+    }
+  };
 }
 
 /** One large statement would hold its row locks for too long. */

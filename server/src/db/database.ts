@@ -5,6 +5,7 @@ import {
   type MySql2QueryResultHKT,
 } from 'drizzle-orm/mysql2';
 import { createPool } from 'mysql2';
+import type { Connection, Pool } from 'mysql2/promise';
 
 export type Database = MySqlDatabase<MySql2QueryResultHKT, MySql2PreparedQueryHKT>;
 
@@ -16,6 +17,25 @@ const SESSION_STATEMENTS = [
   // A global NO_BACKSLASH_ESCAPES would defeat the driver's escaping of parameters.
   "SET SESSION sql_mode = 'TRADITIONAL'",
 ];
+
+export type RunTransaction = <Result>(
+  operation: (db: Database) => Promise<Result>,
+) => Promise<Result>;
+
+function createDatabase(client: Pool | Connection): Database {
+  return drizzle({ client, casing: 'snake_case' });
+}
+
+/** Each connection keeps one `Database`, so that its prepared queries outlive a transaction. */
+function createTransactionRunner(pool: Pool): RunTransaction {
+  const databaseByConnection = new WeakMap<object, Database>();
+  return async (operation) => {
+    const client = await pool.getConnection();
+    const db = databaseByConnection.get(client.connection) ?? createDatabase(client);
+    databaseByConnection.set(client.connection, db);
+    return db.transaction(() => operation(db)).finally(() => client.release());
+  };
+}
 
 export function openDatabase(databaseUrl: string) {
   // `trace` captures a stack for every query.
@@ -33,6 +53,9 @@ export function openDatabase(databaseUrl: string) {
     }
   });
   const client = pool.promise();
-  const db: Database = drizzle({ client, casing: 'snake_case' });
-  return { db, closeDatabase: () => client.end() };
+  return {
+    db: createDatabase(client),
+    runTransaction: createTransactionRunner(client),
+    closeDatabase: () => client.end(),
+  };
 }

@@ -15,7 +15,7 @@ export async function runInTransaction<Result>(
   for (let attemptCount = 1; ; attemptCount++) {
     const afterCommitCallbacks: AfterCommitCallback[] = [];
     try {
-      const result = await context.db.transaction((db) =>
+      const result = await context.runTransaction((db) =>
         operation({ ...context, db, afterCommitCallbacks }),
       );
       for (const callback of afterCommitCallbacks) runAfterCommit(context, callback);

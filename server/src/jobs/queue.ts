@@ -1,10 +1,12 @@
 import { eq } from 'drizzle-orm';
 import type { Context, DatabaseContext } from '../context.js';
-import { insertInChunks } from '../db/bulk.js';
+import { defineBulkInsert } from '../db/bulk.js';
 import { createId } from '../db/ids.js';
 import { runAfterCommit } from '../db/transaction.js';
 import type { JobDefinition } from './defineJob.js';
 import { jobs } from './tables.js';
+
+const insertJobRows = defineBulkInsert(jobs);
 
 export interface NewJob {
   id: string;
@@ -26,7 +28,7 @@ export function createJob<Payload>(
 export async function insertJobs(context: DatabaseContext, newJobs: NewJob[]): Promise<void> {
   const now = context.clock.now();
   const rows = newJobs.map((job) => ({ ...job, runAt: job.runAt ?? now }));
-  await insertInChunks(context, jobs, rows);
+  await insertJobRows(context, rows);
 }
 
 export async function enqueueJobs(context: Context, newJobs: NewJob[]): Promise<void> {

@@ -1,6 +1,7 @@
 import { eq } from 'drizzle-orm';
 import { getTimeFromNow, MINUTE_MS } from '../../clock.js';
 import type { Context } from '../../context.js';
+import { defineBulkInsert } from '../../db/bulk.js';
 import { createId } from '../../db/ids.js';
 import { enqueueJob } from '../../jobs/queue.js';
 import { emitToHome } from '../../realtime/appEvents.js';
@@ -25,6 +26,8 @@ type Trigger = HubEventOf<'alarmTriggered'>;
 type SourceLabel = Pick<AlarmRow, 'deviceName' | 'roomName'>;
 
 const HUB_LABEL: SourceLabel = { deviceName: null, roomName: null };
+
+const insertAlarms = defineBulkInsert(alarms);
 
 function createAlarmRow(
   { clock }: Context,
@@ -113,7 +116,7 @@ export async function applyTrigger(
   }
 
   if (openRow) await transaction.db.update(alarms).set(row).where(eq(alarms.id, row.id));
-  else await transaction.db.insert(alarms).values(row);
+  else await insertAlarms(transaction, [row]);
   emitToHome(transaction, home.id, 'alarm:raised', await serializeAlarm(transaction, row));
 }
 

@@ -1,6 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { defineBatchedQuery } from '../../db/batchedQuery.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { requireFound } from '../../http/problemError.js';
 import { rooms } from '../rooms/tables.js';
 import {
@@ -65,12 +66,16 @@ export async function getDevice(
   return requireFound(device?.homeId === homeId ? device : undefined, 'device', deviceId);
 }
 
-/** The names that alarms and history keep after the device or its room is renamed or removed. */
-export async function findDeviceLabel({ db }: Context, homeId: string, deviceId: string) {
-  const [label] = await db
+const selectLabel = definePreparedQuery(['homeId', 'deviceId'], (db, { homeId, deviceId }) =>
+  db
     .select({ deviceType: devices.type, deviceName: devices.name, roomName: rooms.name })
     .from(devices)
     .leftJoin(rooms, eq(rooms.id, devices.roomId))
-    .where(and(eq(devices.id, deviceId), eq(devices.homeId, homeId)));
+    .where(and(eq(devices.id, deviceId), eq(devices.homeId, homeId))),
+);
+
+/** The names that alarms and history keep after the device or its room is renamed or removed. */
+export async function findDeviceLabel(context: Context, homeId: string, deviceId: string) {
+  const [label] = await selectLabel(context, { homeId, deviceId });
   return label;
 }

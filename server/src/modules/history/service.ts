@@ -1,11 +1,13 @@
 import type { Context } from '../../context.js';
-import { insertInChunks } from '../../db/bulk.js';
+import { defineBulkInsert } from '../../db/bulk.js';
 import { createId } from '../../db/ids.js';
 import { emitHomeChanged } from '../../realtime/appEvents.js';
 import { findDeviceLabel } from '../devices/service.js';
 import { getEventCategory } from './categories.js';
 import type { EventDetails } from './schemas.js';
 import { historyEvents } from './tables.js';
+
+const insertEvents = defineBulkInsert(historyEvents);
 
 interface NewEvent {
   homeId: string;
@@ -33,7 +35,7 @@ async function createEventRow(
 
 export async function recordEvents(context: Context, events: NewEvent[]): Promise<void> {
   const rows = await Promise.all(events.map((event) => createEventRow(context, event)));
-  await insertInChunks(context, historyEvents, rows);
+  await insertEvents(context, rows);
   for (const { homeId } of events) emitHomeChanged(context, homeId, ['history']);
 }
 

@@ -1,7 +1,9 @@
-import { and, eq, inArray, type SQL } from 'drizzle-orm';
+import { and, eq, inArray, type SQL, type SQLWrapper } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { defineBatchedQuery } from '../../db/batchedQuery.js';
 import type { PriceArea } from '../../contract/primitives.js';
+import type { Database } from '../../db/database.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { requireFound } from '../../http/problemError.js';
 import { emitHomeChanged } from '../../realtime/appEvents.js';
@@ -34,8 +36,16 @@ export async function findHome(context: Context, homeId: string): Promise<Home |
 }
 
 /** Every change to a home's data holds this lock, which serializes checks and writes. */
-export async function lockHome({ db }: Context, homeId: string | SQL): Promise<Home | undefined> {
-  const [home] = await db.select().from(homes).where(eq(homes.id, homeId)).for('update');
+export function buildHomeLockQuery(db: Database, homeId: SQLWrapper) {
+  return db.select().from(homes).where(eq(homes.id, homeId)).for('update');
+}
+
+const selectLockedHome = definePreparedQuery(['homeId'], (db, { homeId }) =>
+  buildHomeLockQuery(db, homeId),
+);
+
+export async function lockHome(context: Context, homeId: string): Promise<Home | undefined> {
+  const [home] = await selectLockedHome(context, { homeId });
   return home;
 }
 

@@ -1,15 +1,16 @@
-import { and, eq, inArray, sql } from 'drizzle-orm';
+import { and, eq, inArray } from 'drizzle-orm';
 import { z } from 'zod';
 import { MINUTE_MS } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { LIMITS } from '../../contract/constants.js';
 import { HubEventSchema, type HubEvent } from '../../contract/hubEvents.js';
 import { isDataError } from '../../db/errors.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { ProblemError } from '../../http/problemError.js';
 import type { HubEventHandlers, HubEventOf } from '../../serverModule.js';
 import type { Home } from '../homes/schemas.js';
-import { lockHome } from '../homes/service.js';
+import { buildHomeLockQuery } from '../homes/service.js';
 import { hubEventReceipts, hubs } from './tables.js';
 
 const MAX_CLOCK_SKEW_MS = MINUTE_MS;
@@ -36,17 +37,21 @@ async function dispatchEvent<Type extends HubEvent['type']>(
   }
 }
 
+const lockHomeOfHub = definePreparedQuery(['serial'], (db, { serial }) =>
+  buildHomeLockQuery(db, db.select({ id: hubs.homeId }).from(hubs).where(eq(hubs.serial, serial))),
+);
+
+const insertReceipt = definePreparedQuery(['serial', 'eventId', 'receivedAt'], (db, receipt) =>
+  db.insert(hubEventReceipts).ignore().values(receipt),
+);
+
 /** The events of an unclaimed hub are discarded. */
 function applyEvent(context: Context, serial: string, event: HubEvent): Promise<void> {
   return runInTransaction(context, async (transaction) => {
-    const homeId = sql`(select ${hubs.homeId} from ${hubs} where ${hubs.serial} = ${serial})`;
-    const home = await lockHome(transaction, homeId);
+    const [home] = await lockHomeOfHub(transaction, { serial });
     if (!home) return;
     const receivedAt = transaction.clock.now();
-    const [receipt] = await transaction.db
-      .insert(hubEventReceipts)
-      .ignore()
-      .values({ serial, eventId: event.id, receivedAt });
+    const [receipt] = await insertReceipt(transaction, { serial, eventId: event.id, receivedAt });
     if (receipt.affectedRows === 0) return;
     await dispatchEvent(transaction, home, event.type, clampEventTime(event, receivedAt));
   });

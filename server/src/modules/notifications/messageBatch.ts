@@ -1,11 +1,13 @@
 import type { Context } from '../../context.js';
-import { insertInChunks } from '../../db/bulk.js';
+import { defineBulkInsert } from '../../db/bulk.js';
 import { createId } from '../../db/ids.js';
 import { createJob, enqueueJobs, type NewJob } from '../../jobs/queue.js';
 import type { DeliveryReference } from './deliveries.js';
 import type { Delivery, PushMessage } from './schemas.js';
 import { SEND_JOBS, socketPushJob, type MessageByChannel, type UserRecipient } from './sendJobs.js';
 import { deliveries } from './tables.js';
+
+const insertDeliveries = defineBulkInsert(deliveries);
 
 /** Puts a message on an alarm's timeline. Messages given the same object share one entry per channel. */
 export interface Tracking {
@@ -53,7 +55,7 @@ export class MessageBatch {
     const rows = [...this.rowsByTracking.values()].flatMap((rowByChannel) =>
       Object.values(rowByChannel),
     );
-    await insertInChunks(this.transaction, deliveries, rows);
+    await insertDeliveries(this.transaction, rows);
     await enqueueJobs(this.transaction, this.jobs);
   }
 
