@@ -1,10 +1,12 @@
 import { createTransport } from 'nodemailer';
+import { encodeWord } from 'nodemailer/lib/mime-funcs';
 import { Webhook } from 'standardwebhooks';
 import type { Config } from '../config.js';
 
 const WEBHOOK_TIMEOUT_MS = 10_000;
 /** Below the app's 10 s request timeout, because a sign-in request waits for its email. */
 const SMTP_TIMEOUT_MS = 8000;
+const MAX_ENCODED_WORD_LENGTH = 52;
 
 /** Resolves when the channel has accepted `message`. `messageId` is the idempotency key. */
 export type SendMessage<Message> = (messageId: string, message: Message) => Promise<void>;
@@ -23,6 +25,11 @@ export interface Channels {
   alarmCentre?: SendMessage<object>;
 }
 
+/** Nodemailer leaves an RFC 2047 encoded-word in a user's text as is, and mail clients decode it. */
+function escapeSubject(subject: string): string {
+  return subject.includes('=?') ? encodeWord(subject, 'B', MAX_ENCODED_WORD_LENGTH) : subject;
+}
+
 function createEmailSender({ SMTP_URL, MAIL_FROM }: Config): SendMessage<Email> {
   const transport = createTransport({
     url: SMTP_URL,
@@ -37,7 +44,7 @@ function createEmailSender({ SMTP_URL, MAIL_FROM }: Config): SendMessage<Email> 
       messageId: `<${messageId}@${senderDomain}>`,
       from: MAIL_FROM,
       to: { name: '', address: to },
-      subject,
+      subject: escapeSubject(subject),
       text,
     });
   };

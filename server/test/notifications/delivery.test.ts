@@ -65,6 +65,16 @@ describe('notification channels', () => {
     );
   });
 
+  it('keeps a MIME encoded-word in a name as text in the subject', async () => {
+    const { server, home, admin, api, sensor } = await startHomeWithSensor('leakSensor');
+    const name = '=?UTF-8?Q?a=0D=0Ab?=';
+    await readBody(api.patch(home.path, { name }));
+
+    await triggerAlarm(home, sensor);
+
+    expect(listEmails(server, admin)).toMatchObject([{ subject: `Water leak at ${name}` }]);
+  });
+
   it('pushes a leak even when every preference is off', async () => {
     const { home, admin, api, sensor } = await startReachableAdmin();
     const preferences = Object.fromEntries(
