@@ -46,6 +46,8 @@ export const en = {
       title: 'No contact with the devices at {{home}}',
       body: 'The hub cannot hear your sensors or close the valve. Restart it, and check that its Zigbee adapter is plugged in.',
     },
+    hubName: 'The hub',
+    ended: '{{source}} raised this alarm on {{time}}, while the hub was offline. It is over now.',
     reminderTitle: 'Nobody has answered the water leak at {{home}}',
     valveRecoveryTitle: 'The valve has now closed at {{home}}',
     valveFailureTitle: 'Valve did not close at {{home}}',
@@ -67,6 +69,9 @@ export const en = {
     title: 'Smoke alarm over at {{location}}',
     cleared: 'All clear: the detectors no longer report smoke.',
     closed: 'The household has closed the alarm.',
+    unknownTitle: 'No more updates on the smoke alarm at {{location}}',
+    unknown:
+      'A unit has left the association, so Varde cannot tell you when it is over. There may still be smoke. Call 110 if you suspect a fire.',
   },
   forwarded: {
     leak: 'Water leak in {{unit}}',

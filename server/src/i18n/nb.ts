@@ -48,6 +48,8 @@ export const nb: typeof en = {
       title: 'Ingen kontakt med enhetene: {{home}}',
       body: 'Huben hører ikke sensorene og kan ikke stenge ventilen. Start den på nytt, og sjekk at Zigbee-adapteren står i.',
     },
+    hubName: 'Huben',
+    ended: '{{source}} utløste denne alarmen {{time}}, mens huben var frakoblet. Den er over nå.',
     reminderTitle: 'Ingen har svart på vannlekkasjen: {{home}}',
     valveRecoveryTitle: 'Ventilen er nå stengt: {{home}}',
     valveFailureTitle: 'Ventilen stengte ikke: {{home}}',
@@ -68,6 +70,9 @@ export const nb: typeof en = {
     title: 'Røykalarmen er over: {{location}}',
     cleared: 'Faren er over: Varslerne melder ikke lenger om røyk.',
     closed: 'Husstanden har avsluttet alarmen.',
+    unknownTitle: 'Ingen flere meldinger om røykalarmen: {{location}}',
+    unknown:
+      'En bolig er meldt ut, så Varde kan ikke si fra når alarmen er over. Det kan fortsatt være røyk. Ring 110 ved mistanke om brann.',
   },
   forwarded: {
     leak: 'Vannlekkasje i {{unit}}',

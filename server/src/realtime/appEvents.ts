@@ -1,8 +1,10 @@
 /** Inside a transaction, these events and room changes take effect after the commit. */
 import type { Context } from '../context.js';
 import type { HomeResource, ServerToAppEvents } from '../contract/appSocket.js';
+import { createId } from '../db/ids.js';
 import { runAfterCommit } from '../db/transaction.js';
 import type { PushMessage } from '../modules/notifications/schemas.js';
+import { accessRevocations } from './tables.js';
 
 const PUSH_TIMEOUT_MS = 5000;
 
@@ -62,13 +64,29 @@ export function addUserToRoom(context: Context, userId: string, room: SocketRoom
   emitUserChanged(context, userId);
 }
 
-export function removeUserFromRoom(context: Context, userId: string, room: SocketRoom): void {
-  updateSockets(context, `user:${userId}`, (sockets) => sockets.socketsLeave(room));
-  emitUserChanged(context, userId);
+async function recordRevocation({ db, clock }: Context, userId: string): Promise<void> {
+  await db.insert(accessRevocations).values({ id: createId(), userId, revokedAt: clock.now() });
 }
 
-export function disconnectRoom(context: Context, room: SocketRoom): void {
-  updateSockets(context, room, (sockets) => sockets.disconnectSockets(true));
+export async function removeUserFromRoom(
+  transaction: Context,
+  userId: string,
+  room: SocketRoom,
+): Promise<void> {
+  await recordRevocation(transaction, userId);
+  updateSockets(transaction, `user:${userId}`, (sockets) => sockets.socketsLeave(room));
+  emitUserChanged(transaction, userId);
+}
+
+/** Closes the sockets of one session, or of all the user's sessions when `sessionId` is absent. */
+export async function disconnectUser(
+  transaction: Context,
+  userId: string,
+  sessionId?: string,
+): Promise<void> {
+  await recordRevocation(transaction, userId);
+  const room: SocketRoom = sessionId ? `session:${sessionId}` : `user:${userId}`;
+  updateSockets(transaction, room, (sockets) => sockets.disconnectSockets(true));
 }
 
 /** Resolves to whether any of the user's sockets acknowledged the message. */

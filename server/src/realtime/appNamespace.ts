@@ -1,3 +1,4 @@
+import { isDeepStrictEqual } from 'node:util';
 import type { Socket } from 'socket.io';
 import type { Context } from '../context.js';
 import { listManagedAssociationIds } from '../modules/associations/service.js';
@@ -30,6 +31,13 @@ async function authenticateApp(context: Context, socket: Socket): Promise<AppIde
   return { sessionId, rooms: await listSessionRooms(context, sessionId) };
 }
 
+/** Closes the transport unless the socket's rooms are those of its session. The app reconnects. */
+export async function verifySocketRooms(context: Context, socket: Socket): Promise<void> {
+  const { sessionId } = socket.data as AppIdentity;
+  const expectedRooms = new Set([socket.id, ...(await listSessionRooms(context, sessionId))]);
+  if (!isDeepStrictEqual(socket.rooms, expectedRooms)) socket.conn.close();
+}
+
 function handleAppConnection(context: Context, socket: Socket, identity: AppIdentity): void {
   const { sessionId, rooms } = identity;
   const connectedAtMs = performance.now();
@@ -37,8 +45,7 @@ function handleAppConnection(context: Context, socket: Socket, identity: AppIden
   context.backgroundTasks.startTask(async () => {
     await socket.join(rooms);
     // A membership change or a sign-out during the handshake did not reach this socket.
-    const currentRooms = await listSessionRooms(context, sessionId);
-    if (currentRooms.length === 0 || currentRooms.join() !== rooms.join()) socket.conn.close();
+    await verifySocketRooms(context, socket);
   });
 
   socket.on('command', (payload: unknown) => {

@@ -72,6 +72,27 @@ describe('managing an association', () => {
     ]);
   });
 
+  it("withholds the name of an added manager's account", async () => {
+    const { server, association, manager } = await startEmptyAssociation();
+    const { email } = await createUser(server, { displayName: 'Per Hansen' });
+
+    const addition = await readBody(manager.api.post(`${association.path}/managers`, { email }));
+
+    const detail = await readBody(manager.api.get(association.path));
+    expect(JSON.stringify([addition, detail])).not.toContain('Per Hansen');
+  });
+
+  it("shows an added manager's name after they have opened the association", async () => {
+    const { server, association, manager } = await startEmptyAssociation();
+    const { email, api } = await createUser(server, { displayName: 'Per Hansen' });
+    await readBody(manager.api.post(`${association.path}/managers`, { email }));
+
+    await readBody(api.get(association.path));
+
+    const { managers } = await readBody(manager.api.get(association.path));
+    expect(managers).toMatchObject([{ displayName: 'Siri' }, { displayName: 'Per Hansen' }]);
+  });
+
   it("stops a removed manager's socket events at once", async () => {
     const { server, home, association, manager } = await startEmptyAssociation();
     await readBody(manager.api.post(`${association.path}/managers`, { email: 'per@example.com' }));

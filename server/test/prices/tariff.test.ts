@@ -1,4 +1,5 @@
 import { describe, expect, it } from 'vitest';
+import { DAY_MS, HOUR_MS } from '../../src/clock.js';
 import { DEFAULT_TARIFF, getEffectivePrice } from '../../src/modules/prices/tariff.js';
 import { startHome } from '../support/builders.js';
 import { getPrices, setTariff, TUESDAY } from './priceSource.js';
@@ -67,5 +68,68 @@ describe('tariff', () => {
       status: 'available',
       items: Array(24).fill({ pricePerKwh: 0.4, isCheap: false }),
     });
+  });
+});
+
+describe('tariff history', () => {
+  function setFixedPrice(home, pricePerKwh) {
+    return setTariff(home, { contract: { model: 'fixed', pricePerKwh } });
+  }
+
+  async function listDistinctPrices(home, day) {
+    const { items } = await getPrices(home, day);
+    return [...new Set(items.map((item) => item.pricePerKwh))];
+  }
+
+  /** The price is set to 0.40 on 11 January and to 0.50 on 13 January. */
+  async function startHomeWithChangedTariff() {
+    const { server, home } = await startHome();
+    await setFixedPrice(home, 0.4);
+    await server.advanceClock(2 * DAY_MS);
+    await setFixedPrice(home, 0.5);
+    return { server, home };
+  }
+
+  it('applies the first tariff to earlier days', async () => {
+    const { home } = await startHome();
+
+    await setFixedPrice(home, 0.4);
+
+    expect(await listDistinctPrices(home, '2026-12-01')).toEqual([0.4]);
+  });
+
+  it('applies a change from the local midnight before it', async () => {
+    const { home } = await startHomeWithChangedTariff();
+
+    expect(await listDistinctPrices(home, '2027-01-12')).toEqual([0.4]);
+    expect(await listDistinctPrices(home, '2027-01-13')).toEqual([0.5]);
+  });
+
+  it('replaces the first tariff with a correction made within 24 hours', async () => {
+    const { server, home } = await startHome();
+    await setFixedPrice(home, 4);
+    await server.advanceClock(23 * HOUR_MS);
+
+    await setFixedPrice(home, 0.4);
+
+    expect(await listDistinctPrices(home, '2026-12-01')).toEqual([0.4]);
+  });
+
+  it('replaces only the latest change with a correction', async () => {
+    const { server, home } = await startHomeWithChangedTariff();
+    await server.advanceClock(23 * HOUR_MS);
+
+    await setFixedPrice(home, 0.6);
+
+    expect(await listDistinctPrices(home, '2027-01-12')).toEqual([0.4]);
+    expect(await listDistinctPrices(home, '2027-01-13')).toEqual([0.6]);
+  });
+
+  it('states the price basis that applied on the day', async () => {
+    const { home } = await startHomeWithChangedTariff();
+
+    await setTariff(home, { contract: SUPPORT });
+
+    expect((await getPrices(home, '2027-01-12')).basis.model).toBe('fixed');
   });
 });

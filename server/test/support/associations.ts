@@ -1,5 +1,5 @@
 import { readBody } from './apiClient.js';
-import { startHomeWithSensor } from './alarms.js';
+import { startHomeWithSensor, triggerAlarm } from './alarms.js';
 import { createHome, createUser } from './builders.js';
 
 /** Returns an association with its `manager` and URL `path`. */
@@ -23,6 +23,11 @@ export async function startBuilding(sensorType) {
   await readBody(joinAssociation(setup.home, association, 'H0101'));
   await readBody(joinAssociation(neighbour, association, 'H0102'));
   return { ...setup, association, neighbour, manager: association.manager };
+}
+
+export async function startBuildingSmoke() {
+  const setup = await startBuilding('smoke');
+  return { ...setup, alarm: await triggerAlarm(setup.home, setup.sensor) };
 }
 
 export async function listUnits({ manager, path }) {

@@ -1,6 +1,6 @@
 import type { Context } from '../../context.js';
 import { getTranslator, type Translator } from '../../i18n/translator.js';
-import { announceAllClear } from '../associations/service.js';
+import { enqueueAssociationAllClear } from '../associations/service.js';
 import type { Home } from '../homes/schemas.js';
 import { formatSmsText, MessageBatch, notifyMembers } from '../notifications/service.js';
 import { getUser } from '../users/service.js';
@@ -75,11 +75,12 @@ export async function sendAllClear(
   escalation: EscalationRow,
 ): Promise<void> {
   const isCleared = alarm.clearedAt !== null;
+  const outcome = isCleared ? 'cleared' : 'closed';
   await notifyMembers(transaction, home.id, {
     alarm,
     priority: 'high',
     target: { kind: 'alarm', homeId: home.id, alarmId: alarm.id },
-    composeText: (t) => composeAllClearText(t, home.name, isCleared),
+    composeText: (t) => composeAllClearText(t, home.name, outcome),
   });
   await sendToRecipients(transaction, home, alarm, {
     type: 'allClear',
@@ -87,7 +88,7 @@ export async function sendAllClear(
     contacts: escalation.alertedContacts,
     includesAlarmCentre: escalation.isAlarmCentreAlerted,
     composeText: (t) =>
-      formatSmsText(composeAllClearText(t, `${home.name}, ${home.address}`, isCleared)),
+      formatSmsText(composeAllClearText(t, `${home.name}, ${home.address}`, outcome)),
   });
-  await announceAllClear(transaction, home, isCleared);
+  await enqueueAssociationAllClear(transaction, home, isCleared);
 }

@@ -1,8 +1,8 @@
 import { MINUTE_MS } from '../../clock.js';
 import type { Context } from '../../context.js';
-import { defineJob } from '../../jobs/defineJob.js';
-import { createJob, enqueueJobs } from '../../jobs/queue.js';
-import { announceForwardedAlarm } from '../associations/service.js';
+import { defineJob, type JobDefinition } from '../../jobs/defineJob.js';
+import { enqueueJob } from '../../jobs/queue.js';
+import { enqueueAssociationAlert } from '../associations/service.js';
 import type { Home } from '../homes/schemas.js';
 import { findHome } from '../homes/service.js';
 import { notifyMembers } from '../notifications/service.js';
@@ -40,34 +40,39 @@ export function notifyMembersOfAlarm(
   });
 }
 
-async function findOpenAlarm(transaction: Context, { homeId, alarmId }: AlarmReference) {
-  const alarm = await findAlarmRow(transaction, homeId, alarmId);
-  if (!alarm || alarm.resolvedAt) return {};
-  return { alarm, home: await findHome(transaction, homeId) };
-}
-
 /** A later trigger changes `notifyAt` and has reminders of its own. */
-export const leakReminderJob = defineJob<AlarmReference>({
+export const leakReminderJob: JobDefinition<AlarmReference> = defineJob({
   type: 'remindOfLeak',
   isTransactional: true,
   async runJob(transaction, reference) {
-    const { alarm, home } = await findOpenAlarm(transaction, reference);
-    if (!home || alarm.acknowledgedAt || alarm.notifyAt.getTime() !== reference.notifyAtMs) return;
+    const alarm = await findAlarmRow(transaction, reference.homeId, reference.alarmId);
+    const home = await findHome(transaction, reference.homeId);
+    if (!alarm || !home || alarm.resolvedAt || alarm.acknowledgedAt) return;
+    if (alarm.notifyAt.getTime() !== reference.notifyAtMs) return;
     await notifyMembersOfAlarm(transaction, home, alarm, 'alarm.reminderTitle');
+    await scheduleNextLeakReminder(transaction, reference);
   },
 });
 
-function scheduleLeakReminders(transaction: Context, reference: AlarmReference): Promise<void> {
-  const reminderJobs = LEAK_REMINDER_MINUTES.map((minutes) =>
-    createJob(leakReminderJob, reference, new Date(reference.notifyAtMs + minutes * MINUTE_MS)),
+/** Skips the reminders that became due during a server outage. */
+async function scheduleNextLeakReminder(
+  transaction: Context,
+  reference: AlarmReference,
+): Promise<void> {
+  const now = transaction.clock.now();
+  const dueTimes = LEAK_REMINDER_MINUTES.map(
+    (minutes) => new Date(reference.notifyAtMs + minutes * MINUTE_MS),
   );
-  return enqueueJobs(transaction, reminderJobs);
+  const runAt = dueTimes.find((dueAt) => dueAt > now);
+  if (runAt) await enqueueJob(transaction, leakReminderJob, reference, runAt);
 }
 
-async function hasSentAllClear(transaction: Context, alarm: AlarmRow): Promise<boolean> {
-  return (
-    alarm.type === 'smoke' && !alarm.isStale && !(await findEscalation(transaction, alarm.homeId))
-  );
+async function isNotificationObsolete(transaction: Context, alarm: AlarmRow): Promise<boolean> {
+  // The hub's backlog can resolve a stale alarm before any member has seen it.
+  if (alarm.isStale) return alarm.resolvedBy !== null;
+  if (alarm.resolvedAt) return true;
+  // The all-clear deletes the escalation.
+  return alarm.type === 'smoke' && !(await findEscalation(transaction, alarm.homeId));
 }
 
 /** Describes the alarm as it is when the job runs, so one run covers every trigger until then. */
@@ -75,11 +80,12 @@ export const triggerNotificationJob = defineJob<AlarmReference>({
   type: 'notifyOfTrigger',
   isTransactional: true,
   async runJob(transaction, reference) {
-    const { alarm, home } = await findOpenAlarm(transaction, reference);
-    if (!home || (await hasSentAllClear(transaction, alarm))) return;
+    const alarm = await findAlarmRow(transaction, reference.homeId, reference.alarmId);
+    const home = await findHome(transaction, reference.homeId);
+    if (!alarm || !home || (await isNotificationObsolete(transaction, alarm))) return;
     await notifyMembersOfAlarm(transaction, home, alarm);
     if (alarm.isStale) return;
-    if (alarm.forwarded) await announceForwardedAlarm(transaction, home, alarm.id);
-    if (alarm.type === 'leak') await scheduleLeakReminders(transaction, reference);
+    if (alarm.forwarded) await enqueueAssociationAlert(transaction, home, alarm.id);
+    if (alarm.type === 'leak') await scheduleNextLeakReminder(transaction, reference);
   },
 });

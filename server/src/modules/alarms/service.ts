@@ -1,3 +1,3 @@
 export { listAlarms, listLatestTriggers, listOpenAlarms } from './queries.js';
 export { raiseHubOfflineAlarm } from './triggers.js';
-export { composeAllClearText } from './texts.js';
+export { composeAllClearText, type SmokeOutcome } from './texts.js';

@@ -1,6 +1,7 @@
 import { formatDateTime, formatSource, type Translator } from '../../i18n/translator.js';
 import type { Home } from '../homes/schemas.js';
 import type { NotificationText } from '../notifications/service.js';
+import { isSelfResolving } from './queries.js';
 import type { AlarmRow } from './tables.js';
 
 function listStatusSentences(t: Translator, { type, clearedAt, shutoff }: AlarmRow): string[] {
@@ -15,14 +16,14 @@ function listStatusSentences(t: Translator, { type, clearedAt, shutoff }: AlarmR
 export function composeAlarmText(t: Translator, home: Home, alarm: AlarmRow): NotificationText {
   const { offlineCause, type } = alarm;
   const subject = offlineCause === 'hub' || offlineCause === 'deviceNetwork' ? offlineCause : type;
-  const summary = t(`alarm.${subject}.body`, {
-    source: formatSource(alarm),
+  const title = t(`alarm.${subject}.title`, { home: home.name });
+  const values = {
+    source: formatSource(alarm) || t('alarm.hubName'),
     time: formatDateTime(t, alarm.triggeredAt, home.timezone),
-  });
-  return {
-    title: t(`alarm.${subject}.title`, { home: home.name }),
-    body: [summary, ...listStatusSentences(t, alarm)].join(' '),
   };
+  if (isSelfResolving(type) && alarm.clearedAt) return { title, body: t('alarm.ended', values) };
+  const summary = t(`alarm.${subject}.body`, values);
+  return { title, body: [summary, ...listStatusSentences(t, alarm)].join(' ') };
 }
 
 export function composeEscalationText(t: Translator, home: Home, alarm: AlarmRow): string {
@@ -33,14 +34,16 @@ export function composeEscalationText(t: Translator, home: Home, alarm: AlarmRow
   return `${summary} ${t(alarm.clearedAt ? 'escalation.cleared' : 'escalation.advice')}`;
 }
 
-/** `isCleared` is false when the alarm ended because its detector or the hub was removed. */
+/** `closed`: the detector or the hub was removed. `unknown`: a unit left the association. */
+export type SmokeOutcome = 'cleared' | 'closed' | 'unknown';
+
 export function composeAllClearText(
   t: Translator,
   location: string,
-  isCleared: boolean,
+  outcome: SmokeOutcome,
 ): NotificationText {
   return {
-    title: t('allClear.title', { location }),
-    body: t(isCleared ? 'allClear.cleared' : 'allClear.closed'),
+    title: t(outcome === 'unknown' ? 'allClear.unknownTitle' : 'allClear.title', { location }),
+    body: t(`allClear.${outcome}`),
   };
 }

@@ -11,7 +11,6 @@ import {
   deleteAssociation,
   insertManager,
   listAssociations,
-  serializeManager,
 } from './management.js';
 import { listUnits } from './queries.js';
 import { managers } from './tables.js';
@@ -30,7 +29,7 @@ export async function addManager(
       throw new ProblemError('alreadyManager', `email ${email} is already a manager`);
     }
     assertBelowLimit('managersPerAssociation', managerIds.length);
-    await insertManager(transaction, associationId, user.id);
+    await insertManager(transaction, { associationId, userId: user.id });
     const values = { association: name, inviter: getUserName(inviter), email };
     await notifyByEmailAddress(transaction, user, {
       target: { kind: 'association', associationId },
@@ -39,8 +38,20 @@ export async function addManager(
         body: t('managerAdded.body', values),
       }),
     });
-    return serializeManager(user);
+    return { userId: user.id, email, displayName: '' };
   });
+}
+
+function matchManager(associationId: string, userId: string) {
+  return and(eq(managers.associationId, associationId), eq(managers.userId, userId));
+}
+
+export async function shareManagerName(
+  { db }: Context,
+  associationId: string,
+  userId: string,
+): Promise<void> {
+  await db.update(managers).set({ isNameShared: true }).where(matchManager(associationId, userId));
 }
 
 export function removeManager(
@@ -56,15 +67,13 @@ export function removeManager(
         names: [name],
       });
     }
-    await transaction.db
-      .delete(managers)
-      .where(and(eq(managers.associationId, associationId), eq(managers.userId, userId)));
-    removeUserFromRoom(transaction, userId, `association:${associationId}`);
+    await transaction.db.delete(managers).where(matchManager(associationId, userId));
+    await removeUserFromRoom(transaction, userId, `association:${associationId}`);
   });
 }
 
-/** An association goes with its last manager only if it has no units. */
-export async function removeManagerEverywhere(transaction: Context, user: User): Promise<void> {
+/** An association is deleted with its last manager only if it has no units. */
+export async function removeManagerRoles(transaction: Context, user: User): Promise<void> {
   for (const { id, managerIds } of await listAssociations(transaction, user.id)) {
     const isUnused = managerIds.length === 1 && (await listUnits(transaction, id)).length === 0;
     if (isUnused) await deleteAssociation(transaction, id);

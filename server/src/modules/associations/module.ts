@@ -2,6 +2,8 @@ import { bindRoutes } from '../../http/bindRoutes.js';
 import type { ServerModule } from '../../serverModule.js';
 import { changeHome } from '../homes/service.js';
 import { createRecordOnce } from '../idempotency/service.js';
+import { associationAlertJob } from './alerts.js';
+import { associationAllClearJob } from './allClear.js';
 import { listForwardedAlarms } from './forwarding.js';
 import {
   createAssociation,
@@ -10,8 +12,7 @@ import {
   listAssociations,
   replaceJoinCode,
 } from './management.js';
-import { addManager, removeManager, removeManagerEverywhere } from './managers.js';
-import { associationAlertJob, associationAllClearJob } from './notifications.js';
+import { addManager, removeManager, removeManagerRoles, shareManagerName } from './managers.js';
 import { associationRelayJob, homeRelayJob, relayToHome, silenceBuildingAlarm } from './relay.js';
 import { findResidency, joinAssociation, leaveAssociation, removeUnit } from './residency.js';
 import { associationRoutes } from './routes.js';
@@ -26,7 +27,10 @@ export const associationsModule: ServerModule = {
       createRecordOnce(context, request, (transaction, { name }) =>
         createAssociation(transaction, name, request.user.id),
       ),
-    getAssociation: (context, { params }) => getAssociationDetail(context, params.id),
+    async getAssociation(context, { params, user }) {
+      await shareManagerName(context, params.id, user.id);
+      return getAssociationDetail(context, params.id);
+    },
     deleteAssociation: (context, { params }) => deleteAssociation(context, params.id),
     listForwardedAlarms: (context, { params, query }) =>
       listForwardedAlarms(context, params.id, query),
@@ -52,5 +56,5 @@ export const associationsModule: ServerModule = {
   jobs: [associationRelayJob, homeRelayJob, associationAlertJob, associationAllClearJob],
   onHubConnected: relayToHome,
   onHomeDeletion: leaveAssociation,
-  onUserDeletion: removeManagerEverywhere,
+  onUserDeletion: removeManagerRoles,
 };

@@ -2,6 +2,7 @@ import { and, desc, eq, inArray, type SQL } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { defineBatchedQuery } from '../../db/batchedQuery.js';
 import { requireFound } from '../../http/problemError.js';
+import { users } from '../users/tables.js';
 import {
   associations,
   forwardedAlarms,
@@ -52,6 +53,21 @@ export async function listManagedAssociationIds(
 export async function listManagerIds({ db }: Context, associationId: string): Promise<string[]> {
   const rows = await db.select().from(managers).where(eq(managers.associationId, associationId));
   return rows.map((row) => row.userId);
+}
+
+export async function listManagers({ db }: Context, associationId: string) {
+  const { userId, isNameShared } = managers;
+  const rows = await db
+    .select({ userId, isNameShared, email: users.email, displayName: users.displayName })
+    .from(managers)
+    .innerJoin(users, eq(users.id, userId))
+    .where(eq(managers.associationId, associationId))
+    .orderBy(userId);
+  return rows.map((row) => ({
+    userId: row.userId,
+    email: row.email,
+    displayName: row.isNameShared ? row.displayName : '',
+  }));
 }
 
 export function listUnits(

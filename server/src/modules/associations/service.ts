@@ -1,4 +1,5 @@
+export { enqueueAssociationAlert } from './alerts.js';
+export { enqueueAssociationAllClear } from './allClear.js';
 export { getBuildingNotices } from './buildingAlarm.js';
 export { forwardTrigger, updateForwardedAlarm } from './forwarding.js';
-export { announceAllClear, announceForwardedAlarm } from './notifications.js';
 export { listManagedAssociationIds } from './queries.js';

@@ -18,7 +18,12 @@ function associationIdColumn() {
 
 export const managers = mysqlTable(
   'managers',
-  { associationId: associationIdColumn(), userId: userIdColumn().notNull() },
+  {
+    associationId: associationIdColumn(),
+    userId: userIdColumn().notNull(),
+    /** Anyone can add any address, so the name is private until its user opens the association. */
+    isNameShared: boolean().notNull().default(false),
+  },
   (table) => [primaryKey({ columns: [table.associationId, table.userId] })],
 );
 

@@ -3,9 +3,10 @@ import { jwtVerify, SignJWT } from 'jose';
 import { DAY_MS, getTimeFromNow } from '../../clock.js';
 import type { Context } from '../../context.js';
 import { createId } from '../../db/ids.js';
+import { runInTransaction } from '../../db/transaction.js';
 import type { Caller } from '../../http/bindRoutes.js';
 import { ProblemError } from '../../http/problemError.js';
-import { disconnectRoom } from '../../realtime/appEvents.js';
+import { disconnectUser } from '../../realtime/appEvents.js';
 import type { User } from '../users/schemas.js';
 import { serializeUser } from '../users/service.js';
 import { users } from '../users/tables.js';
@@ -52,9 +53,11 @@ export async function renewSession(context: Context, { user, sessionId }: Caller
   return signToken(context, { id: sessionId, userId: user.id, expiresAt });
 }
 
-export async function revokeSession(context: Context, sessionId: string): Promise<void> {
-  await context.db.delete(sessions).where(eq(sessions.id, sessionId));
-  disconnectRoom(context, `session:${sessionId}`);
+export function revokeSession(context: Context, { user, sessionId }: Caller): Promise<void> {
+  return runInTransaction(context, async (transaction) => {
+    await transaction.db.delete(sessions).where(eq(sessions.id, sessionId));
+    await disconnectUser(transaction, user.id, sessionId);
+  });
 }
 
 /** Undefined when the session has been revoked or has expired. */

@@ -49,7 +49,7 @@ export async function deleteMembership(
 ): Promise<void> {
   await transaction.db.delete(memberships).where(eq(memberships.id, id));
   const user = await findUserByEmail(transaction, email);
-  if (user) removeUserFromRoom(transaction, user.id, `home:${homeId}`);
+  if (user) await removeUserFromRoom(transaction, user.id, `home:${homeId}`);
   emitHomeChanged(transaction, homeId, ['members']);
 }
 

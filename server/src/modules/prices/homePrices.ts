@@ -1,4 +1,3 @@
-import { eq } from 'drizzle-orm';
 import {
   formatTimestamp,
   getDayInterval,
@@ -11,17 +10,12 @@ import type { Context } from '../../context.js';
 import type { Home } from '../homes/schemas.js';
 import { getPriceStatus } from './availability.js';
 import { getDueUntil } from './fetching.js';
-import type { DayPrices, PriceBasis, Tariff } from './schemas.js';
+import type { DayPrices, PriceBasis } from './schemas.js';
 import { loadSpotPrices, type PriceByHour } from './spotPrices.js';
-import { tariffs } from './tables.js';
-import { DEFAULT_TARIFF, getEffectivePrice, getPriceBasis } from './tariff.js';
+import { getEffectivePrice, getPriceBasis } from './tariff.js';
+import { listTariffVersions, selectTariffAt } from './tariffVersions.js';
 
 const CHEAP_HOUR_COUNT = 6;
-
-export async function getTariff({ db }: Context, homeId: string): Promise<Tariff> {
-  const [row] = await db.select().from(tariffs).where(eq(tariffs.homeId, homeId));
-  return row?.tariff ?? DEFAULT_TARIFF;
-}
 
 /** The one source of prices for the planner, the charts, costs and the hub. */
 export async function loadEffectivePrices(
@@ -29,17 +23,19 @@ export async function loadEffectivePrices(
   { id, priceArea, timezone }: Home,
   interval: Interval,
 ): Promise<{ priceByHour: PriceByHour; basis: PriceBasis }> {
-  const [tariff, spotPriceByHour] = await Promise.all([
-    getTariff(context, id),
+  const [tariffVersions, spotPriceByHour] = await Promise.all([
+    listTariffVersions(context, id),
     loadSpotPrices(context, priceArea, interval),
   ]);
   const priceByHour = new Map<number, number>();
   for (const startMs of listHourStarts(interval)) {
+    const tariff = selectTariffAt(tariffVersions, startMs);
     const spotPrice = spotPriceByHour.get(startMs);
     const price = getEffectivePrice(tariff, { startMs, timezone, spotPrice });
     if (price !== undefined) priceByHour.set(startMs, price);
   }
-  return { priceByHour, basis: getPriceBasis(tariff) };
+  const lastTariff = selectTariffAt(tariffVersions, interval.endMs - 1);
+  return { priceByHour, basis: getPriceBasis(lastTariff) };
 }
 
 export async function loadKnownPrices(context: Context, home: Home, interval: Interval) {

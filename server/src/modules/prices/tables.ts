@@ -22,7 +22,14 @@ export const priceFetchAttempts = mysqlTable(
   (table) => [primaryKey({ columns: [table.area, table.day] })],
 );
 
-export const tariffs = mysqlTable('tariffs', {
-  homeId: homeIdColumn().primaryKey(),
-  tariff: jsonColumn<Tariff>().notNull(),
-});
+/** One row per version, which applies until the next `validFrom`. */
+export const tariffs = mysqlTable(
+  'tariffs',
+  {
+    homeId: homeIdColumn(),
+    validFrom: instantColumn().notNull(),
+    createdAt: instantColumn().notNull(),
+    tariff: jsonColumn<Tariff>().notNull(),
+  },
+  (table) => [primaryKey({ columns: [table.homeId, table.validFrom] })],
+);

@@ -4,7 +4,7 @@ import type { Context } from '../../context.js';
 import { runInTransaction } from '../../db/transaction.js';
 import { bindRoutes } from '../../http/bindRoutes.js';
 import { requireFound } from '../../http/problemError.js';
-import { disconnectRoom, emitUserChanged } from '../../realtime/appEvents.js';
+import { disconnectUser, emitUserChanged } from '../../realtime/appEvents.js';
 import type { ServerModule } from '../../serverModule.js';
 import { userRoutes } from './routes.js';
 import type { User, UserUpdateSchema } from './schemas.js';
@@ -34,7 +34,7 @@ function deleteUser(context: Context, user: User): Promise<void> {
   return runInTransaction(context, async (transaction) => {
     for (const module of context.modules) await module.onUserDeletion?.(transaction, user);
     await transaction.db.delete(users).where(eq(users.id, user.id));
-    disconnectRoom(transaction, `user:${user.id}`);
+    await disconnectUser(transaction, user.id);
   });
 }
 
