@@ -15,6 +15,7 @@ import { MODULES } from './modules/modules.js';
 import { serveAppNamespace } from './realtime/appNamespace.js';
 import { serveHubNamespace } from './realtime/hubNamespace.js';
 import { createRealtime } from './realtime/realtime.js';
+import { RevocationMonitor } from './realtime/revocationMonitor.js';
 
 /** Every hub reconnects within seconds of a restart. */
 const LISTEN_BACKLOG = 4096;
@@ -48,6 +49,7 @@ export function createServer(dependencies: ServerDependencies): VardeServer {
   };
   const jobWorker = new JobWorker(context);
   const presenceMonitor = new PresenceMonitor(context);
+  const revocationMonitor = new RevocationMonitor(context);
   configureExpressApp(context, expressApp);
   serveAppNamespace(context);
   serveHubNamespace(context);
@@ -55,7 +57,7 @@ export function createServer(dependencies: ServerDependencies): VardeServer {
   async function startServer(): Promise<number> {
     await assertDatabaseMigrated(db);
     await presenceMonitor.startMonitoring();
-    for (const module of MODULES) await module.onStart?.(context);
+    if (config.REDIS_URL) revocationMonitor.startMonitoring();
     httpServer.listen({ host: config.HOST, port: config.PORT, backlog: LISTEN_BACKLOG });
     await once(httpServer, 'listening');
     await jobWorker.startPolling();
@@ -64,6 +66,7 @@ export function createServer(dependencies: ServerDependencies): VardeServer {
 
   async function stopServer(): Promise<void> {
     jobWorker.stopPolling();
+    revocationMonitor.stopMonitoring();
     await presenceMonitor.stopMonitoring();
     await context.realtime.closeConnections();
     await context.backgroundTasks.waitUntilIdle();

@@ -2,7 +2,7 @@ import { describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '../../src/clock.js';
 import { signInCodes } from '../../src/modules/auth/tables.js';
 import { createApiClient, readBody } from '../support/apiClient.js';
-import { startTestServer } from '../support/testServer.js';
+import { startInstance, startTestServer } from '../support/testServer.js';
 
 const email = 'kari@example.com';
 
@@ -105,6 +105,15 @@ describe('sign-in', () => {
 
     expect(limitedResponse).toMatchObject({ status: 429, headers: { 'retry-after': '900' } });
     expect(laterResponse.status).toBe(204);
+  });
+
+  it('shares the limit per email between instances', async () => {
+    const server = await startTestServer();
+    const sendCodeRequest = (instance) =>
+      createApiClient(instance).post('/auth/code', { email: 'kari@example.com' });
+    await Promise.all(Array.from({ length: 5 }, () => sendCodeRequest(server)));
+
+    expect((await sendCodeRequest(await startInstance(server))).status).toBe(429);
   });
 
   it('takes 100 code requests per IP address in 15 minutes', async () => {

@@ -1,4 +1,4 @@
-import { execFile, fork, spawn, spawnSync } from 'node:child_process';
+import { execFile, fork, spawn } from 'node:child_process';
 import { once } from 'node:events';
 import { createServer } from 'node:net';
 import { fileURLToPath } from 'node:url';
@@ -31,10 +31,6 @@ export async function forkInstance({ environment, clock }) {
   return { child, url: `http://127.0.0.1:${port}` };
 }
 
-export function isRedisInstalled() {
-  return spawnSync('redis-server', ['--version']).status === 0;
-}
-
 async function findFreePort() {
   const server = createServer();
   await once(server.listen(0, '127.0.0.1'), 'listening');
@@ -54,6 +50,8 @@ export async function startRedis() {
     '',
   ]);
   onTestFinished(() => void child.kill('SIGKILL'));
+  // This rejects with ENOENT when redis-server is not on the PATH.
+  await once(child, 'spawn');
   let output = '';
   child.stdout.on('data', (chunk) => (output += chunk));
   await expect.poll(() => output).toContain('Ready to accept connections');

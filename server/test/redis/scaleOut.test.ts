@@ -1,12 +1,12 @@
 import { describe, expect, it } from 'vitest';
 import { MINUTE_MS } from '../../src/clock.js';
 import { addContact, startHomeWithSensor, triggerAlarm } from '../support/alarms.js';
-import { createApiClient, readBody } from '../support/apiClient.js';
+import { readBody } from '../support/apiClient.js';
 import { addDevice, addMember, addRoom } from '../support/builders.js';
-import { isRedisInstalled, startRedis } from '../support/processes.js';
+import { startRedis } from '../support/processes.js';
 import { connectApp } from '../support/sockets.js';
 import { startTcpProxy } from '../support/tcpProxy.js';
-import { startInstance, startTestServer } from '../support/testServer.js';
+import { startInstance } from '../support/testServer.js';
 
 /** The app and its requests use `server`; the hub is connected to `hubServer`. */
 async function startCluster() {
@@ -34,18 +34,7 @@ async function startCluster() {
   return { ...setup, hubServer, app, setRedisAvailability, advanceClock };
 }
 
-describe('two instances', () => {
-  it('share rate limits', async () => {
-    const server = await startTestServer();
-    const requestCode = (instance) =>
-      createApiClient(instance).post('/auth/code', { email: 'kari@example.com' });
-    await Promise.all(Array.from({ length: 5 }, () => requestCode(server)));
-
-    expect((await requestCode(await startInstance(server))).status).toBe(429);
-  });
-});
-
-describe.runIf(isRedisInstalled())('two instances with Redis', () => {
+describe('two instances with Redis', () => {
   it('send an alarm and its push to an app on the other instance', async () => {
     const { home, sensor, app } = await startCluster();
 
@@ -74,6 +63,29 @@ describe.runIf(isRedisInstalled())('two instances with Redis', () => {
 
     await expect.poll(() => socket.connected).toBe(false);
   });
+
+  it.each([
+    ['signs out', (_home, member) => member.api.post('/auth/sign-out')],
+    ['deletes the account', (_home, member) => member.api.delete('/me')],
+    [
+      'is removed',
+      (home, member) => home.admin.api.delete(`${home.path}/members/${member.memberId}`),
+    ],
+  ])(
+    'close the socket of a member who %s while Redis is down',
+    async (_description, revokeAccess) => {
+      const { home, admin, hubServer, setRedisAvailability } = await startCluster();
+      const member = await addMember(home);
+      const memberApp = await connectApp(hubServer, member);
+      const adminApp = await connectApp(hubServer, admin);
+      await setRedisAvailability(false);
+
+      await readBody(revokeAccess(home, member));
+
+      await expect.poll(() => memberApp.socket.connected).toBe(false);
+      expect(adminApp.socket.connected).toBe(true);
+    },
+  );
 
   it('store an alarm and escalate it once while Redis is down', async () => {
     const { server, home, sensor, setRedisAvailability, advanceClock } = await startCluster();
