@@ -90,6 +90,22 @@ describe('alarm triggers', () => {
 
     expect(listEmails(server, admin).at(-1).text).toContain('call 110');
   });
+
+  it('tells members once of frost that ended while the hub was offline', async () => {
+    const { server, hub, admin, sensor } = await startHomeWithSensor('leakSensor');
+    const alarmKey = { alarmType: 'frost', deviceId: sensor.id };
+    const events = [3, 2, 1].flatMap((hours) => [
+      hub.buildEvent({ type: 'alarmTriggered', ...alarmKey, clearedForMs: hours * HOUR_MS }),
+      hub.buildEvent({ type: 'alarmCleared', ...alarmKey }),
+    ]);
+
+    await hub.socket.emitWithAck('hub:events', { events });
+    await server.advanceClock(HOUR_MS);
+
+    expect(listEmails(server, admin)).toMatchObject([
+      { text: expect.stringContaining('It is over now') },
+    ]);
+  });
 });
 
 describe('leak reminders', () => {
@@ -104,6 +120,15 @@ describe('leak reminders', () => {
     }
 
     expect(emailCounts).toEqual([1, 2, 2, 3, 3, 4, 4]);
+  });
+
+  it('sends one reminder when several became due during a server outage', async () => {
+    const { server, home, admin, sensor } = await startHomeWithSensor('leakSensor');
+    await triggerAlarm(home, sensor);
+
+    await server.advanceClock(HOUR_MS);
+
+    expect(listEmails(server, admin)).toHaveLength(2);
   });
 
   it('stops at the acknowledgement', async () => {

@@ -75,7 +75,14 @@ async function findPreviousNotifyTime(
   return openRow?.isStale && !row.isStale ? undefined : openRow?.notifyAt;
 }
 
-/** Returns when members are notified. A trigger inside the minimum interval waits for its end. */
+/** A trigger inside the minimum interval waits for its end. */
+function getNextNotifyTime(previousTime: Date | undefined, now: Date): Date {
+  if (!previousTime) return now;
+  if (previousTime > now) return previousTime;
+  return new Date(Math.max(previousTime.getTime() + MIN_NOTIFICATION_INTERVAL_MS, now.getTime()));
+}
+
+/** Returns when members are notified. */
 async function scheduleNotification(
   transaction: Context,
   row: AlarmRow,
@@ -83,11 +90,11 @@ async function scheduleNotification(
 ): Promise<Date> {
   const now = transaction.clock.now();
   const previousTime = await findPreviousNotifyTime(transaction, row, openRow);
-  const isPreviousPending = previousTime !== undefined && previousTime > now;
-  if (isPreviousPending && openRow) return previousTime;
-  const earliestMs =
-    (previousTime?.getTime() ?? 0) + (isPreviousPending ? 0 : MIN_NOTIFICATION_INTERVAL_MS);
-  const notifyAt = new Date(Math.max(earliestMs, now.getTime()));
+  const notifyAt = getNextNotifyTime(previousTime, now);
+  // A pending job covers every trigger of its alarm.
+  if (openRow && previousTime && previousTime > now) return previousTime;
+  // The first stale alarm of a backlog is notified on behalf of the rest.
+  if (!openRow && row.isStale && previousTime && notifyAt > now) return previousTime;
   const reference = { homeId: row.homeId, alarmId: row.id, notifyAtMs: notifyAt.getTime() };
   await enqueueJob(transaction, triggerNotificationJob, reference, notifyAt);
   return notifyAt;
