@@ -47,6 +47,13 @@ async function confirmSettingsAction(label: string) {
   await pressButton(label);
 }
 
+async function signOutOffline() {
+  const environment = await renderCachedApp({ api: { revokeSession: null } });
+  await environment.socket.setOnline(false);
+  await confirmSettingsAction('Sign out');
+  return environment;
+}
+
 describe('first launch', () => {
   it('leads a new user through the code and their name to Add hub', async () => {
     let user = buildUser({ displayName: '' });
@@ -100,10 +107,10 @@ describe('cold start', () => {
     expect(await screen.findByText('Showing your home as of 19:30')).toBeOnTheScreen();
   });
 
-  it('discards a cache of another version', async () => {
+  it('discards a cache of a later release', async () => {
     const storedItems = await createCachedStorage();
     const cache = JSON.parse(String(storedItems.get(STORAGE_KEYS.queryCache)));
-    storedItems.set(STORAGE_KEYS.queryCache, JSON.stringify({ ...cache, buster: 'older' }));
+    storedItems.set(STORAGE_KEYS.queryCache, JSON.stringify({ ...cache, buster: '999' }));
 
     await renderApp({ storedItems, isOnline: false });
 
@@ -122,14 +129,33 @@ describe('session', () => {
     expect([...storedItems.keys()]).toEqual(['varde.installationToken']);
   });
 
-  it('signs out offline after a second confirmation', async () => {
-    const { socket } = await renderCachedApp();
-    await socket.setOnline(false);
-
-    await confirmSettingsAction('Sign out');
-    await pressButton('Sign out anyway');
+  it('signs out offline and says that notifications can still arrive', async () => {
+    await signOutOffline();
 
     expect(screen.getByLabelText('Email')).toBeOnTheScreen();
+    expect(screen.getByText(/This phone may get notifications/)).toBeOnTheScreen();
+  });
+
+  it('revokes an offline sign-out once when the server is reachable again', async () => {
+    const { api, socket } = await signOutOffline();
+
+    await socket.setOnline(true);
+    await act(() => jest.advanceTimersByTimeAsync(60_000));
+
+    expect(api.getRequests('revokeSession')).toMatchObject([{ token: buildToken() }]);
+  });
+
+  it.each([
+    ['revokes', null],
+    ['has already revoked', buildProblem('unauthenticated')],
+  ])('forgets the token at the next launch if the server %s it', async (_case, revokeSession) => {
+    const { storedItems } = await signOutOffline();
+    await screen.unmountAsync();
+
+    const { api } = await renderApp({ storedItems, api: { revokeSession } });
+
+    expect(api.getRequests('revokeSession')).toHaveLength(1);
+    expect([...storedItems.keys()]).toEqual(['varde.installationToken']);
   });
 
   it('signs out after the account is deleted', async () => {

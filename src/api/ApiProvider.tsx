@@ -10,6 +10,8 @@ import { queryKeys } from './queryKeys';
 import { SessionContext, useSession, type Session } from './session';
 import { synchronizeCache } from './socketEvents';
 
+const REVOCATION_RETRY_INTERVAL_MS = 15_000;
+
 function RestoredCacheGate({ children }: PropsWithChildren) {
   return useIsRestoring() ? null : children;
 }
@@ -17,6 +19,15 @@ function RestoredCacheGate({ children }: PropsWithChildren) {
 function TokenRenewal() {
   useTaskOnConnect(useSession().renewTokenIfDue);
   return null;
+}
+
+/** Polls, because a signed-out app has no socket that reports the server as reachable. */
+function useRevocationRetry({ revokeQueuedTokens }: Session) {
+  useEffect(() => {
+    void revokeQueuedTokens();
+    const timer = setInterval(revokeQueuedTokens, REVOCATION_RETRY_INTERVAL_MS);
+    return () => clearInterval(timer);
+  }, [revokeQueuedTokens]);
 }
 
 function SignedInProvider({ children }: PropsWithChildren) {
@@ -65,6 +76,7 @@ interface Props extends PropsWithChildren {
 export function ApiProvider({ session, children }: Props) {
   const [signedOutClient] = useState(createQueryClient);
   const isSignedIn = useStore(session.status) === 'signedIn';
+  useRevocationRetry(session);
   return (
     <SessionContext value={session}>
       {isSignedIn ? (

@@ -2,11 +2,10 @@ import { createAsyncStoragePersister } from '@tanstack/query-async-storage-persi
 import { QueryClient, type Query } from '@tanstack/react-query';
 import type { PersistQueryClientProviderProps } from '@tanstack/react-query-persist-client';
 import type { KeyValueStorage } from '@/services/types';
+import { CACHE_VERSION, migrateCache } from './cacheMigrations';
 import { getOwnerId, isSnapshotKey, queryKeys } from './queryKeys';
 import { STORAGE_KEYS, type Session } from './session';
 
-/** Increment when the shape of a cached response changes; older caches are then discarded. */
-const CACHE_VERSION = '1';
 const MAX_SECONDARY_AGE_MS = 48 * 60 * 60_000;
 
 export function createQueryClient(): QueryClient {
@@ -56,6 +55,7 @@ export function createPersistOptions(
 
   const persister = createAsyncStoragePersister({
     key: STORAGE_KEYS.queryCache,
+    deserialize: (text) => migrateCache(JSON.parse(text)),
     storage: {
       getItem: (key) => storage.getItem(key),
       removeItem: (key) => storage.removeItem(key),

@@ -4,6 +4,7 @@ import { createRequiredContext } from '@/utils/createRequiredContext';
 import { getCurrentTime } from '@/utils/serverClock';
 import { createStore } from '@/utils/store';
 import { createApiClient, readResponse } from './client';
+import { loadRevocationQueue } from './revocationQueue';
 
 /** Everything that is stored about the signed-in user. */
 export const STORAGE_KEYS = {
@@ -22,11 +23,15 @@ function isRenewalDue(token: string): boolean {
   return getCurrentTime().getTime() / 1000 >= iat + (exp - iat) * RENEWAL_THRESHOLD;
 }
 
-export async function loadSession({ storage, notifications, apiUrl, sendHttpRequest }: Services) {
-  let [token, lastHomeId] = await Promise.all([
+export async function loadSession(services: Services) {
+  const { storage, notifications, apiUrl, sendHttpRequest } = services;
+  const [revocationQueue, storedToken, storedHomeId] = await Promise.all([
+    loadRevocationQueue(services),
     storage.getItem(STORAGE_KEYS.token),
     storage.getItem(STORAGE_KEYS.lastHomeId),
   ]);
+  let token = storedToken;
+  let lastHomeId = storedHomeId;
   const status = createStore<SessionStatus>(token ? 'signedIn' : 'signedOut');
   const getToken = () => token;
   const api = createApiClient({
@@ -50,6 +55,13 @@ export async function loadSession({ storage, notifications, apiUrl, sendHttpRequ
     await notifications.dismissMessages();
   }
 
+  /** Ends the session at once. Resolves to whether the server has revoked it too. */
+  async function signOutUser(): Promise<boolean> {
+    if (token) await revocationQueue.enqueueToken(token);
+    await endSession('signedOut');
+    return revocationQueue.revokeTokens();
+  }
+
   async function renewTokenIfDue(): Promise<void> {
     const previousToken = token;
     if (!previousToken || !isRenewalDue(previousToken)) return;
@@ -69,6 +81,8 @@ export async function loadSession({ storage, notifications, apiUrl, sendHttpRequ
     storeToken,
     renewTokenIfDue,
     endSession,
+    signOutUser,
+    revokeQueuedTokens: revocationQueue.revokeTokens,
     storeLastHomeId,
     getLastHomeId: () => lastHomeId,
   };

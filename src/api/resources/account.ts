@@ -16,10 +16,6 @@ export function useVerifySignInCode() {
   );
 }
 
-export function useRevokeSession() {
-  return useApiMutation([], (api) => api.POST('/auth/sign-out'));
-}
-
 function useUserOptions() {
   const { api } = useSession();
   return queryOptions({ queryKey: queryKeys.user, queryFn: () => readResponse(api.GET('/me')) });

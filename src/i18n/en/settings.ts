@@ -46,17 +46,10 @@ export const settings = {
   },
   signOut: {
     label: 'Sign out',
-    confirmation: {
-      title: 'Sign out?',
-      message: 'This phone stops getting alarm notifications until you sign in again.',
-      confirm: 'Sign out',
-    },
-    unreachable: {
-      title: 'Can’t reach Varde',
-      message:
-        'Your data can be removed from this phone now, but it may keep getting notifications. To stop those too, sign out when you’re online.',
-      confirm: 'Sign out anyway',
-    },
+    title: 'Sign out?',
+    message: 'This phone stops getting alarm notifications until you sign in again.',
+    unreachable:
+      'You’re signed out. This phone may get notifications until the app is next open and online.',
   },
   deleteAccount: {
     label: 'Delete account',

@@ -48,17 +48,10 @@ export const settings: Translations['settings'] = {
   },
   signOut: {
     label: 'Logg ut',
-    confirmation: {
-      title: 'Logge ut?',
-      message: 'Telefonen får ikke alarmvarsler før du logger inn igjen.',
-      confirm: 'Logg ut',
-    },
-    unreachable: {
-      title: 'Får ikke kontakt med Varde',
-      message:
-        'Dataene dine kan fjernes fra telefonen nå, men den kan fortsatt få varsler. Logg ut når du er tilkoblet for å stoppe dem også.',
-      confirm: 'Logg ut likevel',
-    },
+    title: 'Logge ut?',
+    message: 'Telefonen får ikke alarmvarsler før du logger inn igjen.',
+    unreachable:
+      'Du er logget ut. Telefonen kan få varsler til neste gang appen er åpen og på nett.',
   },
   deleteAccount: {
     label: 'Slett konto',

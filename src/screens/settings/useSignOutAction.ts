@@ -1,36 +1,24 @@
 import { useTranslation } from 'react-i18next';
-import { hasProblemCode } from '@/api/errors';
-import { useRevokeSession } from '@/api/resources/account';
 import { useSession } from '@/api/session';
-import { confirmAction, type Action } from '@/components';
+import { confirmAction, showErrorToast, showToast, type Action } from '@/components';
 
 export function useSignOutAction(): Action {
   const { t } = useTranslation();
-  const { endSession } = useSession();
-  const revocation = useRevokeSession();
+  const { signOutUser } = useSession();
+  const label = t('settings.signOut.label');
 
-  function confirmSignOut(prompt: 'confirmation' | 'unreachable') {
-    return confirmAction({
+  async function confirmAndSignOut() {
+    const isConfirmed = await confirmAction({
       icon: 'log-out',
-      title: t(`settings.signOut.${prompt}.title`),
-      message: t(`settings.signOut.${prompt}.message`),
-      confirmLabel: t(`settings.signOut.${prompt}.confirm`),
+      title: t('settings.signOut.title'),
+      message: t('settings.signOut.message'),
+      confirmLabel: label,
       isDestructive: true,
     });
+    if (!isConfirmed) return;
+    const isRevoked = await signOutUser();
+    if (!isRevoked) showToast(t('settings.signOut.unreachable'), 'warning');
   }
 
-  async function signOutUser() {
-    if (!(await confirmSignOut('confirmation'))) return;
-    const isRevoked = await revocation.mutateAsync().then(
-      () => true,
-      (error) => hasProblemCode(error, 'unauthenticated'),
-    );
-    if (isRevoked || (await confirmSignOut('unreachable'))) await endSession('signedOut');
-  }
-
-  return {
-    label: t('settings.signOut.label'),
-    onPress: signOutUser,
-    isPending: revocation.isPending,
-  };
+  return { label, onPress: () => confirmAndSignOut().catch(showErrorToast) };
 }
