@@ -29,7 +29,7 @@ export async function addManager(
       throw new ProblemError('alreadyManager', `email ${email} is already a manager`);
     }
     assertBelowLimit('managersPerAssociation', managerIds.length);
-    await insertManager(transaction, { associationId, userId: user.id });
+    await insertManager(transaction, associationId, user.id);
     const values = { association: name, inviter: getUserName(inviter), email };
     await notifyByEmailAddress(transaction, user, {
       target: { kind: 'association', associationId },
