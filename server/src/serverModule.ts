@@ -1,5 +1,4 @@
 import type { Context } from './context.js';
-import type { HomeConfig } from './contract/hubConfig.js';
 import type { HubEvent } from './contract/hubEvents.js';
 import type { BoundRoute } from './http/bindRoutes.js';
 import type { JobDefinition, RecurringJob } from './jobs/defineJob.js';
@@ -42,8 +41,6 @@ export interface ServerModule {
   recurringJobs?: RecurringJob[];
   /** Each event is applied once, in order. Several modules can handle one type. */
   hubEvents?: HubEventHandlers;
-  /** Runs before the server listens. */
-  onStart?: (context: Context) => Promise<void>;
   /** Runs after the hub has its config: on each connection and when a home claims it. */
   onHubConnected?: (context: Context, home: Home) => Promise<void>;
   onHubDetached?: (transaction: Context, home: Home) => Promise<void>;
@@ -59,10 +56,4 @@ export interface ServerModule {
   getRemovalImpact?: (context: Context, target: RemovalTarget) => Promise<Partial<RemovalImpact>>;
   /** Runs before the row of the device or room is deleted. */
   onRemoval?: (transaction: Context, target: RemovalTarget) => Promise<void>;
-  getHubConfigPart?: (context: Context, home: Home) => Promise<Partial<HomeConfig>>;
-  findAutomationName?: (
-    context: Context,
-    homeId: string,
-    automationId: string,
-  ) => Promise<string | undefined>;
 }

@@ -8,7 +8,7 @@ import type { Home } from '../homes/schemas.js';
 import { changeHubConfig, requestHub } from '../hubs/service.js';
 import { createRecordOnce } from '../idempotency/service.js';
 import { createAutomation, deleteAutomation, updateAutomation } from './editing.js';
-import { findAutomation, listAutomations, listEnabledAutomations } from './queries.js';
+import { findAutomation, listAutomations } from './queries.js';
 import { getRemovalImpact, removeReferences } from './removal.js';
 import { automationRoutes } from './routes.js';
 import { automations } from './tables.js';
@@ -63,12 +63,4 @@ export const automationsModule: ServerModule = {
   hubEvents: { automationRan: recordAutomationRun },
   getRemovalImpact,
   onRemoval: removeReferences,
-  async getHubConfigPart(context, home) {
-    const enabledAutomations = await listEnabledAutomations(context, home.id);
-    return {
-      automations: enabledAutomations.map(({ id, trigger, actions }) => ({ id, trigger, actions })),
-    };
-  },
-  findAutomationName: async (context, homeId, automationId) =>
-    (await findAutomation(context, homeId, automationId))?.name,
 };

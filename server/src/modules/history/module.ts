@@ -2,6 +2,7 @@ import type { Context } from '../../context.js';
 import type { HubEvent } from '../../contract/hubEvents.js';
 import { bindRoutes } from '../../http/bindRoutes.js';
 import type { HubEventOf, ServerModule } from '../../serverModule.js';
+import { findAutomation } from '../automations/service.js';
 import type { Home } from '../homes/schemas.js';
 import { listHistory } from './listing.js';
 import { historyRoutes } from './routes.js';
@@ -29,14 +30,11 @@ async function recordCommand(
   home: Home,
   event: HubEventOf<'commandFinished'>,
 ): Promise<void> {
-  const findAutomationName = transaction.modules.find(
-    (module) => module.findAutomationName,
-  )?.findAutomationName;
-  const automationName =
-    event.automationId && (await findAutomationName?.(transaction, home.id, event.automationId));
+  const { automationId } = event;
+  const automation = automationId ? await findAutomation(transaction, home.id, automationId) : null;
   await recordHubEvent(transaction, home, event, {
     code: 'command',
-    automationName: automationName ?? null,
+    automationName: automation?.name ?? null,
   });
 }
 

@@ -1,6 +1,7 @@
 import type { Context } from '../../context.js';
 import type { HomeConfig } from '../../contract/hubConfig.js';
 import { listLatestTriggers } from '../alarms/service.js';
+import { listEnabledAutomations } from '../automations/service.js';
 import { getBuildingLink } from '../buildingLink/service.js';
 import { listDeviceConfigs } from '../devices/service.js';
 import type { Home } from '../homes/schemas.js';
@@ -11,7 +12,8 @@ import { listRooms } from '../rooms/service.js';
 export async function buildHomeConfig(context: Context, home: Home): Promise<HomeConfig> {
   const rooms = await listRooms(context, home.id);
   const { valveCmd, silenceCmd, statusRead } = await getBuildingLink(context, home.id);
-  const config: HomeConfig = {
+  const automations = await listEnabledAutomations(context, home.id);
+  return {
     id: home.id,
     timezone: home.timezone,
     ...getCoordinates(home),
@@ -20,10 +22,6 @@ export async function buildHomeConfig(context: Context, home: Home): Promise<Hom
     alarmTriggers: await listLatestTriggers(context, home.id),
     buildingPermissions: { valveCmd, silenceCmd, statusRead },
     protection: await getProtectionSettings(context, home.id),
-    automations: [],
+    automations: automations.map(({ id, trigger, actions }) => ({ id, trigger, actions })),
   };
-  for (const { getHubConfigPart } of context.modules) {
-    if (getHubConfigPart) Object.assign(config, await getHubConfigPart(context, home));
-  }
-  return config;
 }

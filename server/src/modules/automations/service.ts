@@ -1,0 +1,1 @@
+export { findAutomation, listEnabledAutomations } from './queries.js';
