@@ -61,10 +61,8 @@ export async function executeJob(
 /** The id of a recurring job is its type, so all instances share one row. */
 export async function scheduleRecurringJobs({ db, clock, modules }: Context): Promise<void> {
   const runAt = clock.now();
-  for (const { type } of modules.flatMap((module) => module.recurringJobs ?? [])) {
-    await db
-      .insert(jobs)
-      .values({ id: type, type, payload: {}, runAt })
-      .onDuplicateKeyUpdate({ set: { runAt } });
-  }
+  const rows = modules
+    .flatMap((module) => module.recurringJobs ?? [])
+    .map(({ type }) => ({ id: type, type, payload: {}, runAt }));
+  await db.insert(jobs).values(rows).onDuplicateKeyUpdate({ set: { runAt } });
 }

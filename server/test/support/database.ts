@@ -10,23 +10,26 @@ export function getDatabaseUrl(suffix) {
   return url.href;
 }
 
-/** Calls `operation` with each application table, without foreign key checks. */
-async function visitTables(uri, operation) {
-  const connection = await createConnection({ uri, rowsAsArray: true, dateStrings: true });
-  await connection.query('SET foreign_key_checks = 0');
+/** Calls `operation` with a connection and the names of the application's tables. */
+async function runOnTables(uri, operation) {
+  const connection = await createConnection({
+    uri,
+    rowsAsArray: true,
+    dateStrings: true,
+    multipleStatements: true,
+  });
   const [rows] = await connection.query('SHOW TABLES');
-  for (const tableName of rows.flat().filter((name) => name !== '__drizzle_migrations')) {
-    await operation(connection, tableName);
-  }
+  const tableNames = rows.flat().filter((name) => name !== '__drizzle_migrations');
+  await operation(connection, tableNames);
   await connection.end();
 }
 
-function replaceContents(uri, contentsByTable) {
-  return visitTables(uri, async (connection, tableName) => {
-    await connection.query('DELETE FROM ??', [tableName]);
-    const { columnNames, rows = [] } = contentsByTable[tableName] ?? {};
-    if (rows.length > 0)
-      await connection.query('INSERT INTO ?? (??) VALUES ?', [tableName, columnNames, rows]);
+/** Uses one round trip and one commit, because it runs before every test. */
+function replaceContents(uri, insertStatements = []) {
+  return runOnTables(uri, (connection, tableNames) => {
+    const deleteStatements = tableNames.map((name) => connection.format('DELETE FROM ??', [name]));
+    const statements = [...deleteStatements, ...insertStatements].join('; ');
+    return connection.query(`SET foreign_key_checks = 0; BEGIN; ${statements}; COMMIT`);
   });
 }
 
@@ -34,21 +37,26 @@ function replaceContents(uri, contentsByTable) {
 export async function prepareDatabase() {
   const uri = getDatabaseUrl(process.env.VITEST_POOL_ID);
   await (migration ??= migrateDatabase(uri));
-  await replaceContents(uri, {});
+  await replaceContents(uri);
   return uri;
 }
 
 /** Returns a function that restores the current contents. */
 export async function snapshotDatabase(uri) {
-  const contentsByTable = {};
-  await visitTables(uri, async (connection, tableName) => {
-    const [columns] = await connection.query(
-      "SHOW COLUMNS FROM ?? WHERE Extra != 'STORED GENERATED'",
-      [tableName],
-    );
-    const columnNames = columns.map(([name]) => name);
-    const [rows] = await connection.query('SELECT ?? FROM ??', [columnNames, tableName]);
-    contentsByTable[tableName] = { columnNames, rows };
+  const insertStatements = [];
+  await runOnTables(uri, async (connection, tableNames) => {
+    for (const tableName of tableNames) {
+      const [columns] = await connection.query(
+        "SHOW COLUMNS FROM ?? WHERE Extra != 'STORED GENERATED'",
+        [tableName],
+      );
+      const columnNames = columns.map(([name]) => name);
+      const [rows] = await connection.query('SELECT ?? FROM ??', [columnNames, tableName]);
+      if (rows.length === 0) continue;
+      insertStatements.push(
+        connection.format('INSERT INTO ?? (??) VALUES ?', [tableName, columnNames, rows]),
+      );
+    }
   });
-  return () => replaceContents(uri, contentsByTable);
+  return () => replaceContents(uri, insertStatements);
 }
