@@ -9,6 +9,8 @@ import type { Device, DeviceType } from './schema';
 import { useSession } from './session';
 import type { CachedSnapshot } from './snapshotCache';
 
+const RETRY_INTERVAL_MS = 5000;
+
 export type DeviceOfType<Type extends DeviceType> = Extract<Device, { type: Type }>;
 
 export const [HomeIdContext, useHomeId] = createRequiredContext<string>('HomeIdContext');
@@ -28,6 +30,12 @@ export function useSnapshotOptionsFactory() {
         return { ...snapshot, connectionId };
       },
     });
+}
+
+/** A `refetchInterval` that retries a failed snapshot request while the socket is online. */
+export function createSnapshotRetry(isOnline: boolean) {
+  return ({ state }: { state: { fetchFailureCount: number } }) =>
+    isOnline && state.fetchFailureCount > 0 && RETRY_INTERVAL_MS;
 }
 
 export function useSnapshotOptions(homeId: string) {

@@ -112,6 +112,28 @@ describe('createServerSocket', () => {
     expect(server.commands).toMatchObject([LOCK]);
   });
 
+  it('keeps a connection whose heartbeat is recent', async () => {
+    await connectSocket();
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now());
+    await waitForStatus('online');
+
+    socket.connect();
+
+    expect(socket.connection.getState().status).toBe('online');
+  });
+
+  it('replaces a connection whose heartbeat stopped while the app was suspended', async () => {
+    await connectSocket();
+    await waitForStatus('online');
+    const firstId = socket.connection.getState().id;
+    jest.spyOn(Date, 'now').mockReturnValue(Date.now() + 60_000);
+
+    socket.connect();
+    await waitForStatus('online');
+
+    expect(socket.connection.getState().id).not.toBe(firstId);
+  });
+
   it('reports a rejected handshake', async () => {
     const { onRejected } = await connectSocket([], () => 'revoked-token');
 

@@ -4,9 +4,11 @@ import type { CommandRequest, PushMessage, ServerToAppEvents } from './schema';
 
 const MAX_RECONNECT_DELAY_MS = 5000;
 const CONNECT_TIMEOUT_MS = 10_000;
+/** The server's heartbeat interval of 15 s, plus latency. */
+const MAX_HEARTBEAT_AGE_MS = 20_000;
 
 export interface Connection {
-  /** `connecting` applies only to the first attempt after launch. */
+  /** `connecting` applies to the attempt that `connect` starts, and not to automatic retries. */
   status: 'connecting' | 'online' | 'offline';
   /** Unique per connection; null unless online. */
   id: string | null;
@@ -20,7 +22,7 @@ export interface SocketCredentials {
 
 export interface ServerSocket {
   connection: Store<Connection>;
-  /** Connects at once, skipping any backoff delay. Does nothing while online. */
+  /** Connects at once, skipping any backoff delay. Keeps a connection whose heartbeat is recent. */
   connect(): void;
   disconnect(): void;
   subscribe<Name extends keyof ServerToAppEvents>(
@@ -44,6 +46,7 @@ export function createServerSocket(apiUrl: string, credentials: SocketCredential
   });
   // Wall-clock time, because a phone's monotonic clock stops during sleep.
   let connectedAtMs = 0;
+  let heartbeatAtMs = 0;
   let reconnectTimer: ReturnType<typeof setTimeout> | undefined;
 
   function handleConnectionLoss(isRejected: boolean) {
@@ -63,8 +66,10 @@ export function createServerSocket(apiUrl: string, credentials: SocketCredential
 
   socket.on('connect', () => {
     connectedAtMs = Date.now();
+    heartbeatAtMs = connectedAtMs;
     connection.setState({ status: 'online', id: socket.id ?? null });
   });
+  socket.io.on('ping', () => (heartbeatAtMs = Date.now()));
   socket.on('connect_error', () => handleConnectionLoss(!socket.active));
   socket.on('disconnect', (reason) => handleConnectionLoss(reason === 'io server disconnect'));
   socket.on('push:message', (_message: PushMessage, acknowledge?: () => void) => acknowledge?.());
@@ -72,8 +77,10 @@ export function createServerSocket(apiUrl: string, credentials: SocketCredential
   return {
     connection,
     connect() {
-      if (socket.connected) return;
+      // After the app was suspended, `connected` can be true for a connection that has been lost.
+      if (socket.connected && Date.now() - heartbeatAtMs < MAX_HEARTBEAT_AGE_MS) return;
       closeSocket();
+      connection.setState({ status: 'connecting', id: null });
       socket.connect();
     },
     disconnect: closeSocket,

@@ -12,7 +12,7 @@ import { peopleScreens } from './areas/people';
 import { safetyScreens } from './areas/safety';
 import { HomeProvider } from './HomeProvider';
 import { wrapStackScreen } from './ScreenErrorBoundary';
-import { Stack, type ScreenProps } from './stack';
+import { Stack, STACK_SCREEN_OPTIONS, type ScreenProps } from './stack';
 
 export function HomeNavigator({ route }: ScreenProps<'Home'>) {
   const { homeId } = route.params;
@@ -22,7 +22,7 @@ export function HomeNavigator({ route }: ScreenProps<'Home'>) {
 
   return (
     <HomeProvider homeId={homeId}>
-      <Stack.Navigator screenLayout={wrapStackScreen} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={wrapStackScreen} screenOptions={STACK_SCREEN_OPTIONS}>
         <Stack.Screen name="Dashboard" component={DashboardScreen} />
         <Stack.Screen name="Settings" component={SettingsScreen} />
         <Stack.Screen name="HomeSettings" component={HomeSettingsScreen} />

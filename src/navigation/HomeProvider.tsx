@@ -5,12 +5,10 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/api/connection';
 import { hasProblemCode } from '@/api/errors';
 import { getHomeKey } from '@/api/queryKeys';
-import { HomeIdContext, useSnapshotOptions } from '@/api/snapshot';
+import { createSnapshotRetry, HomeIdContext, useSnapshotOptions } from '@/api/snapshot';
 import { QueryView, Screen, showToast } from '@/components';
 import { TimezoneContext } from '@/utils/useFormatters';
 import { useHomeNavigation } from './useHomeNavigation';
-
-const RETRY_INTERVAL_MS = 5000;
 
 interface Props extends PropsWithChildren {
   homeId: string;
@@ -47,7 +45,7 @@ export function HomeProvider({ homeId, children }: Props) {
   const timezoneQuery = useQuery({
     ...useSnapshotOptions(homeId),
     select: ({ home }) => home.timezone,
-    refetchInterval: ({ state }) => isOnline && state.fetchFailureCount > 0 && RETRY_INTERVAL_MS,
+    refetchInterval: createSnapshotRetry(isOnline),
   });
 
   if (hasProblemCode(timezoneQuery.error, 'notFound'))

@@ -11,7 +11,7 @@ import { useServices } from '@/services/useServices';
 import { managerScreens } from './areas/people';
 import { HomeNavigator } from './HomeNavigator';
 import { wrapStackScreen } from './ScreenErrorBoundary';
-import { Stack } from './stack';
+import { Stack, STACK_SCREEN_OPTIONS } from './stack';
 import { useHomeNavigation } from './useHomeNavigation';
 import { useNavigationTheme } from './useNavigationTheme';
 
@@ -38,7 +38,7 @@ export function RootNavigator({ initialRoutes }: Props) {
       documentTitle={{ enabled: false }}
       onReady={() => setIsReady(true)}
     >
-      <Stack.Navigator screenLayout={wrapStackScreen} screenOptions={{ headerShown: false }}>
+      <Stack.Navigator screenLayout={wrapStackScreen} screenOptions={STACK_SCREEN_OPTIONS}>
         <Stack.Screen name="HomeList" component={HomeListScreen} />
         <Stack.Screen name="Home" component={HomeNavigator} />
         <Stack.Screen name="AddHub" component={AddHubScreen} />

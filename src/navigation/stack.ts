@@ -47,6 +47,12 @@ export type ScreenProps<Name extends keyof AppParamList> = NativeStackScreenProp
 
 export const Stack = createNativeStackNavigator<AppParamList>();
 
+export const STACK_SCREEN_OPTIONS = {
+  headerShown: false,
+  // From iOS 26 a swipe anywhere goes back, which would take over drags on dials and charts.
+  fullScreenGestureEnabled: false,
+};
+
 export function useAppNavigation() {
   return useNavigation<NativeStackNavigationProp<AppParamList>>();
 }

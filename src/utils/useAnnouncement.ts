@@ -1,16 +1,20 @@
-import { useIsFocused } from '@react-navigation/native';
-import { useEffect, useRef } from 'react';
+import { NavigationContext } from '@react-navigation/native';
+import { useContext, useEffect, useRef } from 'react';
 import { AccessibilityInfo } from 'react-native';
 
-/** Has the screen reader speak `message` whenever it changes on the focused screen. */
-export function useAnnouncement(message: string, { includesInitialMessage = false } = {}): void {
-  const isFocused = useIsFocused();
-  const previousMessage = useRef(includesInitialMessage ? null : message);
+/** Has the screen reader speak `message` whenever it changes, unless its screen is covered. */
+export function useAnnouncement(
+  message: string | undefined,
+  { includesInitialMessage = false } = {},
+): void {
+  const navigation = useContext(NavigationContext);
+  const previousMessage = useRef(includesInitialMessage ? undefined : message);
 
   useEffect(() => {
-    if (isFocused && message !== previousMessage.current) {
+    const isFocused = navigation?.isFocused() ?? true;
+    if (message && isFocused && message !== previousMessage.current) {
       AccessibilityInfo.announceForAccessibility(message);
     }
     previousMessage.current = message;
-  }, [isFocused, message]);
+  }, [navigation, message]);
 }

@@ -53,7 +53,12 @@ export function ChipGroup<Value extends OptionValue>({
 
   if (!isScrollable) return chips;
   return (
-    <ScrollView horizontal showsHorizontalScrollIndicator={false} className="-mx-5 grow-0">
+    <ScrollView
+      horizontal
+      keyboardShouldPersistTaps="handled"
+      showsHorizontalScrollIndicator={false}
+      className="-mx-5 grow-0"
+    >
       {chips}
     </ScrollView>
   );

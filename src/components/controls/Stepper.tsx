@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useServices } from '@/services/useServices';
-import { AppText } from '../AppText';
+import { AnnouncedText } from '../AnnouncedText';
 import { IconButton } from '../IconButton';
 
 interface Props {
@@ -43,9 +43,9 @@ export function Stepper({
         isDisabled={isDisabled || value <= range.min}
         onPress={() => changeValue(-step)}
       />
-      <AppText variant="title" aria-live="polite" className="min-w-14 shrink text-center">
+      <AnnouncedText variant="title" className="min-w-14 shrink text-center">
         {formatValue(value)}
-      </AppText>
+      </AnnouncedText>
       <IconButton
         icon="add"
         variant="filled"

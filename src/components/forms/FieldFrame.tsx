@@ -1,5 +1,6 @@
 import type { PropsWithChildren } from 'react';
 import { View } from 'react-native';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 import { AppText } from '../AppText';
 import { Icon } from '../Icon';
 
@@ -12,6 +13,7 @@ interface Props extends PropsWithChildren {
 
 /** Puts a label above any control, and its hint or error below. */
 export function FieldFrame({ label, hint, error, children }: Props) {
+  useAnnouncement(error);
   return (
     <View className="gap-1.5">
       {!!label && <AppText variant="secondary">{label}</AppText>}
@@ -19,13 +21,7 @@ export function FieldFrame({ label, hint, error, children }: Props) {
       {!!error && (
         <View className="flex-row gap-1.5">
           <Icon name="alert-circle" size={17} color="danger" />
-          <AppText
-            role="alert"
-            aria-live="polite"
-            variant="secondary"
-            color="danger"
-            className="flex-1"
-          >
+          <AppText role="alert" variant="secondary" color="danger" className="flex-1">
             {error}
           </AppText>
         </View>

@@ -5,10 +5,14 @@ import {
   type FieldValues,
   type UseControllerProps,
 } from 'react-hook-form';
-import { TextInput, View, type TextInputProps } from 'react-native';
+import { Platform, TextInput, View, type TextInputProps } from 'react-native';
 import { useColors } from '@/theme/useColors';
 import { AppText } from '../AppText';
 import { FieldFrame } from './FieldFrame';
+
+/** The decimal pad has no minus sign. */
+export const SIGNED_DECIMAL_KEYBOARD =
+  Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 export interface FieldProps<
   Values extends FieldValues,

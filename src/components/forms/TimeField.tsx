@@ -1,3 +1,4 @@
+import { useIsFocused } from '@react-navigation/native';
 import { useState } from 'react';
 import { useController, type FieldPath, type FieldValues } from 'react-hook-form';
 import { useServices } from '@/services/useServices';
@@ -13,6 +14,8 @@ export function TimeField<Values extends FieldValues, Name extends FieldPath<Val
 }: FieldProps<Values, Name>) {
   const { TimePicker } = useServices();
   const { field, fieldState } = useController({ control, name, rules });
+  // The picker is a native modal, which would stay above an alarm screen.
+  const isFocused = useIsFocused();
   const [isOpen, setIsOpen] = useState(false);
 
   function confirmTime(time: string) {
@@ -29,7 +32,7 @@ export function TimeField<Values extends FieldValues, Name extends FieldPath<Val
         error={fieldState.error?.message}
         onPress={() => setIsOpen(true)}
       />
-      {isOpen && (
+      {isOpen && isFocused && (
         <TimePicker value={field.value} onConfirm={confirmTime} onCancel={() => setIsOpen(false)} />
       )}
     </>

@@ -35,6 +35,8 @@ export function ListScreen<Item>({
           keyExtractor={getKey}
           renderItem={({ item, index }) => renderItem(item, index)}
           initialNumToRender={16}
+          // On Android, clipping a row behind the keyboard would close the sheet that it opened.
+          removeClippedSubviews={false}
           onEndReached={onEndReached}
           ListHeaderComponent={
             <View className="gap-3">

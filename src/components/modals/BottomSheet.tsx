@@ -1,12 +1,14 @@
 import { NavigationContext } from '@react-navigation/native';
 import { useContext, useEffect, useState, type PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
-import { KeyboardAvoidingView, Modal, Pressable, ScrollView, View } from 'react-native';
+import { KeyboardAvoidingView, Pressable, ScrollView, View } from 'react-native';
 import Animated, { useAnimatedStyle, useSharedValue, withTiming } from 'react-native-reanimated';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { AppText } from '../AppText';
 import { confirmDiscard } from '../forms/useDiscardGuard';
 import { IconButton } from '../IconButton';
+import { useIsScrollEnabled } from '../layout/scrollLock';
+import { ModalLayer } from './ModalLayer';
 import { OverlayHost } from './OverlayHost';
 
 const SLIDE_DISTANCE = 80;
@@ -32,6 +34,7 @@ export function BottomSheet({ title, onClose, hasUnsavedChanges, children }: Pro
   const { t } = useTranslation();
   const insets = useSafeAreaInsets();
   const isCovered = useIsScreenCovered();
+  const isScrollEnabled = useIsScrollEnabled();
   const offset = useSharedValue(SLIDE_DISTANCE);
   const slideStyle = useAnimatedStyle(() => ({ transform: [{ translateY: offset.get() }] }));
 
@@ -42,13 +45,7 @@ export function BottomSheet({ title, onClose, hasUnsavedChanges, children }: Pro
   }
 
   return (
-    <Modal
-      visible={!isCovered}
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      onRequestClose={requestClose}
-    >
+    <ModalLayer isVisible={!isCovered} onRequestClose={requestClose}>
       <KeyboardAvoidingView behavior="padding" className="flex-1 bg-black/50">
         <Pressable
           aria-hidden
@@ -60,7 +57,6 @@ export function BottomSheet({ title, onClose, hasUnsavedChanges, children }: Pro
         <Animated.View style={[{ flexShrink: 1 }, slideStyle]}>
           <View
             testID="bottom-sheet"
-            onAccessibilityEscape={requestClose}
             className="shrink rounded-t-banner border-x border-t border-border bg-background"
           >
             <View className="flex-row items-center gap-3 pb-1 pl-5 pr-2.5 pt-3">
@@ -69,7 +65,11 @@ export function BottomSheet({ title, onClose, hasUnsavedChanges, children }: Pro
               </AppText>
               <IconButton icon="close" label={t('common.close')} onPress={requestClose} />
             </View>
-            <ScrollView keyboardShouldPersistTaps="handled" alwaysBounceVertical={false}>
+            <ScrollView
+              keyboardShouldPersistTaps="handled"
+              alwaysBounceVertical={false}
+              scrollEnabled={isScrollEnabled}
+            >
               <View className="gap-3 px-5 pt-1" style={{ paddingBottom: insets.bottom + 20 }}>
                 {children}
               </View>
@@ -78,6 +78,6 @@ export function BottomSheet({ title, onClose, hasUnsavedChanges, children }: Pro
         </Animated.View>
       </KeyboardAvoidingView>
       <OverlayHost />
-    </Modal>
+    </ModalLayer>
   );
 }

@@ -1,9 +1,10 @@
 import { useTranslation } from 'react-i18next';
-import { Modal, ScrollView, View } from 'react-native';
+import { ScrollView, View } from 'react-native';
 import { AppText } from '../AppText';
 import { Button } from '../Button';
 import { IconTile } from '../IconTile';
 import { settleConfirmation, type Confirmation } from './confirmation';
+import { ModalLayer } from './ModalLayer';
 
 export function ConfirmDialog({
   title,
@@ -22,13 +23,7 @@ export function ConfirmDialog({
   };
 
   return (
-    <Modal
-      transparent
-      statusBarTranslucent
-      navigationBarTranslucent
-      aria-label={title}
-      onRequestClose={cancellation.onPress}
-    >
+    <ModalLayer onRequestClose={cancellation.onPress}>
       <View className="flex-1 items-center justify-center bg-black/50">
         <View
           testID="confirm-dialog"
@@ -59,6 +54,6 @@ export function ConfirmDialog({
           </View>
         </View>
       </View>
-    </Modal>
+    </ModalLayer>
   );
 }

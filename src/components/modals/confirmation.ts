@@ -1,3 +1,4 @@
+import { AccessibilityInfo, Keyboard } from 'react-native';
 import { createStore } from '@/utils/store';
 import type { IconName } from '../Icon';
 
@@ -25,5 +26,8 @@ export function settleConfirmation(isConfirmed: boolean): void {
 /** Shows a dialog and resolves to whether the user confirmed. */
 export function confirmAction(confirmation: Confirmation): Promise<boolean> {
   settleConfirmation(false);
+  // The keyboard would cover the dialog's buttons.
+  Keyboard.dismiss();
+  AccessibilityInfo.announceForAccessibility(confirmation.title);
   return new Promise((resolve) => pendingConfirmation.setState({ ...confirmation, resolve }));
 }

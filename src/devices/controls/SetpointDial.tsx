@@ -2,6 +2,8 @@ import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
 import { AppText, IconButton } from '@/components';
+import { AnnouncedText } from '@/components/AnnouncedText';
+import { useScrollLock } from '@/components/layout/scrollLock';
 import { useFormatters } from '@/utils/useFormatters';
 import { clampToRange, type Range } from '../ranges';
 import { DialArc } from './DialArc';
@@ -29,6 +31,14 @@ export function SetpointDial({ value, range, badge, caption, onChange, isDisable
   const setpoint = draggedValue ?? value ?? DEFAULT_SETPOINT_C;
   const fraction = (clampToRange(setpoint, range) - range.min) / (range.max - range.min);
 
+  useScrollLock(draggedValue !== null);
+
+  function startDrag() {
+    setDraggedValue(value);
+    // Returning true keeps Android's scroll view from taking over the gesture.
+    return true;
+  }
+
   function finishDrag() {
     if (draggedValue !== null && draggedValue !== value) onChange(draggedValue);
     setDraggedValue(null);
@@ -41,8 +51,7 @@ export function SetpointDial({ value, range, badge, caption, onChange, isDisable
         onStartShouldSetResponder={(event) =>
           isKnown && !isDisabled && isNearArcPoint(getTouchPoint(event), fraction)
         }
-        // Returning true keeps Android's scroll view from taking over the gesture.
-        onResponderGrant={() => true}
+        onResponderGrant={startDrag}
         onResponderTerminationRequest={() => false}
         onResponderMove={(event) =>
           setDraggedValue(getSetpointAtPoint(getTouchPoint(event), range))
@@ -54,9 +63,9 @@ export function SetpointDial({ value, range, badge, caption, onChange, isDisable
         <DialArc fraction={isKnown ? fraction : null} hasThumb={!isDisabled} />
         <View className="absolute inset-0 items-center justify-center px-9">
           <View className="h-7 justify-center">{badge}</View>
-          <AppText variant="hero" aria-live="polite" selectable={false}>
+          <AnnouncedText variant="hero" selectable={false}>
             {isKnown ? formatTemperature(setpoint) : '–'}
-          </AppText>
+          </AnnouncedText>
           <AppText variant="secondary" maxFontSizeMultiplier={1.3} className="min-h-7 text-center">
             {caption}
           </AppText>

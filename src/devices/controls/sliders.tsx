@@ -4,6 +4,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { RANGES } from '@/api/constants';
 import { AppText, IconButton, Spinner } from '@/components';
+import { AnnouncedText } from '@/components/AnnouncedText';
 import { useColors } from '@/theme/useColors';
 import { capitalizeText } from '@/utils/text';
 import { useFormatters } from '@/utils/useFormatters';
@@ -41,9 +42,9 @@ function LabeledSlider(props: Props) {
           {capitalizeText(label)}
         </AppText>
         {props.pendingValue !== undefined && <Spinner />}
-        <AppText variant="title" aria-live="polite">
+        <AnnouncedText variant="title">
           {displayedValue === null ? t('common.unknown') : formatValue(displayedValue)}
-        </AppText>
+        </AnnouncedText>
       </View>
       <View className="flex-row items-center gap-2">
         <IconButton

@@ -11,7 +11,7 @@ import { buildBuildingAlarm } from '@test/safetyFixtures';
 import { flushUpdates, pressButton } from '@test/interactions';
 import { renderApp } from '@test/renderApp';
 import type { EnvironmentOptions } from '@test/testEnvironment';
-import type { Alarm, HomeSnapshot } from '@/api/schema';
+import type { Alarm, Home, HomeSnapshot } from '@/api/schema';
 
 const CACHE_WRITE_DELAY_MS = 2000;
 
@@ -37,6 +37,25 @@ it('opens an unacknowledged alarm at launch', async () => {
   await launchApp({ openAlarms: [leak] });
 
   expect(queryAlarmScreen()).toHaveTextContent(/Water leak/);
+});
+
+it('keeps an alarm open when a save finishes on the screen below it', async () => {
+  let finishSave = () => {};
+  const savedHome = new Promise<Home>((resolve) => (finishSave = () => resolve(buildHome())));
+  const { raiseAlarm } = await launchApp(
+    {},
+    { api: { updateHome: () => savedHome, getAlarm: { ...smoke, deliveries: [] } } },
+  );
+  await pressButton('Settings');
+  await pressButton('Home and hub');
+  await pressButton(/Eastern Norway/);
+  await pressButton('Save');
+  await raiseAlarm(smoke);
+
+  finishSave();
+  await flushUpdates();
+
+  expect(queryAlarmScreen()).toHaveTextContent(/Smoke/);
 });
 
 it('opens a building alarm at launch', async () => {

@@ -4,12 +4,10 @@ import { useCallback, useContext, useEffect, useRef, useSyncExternalStore } from
 import { useConnection } from '@/api/connection';
 import { useSignedInUser } from '@/api/resources/account';
 import { useHomes } from '@/api/resources/homes';
-import { useSnapshotOptionsFactory } from '@/api/snapshot';
+import { createSnapshotRetry, useSnapshotOptionsFactory } from '@/api/snapshot';
 import { useHomeNavigation } from '@/navigation/useHomeNavigation';
 import { useServices } from '@/services/useServices';
 import { listUrgentTriggers, selectNextTrigger, type UrgentTrigger } from './presentationQueue';
-
-const RETRY_INTERVAL_MS = 5000;
 
 /** Of all the user's homes. A cached snapshot is ignored, because its alarms may be long over. */
 function useUrgentTriggers(): UrgentTrigger[] {
@@ -21,7 +19,7 @@ function useUrgentTriggers(): UrgentTrigger[] {
   return useQueries({
     queries: homes.map(({ id }): ReturnType<typeof createSnapshotOptions> => ({
       ...createSnapshotOptions(id),
-      refetchInterval: ({ state }) => isOnline && state.fetchFailureCount > 0 && RETRY_INTERVAL_MS,
+      refetchInterval: createSnapshotRetry(isOnline),
     })),
     combine: (results) =>
       results.flatMap(({ data }) =>

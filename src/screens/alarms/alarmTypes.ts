@@ -39,6 +39,11 @@ export function isAudibleAlarm({ type }: Alarm): boolean {
   return type === 'smoke' || type === 'leak';
 }
 
+/** A valve that was still closing when its reports stopped must be assumed to be open. */
+export function getShutoffStatus(status: ShutoffStatus, canReceiveOutcome: boolean) {
+  return status === 'closing' && !canReceiveOutcome ? 'unconfirmed' : status;
+}
+
 export function needsManualShutoff(status: ShutoffStatus | 'unconfirmed'): boolean {
   return status === 'failed' || status === 'noValve' || status === 'unconfirmed';
 }

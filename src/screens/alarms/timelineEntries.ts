@@ -2,7 +2,7 @@ import { DURATIONS_MS } from '@/api/constants';
 import type { Alarm, Delivery } from '@/api/schema';
 import { i18n } from '@/i18n';
 import type { Formatters } from '@/utils/useFormatters';
-import { needsManualShutoff } from './alarmTypes';
+import { getShutoffStatus, needsManualShutoff } from './alarmTypes';
 import { listDeliveryEntries } from './deliveryEntries';
 import type { TimelineEntry } from './Timeline';
 
@@ -21,8 +21,7 @@ const SHUTOFF_STATUSES = {
 function describeShutoff({ shutoff, resolvedAt }: Alarm, isHubListening: boolean): Step {
   if (!shutoff) return null;
   const { at } = shutoff;
-  const isOutcomeLost = shutoff.status === 'closing' && (!isHubListening || resolvedAt !== null);
-  const status = isOutcomeLost ? 'unconfirmed' : shutoff.status;
+  const status = getShutoffStatus(shutoff.status, isHubListening && resolvedAt === null);
   const text = i18n.t(`alarms.shutoff.${status}`);
   return !resolvedAt && needsManualShutoff(status)
     ? { status: 'critical', text, detail: i18n.t('alarms.shutoff.closeByHand'), at }

@@ -1,6 +1,5 @@
 import { useController, type Control } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform } from 'react-native';
 import { RANGES } from '@/api/constants';
 import {
   FieldFrame,
@@ -10,14 +9,13 @@ import {
   TimeField,
   WeekdayPicker,
 } from '@/components';
+import { SIGNED_DECIMAL_KEYBOARD } from '@/components/forms/TextField';
 import { capitalizeText } from '@/utils/text';
 import type { AutomationValues } from './automationForm';
 import { listRoomOptions, useHomeInventory } from './homeInventory';
 import { listTriggerSources, type TriggerKind } from './triggerKinds';
 
 const SUNSET_OFFSET_STEP_MINUTES = 15;
-// A price can be negative, and the decimal pad of iOS has no minus sign.
-const SIGNED_DECIMAL_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 interface Props {
   control: Control<AutomationValues>;

@@ -3,6 +3,7 @@ import { View } from 'react-native';
 import type { Device } from '@/api/schema';
 import { useCanControl, useDevice } from '@/api/snapshot';
 import { AppText, IconTile, Screen } from '@/components';
+import { AnnouncedText } from '@/components/AnnouncedText';
 import { getDeviceTypeLabel, getPresentation, summarizeDevice } from '@/devices/deviceTypes';
 import { RemovedDeviceScreen } from '@/devices/RemovedDeviceScreen';
 import { isLoadType } from '@/devices/typeGuards';
@@ -27,14 +28,13 @@ function DeviceHeadline({ device }: { device: Device }) {
       ) : (
         <IconTile icon={icon} size="huge" tone={tone} isFilled={isActive} />
       )}
-      <AppText
+      <AnnouncedText
         variant="banner"
         color={tone === 'danger' ? 'danger' : 'text'}
-        aria-live="polite"
         className="mt-3 text-center"
       >
         {text}
-      </AppText>
+      </AnnouncedText>
       {!isCurrent && <AppText variant="secondary">{t('devices.detail.lastReported')}</AppText>}
     </View>
   );

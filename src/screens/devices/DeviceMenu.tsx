@@ -9,6 +9,7 @@ import { MenuRow, OptionSheet, showErrorToast } from '@/components';
 import { NameSheet } from '@/devices/NameSheet';
 import { useRemoveDevice } from '@/devices/useRemoveDevice';
 import { useAppNavigation } from '@/navigation/stack';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { NewRoomButton } from '../rooms/NewRoomButton';
 import { useRoomOptions } from '../rooms/useRoomOptions';
 
@@ -81,12 +82,12 @@ function MoveRoomRow({ device }: Props) {
 
 function RemoveRow({ device }: Props) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
   const { removeDevice, isRemoving } = useRemoveDevice();
 
   async function removeAndLeave() {
-    if (await removeDevice(device)) navigation.goBack();
+    if (await removeDevice(device)) closeScreen();
   }
 
   return (

@@ -3,13 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useEnergyPlan } from '@/api/resources/energy';
 import type { Device } from '@/api/schema';
-import { useDevice } from '@/api/snapshot';
+import { useDevice, useHomeSnapshot } from '@/api/snapshot';
 import { AppText, Badge, Card, IconTile } from '@/components';
 import { summarizeDevice } from '@/devices/deviceTypes';
 import { isLoadType } from '@/devices/typeGuards';
 import { useAppNavigation } from '@/navigation/stack';
 import { useCurrentTime } from '@/utils/serverClock';
 import { useFormatters } from '@/utils/useFormatters';
+import { isHubListening } from '../safety/safetyStatus';
 import { listDeviceProblems } from './deviceProblems';
 
 function ProblemBadge({ device }: { device: Device }) {
@@ -52,8 +53,11 @@ export const DeviceTile = memo(function DeviceTile({ deviceId }: { deviceId: str
   const navigation = useAppNavigation();
   const formatters = useFormatters();
   const device = useDevice(deviceId);
+  const isListening = useHomeSnapshot(isHubListening);
   if (!device) return null;
-  const { icon, text, tone, isActive } = summarizeDevice(device, formatters);
+  // A device keeps its `online` flag while the hub or its device network is down.
+  const observedDevice = { ...device, online: device.online && isListening };
+  const { icon, text, tone, isActive } = summarizeDevice(observedDevice, formatters);
 
   return (
     <Card className="grow" onPress={() => navigation.navigate('DeviceDetail', { deviceId })}>
@@ -66,7 +70,7 @@ export const DeviceTile = memo(function DeviceTile({ deviceId }: { deviceId: str
           {device.name}
         </AppText>
         <AppText variant="secondary" color={tone === 'danger' ? 'danger' : 'textMuted'}>
-          <StatusText device={device} summaryText={text} />
+          <StatusText device={observedDevice} summaryText={text} />
         </AppText>
       </View>
     </Card>

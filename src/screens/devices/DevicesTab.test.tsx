@@ -34,6 +34,13 @@ describe('DevicesTab', () => {
     expect(headings).toEqual(['Kitchen', 'No room']);
   });
 
+  it('does not show a sensor as dry while the hub is offline', async () => {
+    await renderTab({ hub: buildHub({ online: false }), devices: [buildDevice('leakSensor')] });
+
+    expect(screen.getByText(/^Last seen/)).toBeOnTheScreen();
+    expect(screen.queryByText('Dry')).not.toBeOnTheScreen();
+  });
+
   it('shows when an offline sensor was last seen instead of its state', async () => {
     const sensor = buildDevice('leakSensor', { online: false, lastSeen: '2027-01-12T13:05:00Z' });
 

@@ -14,12 +14,13 @@ import {
   useDiscardGuard,
   useFormSubmit,
 } from '@/components';
-import type { ScreenProps } from '@/navigation/stack';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { SERIAL_ERROR_MAPPING, SerialField } from './SerialField';
 
 /** Also attaches a hub to a home that has none. */
-export function ReplaceHubScreen({ navigation }: ScreenProps<'ReplaceHub'>) {
+export function ReplaceHubScreen() {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
   const isAdmin = useIsAdmin();
   const [hasPreviousHub] = useState(useHub() !== null);
@@ -44,7 +45,7 @@ export function ReplaceHubScreen({ navigation }: ScreenProps<'ReplaceHub'>) {
       await replaceHub.mutateAsync(values);
       showToast(t('homes.replaceHub.done'));
       allowLeaving();
-      navigation.goBack();
+      closeScreen();
     },
     SERIAL_ERROR_MAPPING,
   );

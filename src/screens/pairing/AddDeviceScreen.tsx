@@ -21,6 +21,7 @@ import { getDeviceIcon, getDeviceTypeLabel } from '@/devices/deviceTypes';
 import { HubNotice } from '@/devices/HubNotice';
 import { NoSirenNotice } from '@/devices/NoSirenNotice';
 import type { ScreenProps } from '@/navigation/stack';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { NewRoomButton } from '../rooms/NewRoomButton';
 import { useRoomOptions } from '../rooms/useRoomOptions';
 import { getProductName } from './candidateText';
@@ -51,6 +52,7 @@ function createTypeOption(type: DeviceType) {
 export function AddDeviceScreen({ route, navigation }: ScreenProps<'AddDevice'>) {
   const { offer } = route.params;
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const canControl = useCanControl();
   const createDevice = useCreateDevice();
   const form = useForm<DeviceValues>({
@@ -74,7 +76,7 @@ export function AddDeviceScreen({ route, navigation }: ScreenProps<'AddDevice'>)
     // `replace` would close an alarm that has opened meanwhile.
     const startsCheck = device.type === 'valve' && navigation.isFocused();
     if (startsCheck) navigation.replace('ValveCheck', { deviceId: device.id });
-    else navigation.goBack();
+    else closeScreen();
   });
 
   return (

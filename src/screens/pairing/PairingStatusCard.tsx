@@ -3,6 +3,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DeviceType, PairingSession } from '@/api/schema';
 import { AppText, Button, Card, IconTile, Spinner } from '@/components';
+import { AnnouncedText } from '@/components/AnnouncedText';
 import { describeError } from '@/i18n/describeError';
 import { CountdownRing } from './CountdownRing';
 
@@ -58,9 +59,9 @@ export function PairingStatusCard({ onRetry, onCancel, ...status }: Props) {
     <Card>
       <View className="items-center gap-2 pt-2">
         <View className="h-28 justify-center">{graphic}</View>
-        <AppText variant="title" aria-live="polite" className="text-center">
+        <AnnouncedText variant="title" className="text-center">
           {title}
-        </AppText>
+        </AnnouncedText>
         <AppText variant="secondary" className="text-center">
           {message}
         </AppText>

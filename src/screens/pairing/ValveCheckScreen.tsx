@@ -7,6 +7,7 @@ import { HubNotice } from '@/devices/HubNotice';
 import { RemovedDeviceScreen } from '@/devices/RemovedDeviceScreen';
 import { useAppNavigation, type ScreenProps } from '@/navigation/stack';
 import type { Tone } from '@/theme/colors';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 import { AdminGate } from './AdminGate';
 import { useValveCheck, type ValveCheckStep } from './useValveCheck';
 
@@ -59,6 +60,8 @@ function ValveCheck({ valve }: { valve: DeviceOfType<'valve'> }) {
   const { stage, ...appearance } = STEP_APPEARANCES[step];
   const isBlocked = step !== 'finished' && !canControl;
   const textKey = isMoving ? 'moving' : step;
+  const title = t(`pairing.valveCheck.${textKey}.title`);
+  useAnnouncement(title);
   useUnfinishedCheckGuard(isMoving || ['closed', 'reversed', 'verified'].includes(step));
 
   return (
@@ -66,10 +69,10 @@ function ValveCheck({ valve }: { valve: DeviceOfType<'valve'> }) {
       <HubNotice />
       {hasLeak && <Notice tone="danger" message={t('pairing.valveCheck.leakWarning')} />}
       <StageIndicator stage={stage} />
-      <View aria-live="polite" className="grow justify-center">
+      <View className="grow justify-center">
         <EmptyState
           {...appearance}
-          title={t(`pairing.valveCheck.${textKey}.title`)}
+          title={title}
           message={t(`pairing.valveCheck.${textKey}.message`)}
         />
       </View>

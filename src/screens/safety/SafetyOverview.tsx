@@ -8,11 +8,12 @@ import { AlarmRow } from '../alarms/AlarmRow';
 import { sortAlarms } from '../alarms/alarmTypes';
 import { useSilence } from '../alarms/useSilence';
 import { describeSafetyStatus } from './bannerContent';
-import { getSafetyStatus, type SafetyStatus } from './safetyStatus';
+import { getSafetyStatus, isHubListening, type SafetyStatus } from './safetyStatus';
 
 function SafetyBanner({ status, gapCount }: { status: SafetyStatus; gapCount: number }) {
   const navigation = useAppNavigation();
-  const content = describeSafetyStatus(status, gapCount, useFormatters());
+  const context = { gapCount, isHubListening: useHomeSnapshot(isHubListening) };
+  const content = describeSafetyStatus(status, context, useFormatters());
   useAnnouncement(content.title);
 
   function openDetails() {

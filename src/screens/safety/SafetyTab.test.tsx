@@ -32,6 +32,14 @@ function renderTab(overrides: Partial<HomeSnapshot> = {}, options: EnvironmentOp
 }
 
 describe('status', () => {
+  it('asks for a manual shut-off when the hub went offline before the valve closed', async () => {
+    const leak = buildAlarm({ shutoff: { status: 'closing', at: NOW } });
+
+    await renderTab({ hub: buildHub({ online: false }), openAlarms: [leak] });
+
+    expect(screen.getByText(/Shut-off not confirmed\. Close the main/)).toBeOnTheScreen();
+  });
+
   it('opens the protection check from the banner of a safe home', async () => {
     const { getCurrentRoute } = await renderTab();
 

@@ -8,6 +8,7 @@ import type { Formatters } from '@/utils/useFormatters';
 import {
   ALARM_PRESENTATIONS,
   getAlarmTitle,
+  getShutoffStatus,
   isUrgentAlarm,
   needsManualShutoff,
 } from '../alarms/alarmTypes';
@@ -16,9 +17,20 @@ import type { SafetyStatus } from './safetyStatus';
 type BannerContent = ComponentProps<typeof StatusBanner>;
 type StatusOfKind<Kind> = Extract<SafetyStatus, { kind: Kind }>;
 
-function describeShutoff({ shutoff }: Alarm, { getDayOffset, formatTime }: Formatters) {
+interface BannerContext {
+  /** The number of failed protection checks. */
+  gapCount: number;
+  isHubListening: boolean;
+}
+
+function describeShutoff(
+  { shutoff }: Alarm,
+  isHubListening: boolean,
+  { getDayOffset, formatTime }: Formatters,
+) {
   if (!shutoff) return null;
-  const { status, at } = shutoff;
+  const { at } = shutoff;
+  const status = getShutoffStatus(shutoff.status, isHubListening);
   if (status === 'closed' && getDayOffset(at) === 0) {
     return i18n.t('safety.banner.shutOffAt', { time: formatTime(at) });
   }
@@ -26,14 +38,18 @@ function describeShutoff({ shutoff }: Alarm, { getDayOffset, formatTime }: Forma
   return needsManualShutoff(status) ? `${text}. ${i18n.t('alarms.shutoff.closeByHand')}` : text;
 }
 
-function describeAlarm(alarm: Alarm, formatters: Formatters): BannerContent {
+function describeAlarm(
+  alarm: Alarm,
+  isHubListening: boolean,
+  formatters: Formatters,
+): BannerContent {
   return {
     tone: isUrgentAlarm(alarm) ? 'danger' : 'warning',
     icon: ALARM_PRESENTATIONS[alarm.type].icon,
     title: getAlarmTitle(alarm),
     lines: [
       joinDetails(alarm.deviceName, alarm.roomName, formatters.formatTimestamp(alarm.triggeredAt)),
-      describeShutoff(alarm, formatters),
+      describeShutoff(alarm, isHubListening, formatters),
       i18n.t('safety.banner.openAlarm'),
     ],
   };
@@ -85,15 +101,14 @@ function createWarning(title: string, ...lines: BannerContent['lines']): BannerC
   return { tone: 'warning', icon: 'shield-half', title, lines };
 }
 
-/** `gapCount` is the number of failed protection checks. */
 export function describeSafetyStatus(
   status: SafetyStatus,
-  gapCount: number,
+  { gapCount, isHubListening }: BannerContext,
   formatters: Formatters,
 ): BannerContent {
   switch (status.kind) {
     case 'alarm':
-      return describeAlarm(status.alarm, formatters);
+      return describeAlarm(status.alarm, isHubListening, formatters);
     case 'buildingAlarm':
       return describeBuildingAlarm(status, formatters);
     case 'cached':

@@ -36,7 +36,7 @@ function describeCondition(
   return { detail: i18n.t('safety.valve.tested', { day: formatters.formatDay(lastTest.at) }) };
 }
 
-/** The position of a valve that cannot be heard is unknown, whatever it last reported. */
+/** The position of an unreachable valve is unknown, whatever it last reported. */
 export function describeValve(valve: Valve, context: ValveContext) {
   const { position } = valve.state;
   if (position && valve.online && context.isHubListening) {

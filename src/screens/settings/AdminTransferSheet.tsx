@@ -1,17 +1,9 @@
 import { useTranslation } from 'react-i18next';
 import { useMembers, useTransferAdminRole } from '@/api/resources/members';
 import type { Member } from '@/api/schema';
-import {
-  AppText,
-  BottomSheet,
-  CardList,
-  CardRow,
-  confirmAction,
-  EmptyState,
-  QueryView,
-  showErrorToast,
-  showToast,
-} from '@/components';
+import { AppText, BottomSheet, CardList, CardRow, EmptyState, QueryView } from '@/components';
+import { runDestructiveAction } from '@/components/modals/destructiveAction';
+import { getPersonName } from '@/components/people/PersonRow';
 import { useAppNavigation } from '@/navigation/stack';
 
 interface Props {
@@ -24,20 +16,11 @@ function CandidateList({ members, onClose }: Props & { members: Member[] }) {
   const transfer = useTransferAdminRole();
   const candidates = members.filter(({ role, status }) => role === 'member' && status === 'active');
 
-  async function transferRole(member: Member) {
-    const name = member.displayName || member.email;
-    const isConfirmed = await confirmAction({
-      icon: 'key',
-      title: t('settings.adminTransfer.title', { name }),
-      message: t('settings.adminTransfer.message'),
-      confirmLabel: t('settings.adminTransfer.confirm'),
-      isDestructive: true,
-    });
-    if (!isConfirmed) return;
-    await transfer.mutateAsync({ memberId: member.id }).then(() => {
-      showToast(t('settings.adminTransfer.done', { name }));
-      onClose();
-    }, showErrorToast);
+  function transferRole(member: Member) {
+    const texts = t('settings.adminTransfer', { returnObjects: true, name: getPersonName(member) });
+    return runDestructiveAction({ ...texts, label: texts.confirm }, () =>
+      transfer.mutateAsync({ memberId: member.id }).then(onClose),
+    );
   }
 
   function openHousehold() {
@@ -63,7 +46,7 @@ function CandidateList({ members, onClose }: Props & { members: Member[] }) {
           <CardRow
             key={member.id}
             icon="person"
-            title={member.displayName || member.email}
+            title={getPersonName(member)}
             subtitle={member.email}
             isDisabled={transfer.isPending}
             onPress={() => transferRole(member)}

@@ -1,6 +1,6 @@
 import { FormProvider, useForm } from 'react-hook-form';
 import { useTranslation } from 'react-i18next';
-import { Platform, View } from 'react-native';
+import { View } from 'react-native';
 import { useIsOnline } from '@/api/connection';
 import { useUpdateHome } from '@/api/resources/homes';
 import type { Home } from '@/api/schema';
@@ -16,7 +16,8 @@ import {
   useDiscardGuard,
   useFormSubmit,
 } from '@/components';
-import type { ScreenProps } from '@/navigation/stack';
+import { SIGNED_DECIMAL_KEYBOARD } from '@/components/forms/TextField';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { PHONE_TIMEZONE } from '@/utils/useFormatters';
 import { HomeFields } from '../homes/HomeFields';
 
@@ -28,9 +29,6 @@ const NEARBY_TIMEZONES = [
   'Europe/London',
   'Atlantic/Reykjavik',
 ];
-
-// The decimal pad has no minus sign.
-const SIGNED_DECIMAL_KEYBOARD = Platform.OS === 'ios' ? 'numbers-and-punctuation' : 'numeric';
 
 function listTimezoneOptions(homeTimezone: string) {
   return [...new Set([homeTimezone, ...NEARBY_TIMEZONES, PHONE_TIMEZONE])].map((value) => ({
@@ -52,8 +50,9 @@ function createFormValues({ name, address, priceArea, timezone, coordinates }: H
   };
 }
 
-export function HomeDetailsScreen({ navigation }: ScreenProps<'HomeDetails'>) {
+export function HomeDetailsScreen() {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
   const home = useHome();
   const updateHome = useUpdateHome();
@@ -64,7 +63,7 @@ export function HomeDetailsScreen({ navigation }: ScreenProps<'HomeDetails'>) {
     await updateHome.mutateAsync({ ...details, coordinates: hasCoordinates ? coordinates : null });
     showToast(t('common.saved'));
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   });
 
   return (

@@ -2,20 +2,21 @@ import { useTranslation } from 'react-i18next';
 import { useIsOnline } from '@/api/connection';
 import { useSignedInUser } from '@/api/resources/account';
 import { CardList, CardRow, Screen, showToast, useDiscardGuard } from '@/components';
-import type { ScreenProps } from '@/navigation/stack';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { ProfileFields, useProfileForm } from './ProfileFields';
 
-export function ProfileScreen({ navigation }: ScreenProps<'Profile'>) {
+export function ProfileScreen() {
   const { t } = useTranslation();
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
   const user = useSignedInUser();
-  const { form, submitForm, isSubmitting } = useProfileForm(user, closeScreen);
+  const { form, submitForm, isSubmitting } = useProfileForm(user, finishSave);
   const { allowLeaving } = useDiscardGuard(form.formState.isDirty);
 
-  function closeScreen() {
+  function finishSave() {
     showToast(t('common.saved'));
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   }
 
   return (

@@ -1,4 +1,5 @@
 import * as Notifications from 'expo-notifications';
+import { Platform } from 'react-native';
 import { createNotificationService } from './notifications';
 
 const target = { kind: 'alarm', homeId: 'home-1', alarmId: 'alarm-1' } as const;
@@ -6,6 +7,9 @@ const target = { kind: 'alarm', homeId: 'home-1', alarmId: 'alarm-1' } as const;
 let mockLastResponse: object | null = null;
 
 jest.mock('expo-notifications', () => ({
+  AndroidImportance: { NONE: 2 },
+  getPermissionsAsync: async () => ({ status: 'granted' }),
+  getNotificationChannelAsync: async () => ({ importance: 2 }),
   setNotificationHandler: jest.fn(),
   scheduleNotificationAsync: jest.fn(),
   addNotificationResponseReceivedListener: () => ({ remove: jest.fn() }),
@@ -25,6 +29,15 @@ describe('notification service', () => {
     expect(jest.mocked(Notifications.scheduleNotificationAsync).mock.lastCall).toMatchObject([
       { content: { data: { target } }, trigger: { channelId } },
     ]);
+  });
+
+  it.each([
+    ['android', 'denied'],
+    ['ios', 'granted'],
+  ] as const)('on %s reports %s when only the alarm channel is blocked', async (os, expected) => {
+    jest.replaceProperty(Platform, 'OS', os);
+
+    expect(await createNotificationService().getPermission()).toBe(expected);
   });
 
   it('reports the tap that launched the app to the first subscriber only', () => {

@@ -21,14 +21,23 @@ async function createAndroidChannels(): Promise<void> {
   });
 }
 
+/** Android lets the user block one channel while the app keeps its permission. */
+async function isAlarmChannelBlocked(): Promise<boolean> {
+  if (Platform.OS !== 'android') return false;
+  const channel = await Notifications.getNotificationChannelAsync(ALARM_CHANNEL_ID);
+  return channel?.importance === Notifications.AndroidImportance.NONE;
+}
+
 async function getPermission(): Promise<NotificationPermission> {
+  if (await isAlarmChannelBlocked()) return 'denied';
   return (await Notifications.getPermissionsAsync()).status;
 }
 
 async function requestPermission(): Promise<NotificationPermission> {
   // Android 13 shows its permission prompt only after a channel exists.
   if (Platform.OS === 'android') await createAndroidChannels();
-  return (await Notifications.requestPermissionsAsync()).status;
+  await Notifications.requestPermissionsAsync();
+  return getPermission();
 }
 
 async function displayMessage({ id, title, body, isCritical, target }: PushMessage): Promise<void> {

@@ -1,7 +1,7 @@
 import { useCallback, useState } from 'react';
 import { useTranslation } from 'react-i18next';
 import { Button } from '@/components';
-import { useAppNavigation } from '@/navigation/stack';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { useManagedAssociation } from '../AssociationProvider';
 import { UnitGridScreen } from './UnitGridScreen';
 import { useUnitFilter } from './useUnitFilter';
@@ -16,7 +16,7 @@ function toggleSelection(selectedIds: ReadonlySet<string>, unitIds: string[]): S
 
 export function WaterCheckScreen() {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const { units } = useManagedAssociation();
   const filter = useUnitFilter();
   const [selectedIds, setSelectedIds] = useState(new Set<string>());
@@ -27,7 +27,7 @@ export function WaterCheckScreen() {
 
   // A selected unit can leave the association before the request is sent.
   const recipientIds = units.map(({ id }) => id).filter((id) => selectedIds.has(id));
-  const sendAction = useWaterCheckAction(recipientIds, navigation.goBack);
+  const sendAction = useWaterCheckAction(recipientIds, closeScreen);
   const matchingIds = filter.matchingUnits.map(({ id }) => id);
   const areAllSelected = matchingIds.length > 0 && matchingIds.every((id) => selectedIds.has(id));
 

@@ -2,6 +2,7 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { AppText, IconButton, TextButton } from '@/components';
+import { AnnouncedText } from '@/components/AnnouncedText';
 import { useCurrentTime } from '@/utils/serverClock';
 import { useFormatters } from '@/utils/useFormatters';
 
@@ -28,9 +29,9 @@ export function PeriodHeader({ period, hasPrevious, onChange }: PeriodHeaderProp
         isDisabled={!hasPrevious}
         onPress={() => onChange({ unit, offset: offset - 1 })}
       />
-      <AppText variant="label" role="heading" aria-live="polite" className="flex-1 text-center">
+      <AnnouncedText variant="label" role="heading" className="flex-1 text-center">
         {title}
-      </AppText>
+      </AnnouncedText>
       <IconButton
         icon="chevron-forward"
         label={t(`energy.consumption.${unit}.next`)}

@@ -1,4 +1,8 @@
-import { addDays, addMonths, addWeeks, startOfISOWeek, startOfMonth } from 'date-fns';
+import { addDays } from 'date-fns/addDays';
+import { addMonths } from 'date-fns/addMonths';
+import { addWeeks } from 'date-fns/addWeeks';
+import { startOfISOWeek } from 'date-fns/startOfISOWeek';
+import { startOfMonth } from 'date-fns/startOfMonth';
 
 import type { ConsumptionBucket } from '@/api/schema';
 import type { AxisTick } from '@/components/charts';

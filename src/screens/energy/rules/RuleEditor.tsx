@@ -26,7 +26,7 @@ import {
   useFormSubmit,
 } from '@/components';
 import { getDeviceIcon } from '@/devices/deviceTypes';
-import { useAppNavigation } from '@/navigation/stack';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { useFormatters } from '@/utils/useFormatters';
 
 import type { LoadDevice } from '../loads';
@@ -62,7 +62,7 @@ function DeleteRuleRow({ ruleId, onDeleted }: { ruleId: string; onDeleted: () =>
 export function RuleEditor({ rule, devices, initialDevice }: Props) {
   const { t } = useTranslation();
   const { formatNumber } = useFormatters();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
   const createRule = useCreateEnergyRule();
   const updateRule = useUpdateEnergyRule();
@@ -86,7 +86,7 @@ export function RuleEditor({ rule, devices, initialDevice }: Props) {
 
   function closeEditor() {
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   }
 
   function applyDefaultPower() {
