@@ -3,7 +3,7 @@ import { and, lt, lte, or, type SQL } from 'drizzle-orm';
 import type { MySqlColumn } from 'drizzle-orm/mysql-core';
 import { z } from 'zod';
 import { IdSchema, InstantSchema } from '../contract/primitives.js';
-import { createValidationError } from '../http/problemError.js';
+import { createFieldError, createValidationError } from '../http/problemError.js';
 
 const CursorSchema = z.tuple([InstantSchema, IdSchema]);
 
@@ -16,7 +16,7 @@ export function createCursorCondition(
   const { data } = CursorSchema.safeParse(cursor.split('_'));
   if (!data) {
     throw createValidationError([
-      { field: 'cursor', code: 'invalid', message: 'cursor must be the nextCursor of a page' },
+      createFieldError('cursor', 'invalid', 'must be the nextCursor of a page'),
     ]);
   }
   const instant = new Date(data[0]);

@@ -18,6 +18,14 @@ export function isProblem(error: unknown, code: ProblemCode): boolean {
   return error instanceof ProblemError && error.code === code;
 }
 
+export function createFieldError(
+  field: string,
+  code: FieldError['code'],
+  violation: string,
+): FieldError {
+  return { field, code, message: `${field} ${violation}` };
+}
+
 export function createValidationError(errors: FieldError[]): ProblemError {
   const detail = errors.map((error) => error.message).join('; ');
   return new ProblemError('validationFailed', detail, { errors });

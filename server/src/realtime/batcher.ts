@@ -1,7 +1,7 @@
 import { setTimeout as waitForDelay } from 'node:timers/promises';
 
 const MAX_BATCH_SIZE = 100;
-/** The pause after a batch, in which the next one accumulates. */
+/** The delay after a batch, in which the next one accumulates. */
 const BATCH_INTERVAL_MS = 20;
 
 /**

@@ -3,7 +3,7 @@ import type { Socket } from 'socket.io';
 import type { Context } from '../context.js';
 import type { HubToServerMessages } from '../contract/hubSocket.js';
 import {
-  announceDiscoveryChange,
+  emitDiscoveryChanged,
   applyHubEvents,
   authenticateHub,
   storePresence,
@@ -27,7 +27,7 @@ function createHubQueues(context: Context) {
 }
 type HubQueues = ReturnType<typeof createHubQueues>;
 
-function answerMessages<Name extends keyof HubToServerMessages>(
+function registerMessageHandler<Name extends keyof HubToServerMessages>(
   context: Context,
   socket: Socket,
   name: Name,
@@ -47,10 +47,10 @@ function dispatchMessages(
   socket: Socket,
   serial: string,
 ): void {
-  answerMessages(context, socket, 'hub:events', async (payload) => ({
+  registerMessageHandler(context, socket, 'hub:events', async (payload) => ({
     eventIds: await applyHubEvents(context, serial, payload),
   }));
-  answerMessages(context, socket, 'hub:state', async (payload) => {
+  registerMessageHandler(context, socket, 'hub:state', async (payload) => {
     try {
       await queues.addState({ serial, payload });
       return { isStored: true };
@@ -59,8 +59,8 @@ function dispatchMessages(
       return { isStored: false };
     }
   });
-  answerMessages(context, socket, 'hub:discoveryChanged', async () => {
-    await announceDiscoveryChange(context, serial);
+  registerMessageHandler(context, socket, 'hub:discoveryChanged', async () => {
+    await emitDiscoveryChanged(context, serial);
     return null;
   });
 }

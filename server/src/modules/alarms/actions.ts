@@ -58,10 +58,10 @@ async function silenceOwnSirens(context: Context, row: AlarmRow): Promise<boolea
 
 export async function silenceAlarm(context: Context, action: AlarmAction): Promise<Alarm> {
   const target = await getTargetAlarm(context, action);
-  const isHomeSilent = await silenceOwnSirens(context, target);
+  const areOwnSirensStopped = await silenceOwnSirens(context, target);
   return changeHome(context, action.homeId, async (transaction) => {
     const row = await getTargetAlarm(transaction, { ...action, triggerId: target.triggerId });
-    if (isHomeSilent) return storeSilence(transaction, row, transaction.clock.now());
+    if (areOwnSirensStopped) return storeSilence(transaction, row, transaction.clock.now());
     await updateForwardedAlarm(transaction, row, { isSilenced: true });
     return serializeAlarm(transaction, row);
   });
@@ -85,7 +85,7 @@ export function acknowledgeAlarm(context: Context, action: AlarmAction): Promise
 export function resolveAlarm(context: Context, action: AlarmAction): Promise<Alarm> {
   return changeHubConfig(context, action.homeId, async (transaction, home) => {
     const row = await getTargetAlarm(transaction, action);
-    // Whoever checks on a motion alarm keeps the sensor triggered.
+    // Motion is exempt, because the user who inspects the room triggers the sensor.
     if (!row.clearedAt && row.type !== 'motion') {
       throw new ProblemError(
         'causeNotCleared',

@@ -17,7 +17,7 @@ import { findAlarmRow, listOpenAlarmRows } from './queries.js';
 import { escalations, type AlarmRow, type EscalationRow } from './tables.js';
 import { updateAlarm } from './updates.js';
 
-/** For this long after the last contact was messaged, spreading smoke does not start over. */
+/** For this long after `completedAt`, another detector's trigger starts no new escalation. */
 const SAME_FIRE_WINDOW_MS = 10 * MINUTE_MS;
 
 interface EscalationStep {
@@ -50,8 +50,10 @@ async function isFireAlreadyEscalated(
   openAlarms: AlarmRow[],
 ): Promise<boolean> {
   const isRetrigger = openAlarms.some(({ id }) => id === alarm.id);
-  const hasUnansweredSmoke = openAlarms.some((other) => !other.clearedAt && !other.acknowledgedAt);
-  if (isRetrigger || !hasUnansweredSmoke) return false;
+  const hasUnacknowledgedSmoke = openAlarms.some(
+    (other) => !other.clearedAt && !other.acknowledgedAt,
+  );
+  if (isRetrigger || !hasUnacknowledgedSmoke) return false;
   const { completedAt } = (await findEscalation(transaction, alarm.homeId)) ?? {};
   return !!completedAt && completedAt > getTimeFromNow(transaction.clock, -SAME_FIRE_WINDOW_MS);
 }
@@ -143,7 +145,7 @@ async function runEscalationStep(
   });
 }
 
-/** Follows the last step, for smoke that cleared while nobody answered. */
+/** Runs after the last step, for smoke that cleared without an acknowledgement. */
 export const allClearJob = defineJob<{ homeId: string; alarmId: string }>({
   type: 'endEscalationIfClear',
   isTransactional: true,

@@ -15,7 +15,7 @@ interface ActionRequest extends HomeCaller {
   body: Pick<AlarmAction, 'triggerId' | 'note'>;
 }
 
-function readAction({ home, user, params, body }: ActionRequest): AlarmAction {
+function createAlarmAction({ home, user, params, body }: ActionRequest): AlarmAction {
   return { ...body, homeId: home.id, alarmId: params.alarmId, userId: user.id };
 }
 
@@ -28,9 +28,9 @@ export const alarmsModule: ServerModule = {
         deliveries: await listDeliveries(context, alarmId),
       };
     },
-    silenceAlarm: (context, request) => silenceAlarm(context, readAction(request)),
-    acknowledgeAlarm: (context, request) => acknowledgeAlarm(context, readAction(request)),
-    resolveAlarm: (context, request) => resolveAlarm(context, readAction(request)),
+    silenceAlarm: (context, request) => silenceAlarm(context, createAlarmAction(request)),
+    acknowledgeAlarm: (context, request) => acknowledgeAlarm(context, createAlarmAction(request)),
+    resolveAlarm: (context, request) => resolveAlarm(context, createAlarmAction(request)),
   }),
   jobs: [triggerNotificationJob, leakReminderJob, escalationJob, allClearJob],
   hubEvents: alarmEventHandlers,

@@ -1,4 +1,4 @@
-/** What each unit hears and sees of smoke in the other units. */
+/** Derives each unit's siren duration and app notice from smoke alarms in the other units. */
 import { formatInstant } from '../../clock.js';
 import type { Context } from '../../context.js';
 import type { Home } from '../homes/schemas.js';

@@ -1,7 +1,7 @@
 import type { Context } from '../../context.js';
 import { COMMANDS_FORBIDDEN_IN_AUTOMATIONS } from '../../contract/constants.js';
 import type { FieldError } from '../../contract/problems.js';
-import { createValidationError, ProblemError } from '../../http/problemError.js';
+import { createFieldError, createValidationError, ProblemError } from '../../http/problemError.js';
 import type { DeviceAction } from '../commands/schemas.js';
 import { validateCommand } from '../commands/service.js';
 import type { Device } from '../devices/schemas.js';
@@ -11,10 +11,6 @@ import { listRooms } from '../rooms/service.js';
 import { findLoop } from './loops.js';
 import { listEnabledAutomations } from './queries.js';
 import type { Automation, Trigger } from './schemas.js';
-
-function createFieldError(field: string, code: FieldError['code'], violation: string): FieldError {
-  return { field, code, message: `${field} ${violation}` };
-}
 
 function listTriggerErrors(trigger: Trigger, devices: Device[], rooms: Room[]): FieldError[] {
   if (trigger.kind === 'motion' || trigger.kind === 'co2Above') {

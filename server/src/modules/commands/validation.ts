@@ -1,6 +1,7 @@
 import { z } from 'zod';
 import { COMMANDS_BY_DEVICE_TYPE, RANGES } from '../../contract/constants.js';
 import type { FieldError } from '../../contract/problems.js';
+import { createFieldError } from '../../http/problemError.js';
 import type { Device } from '../devices/schemas.js';
 import type { DeviceCommand } from './schemas.js';
 
@@ -48,16 +49,14 @@ export function validateCommand(
   fieldPrefix = '',
 ): FieldError | undefined {
   if (!isCommandSupported(device, command)) {
-    const field = `${fieldPrefix}command`;
-    const message = `${field} must be supported by this ${device.type}, received ${command}`;
-    return { field, code: 'commandUnsupported', message };
+    const violation = `must be supported by this ${device.type}, received ${command}`;
+    return createFieldError(`${fieldPrefix}command`, 'commandUnsupported', violation);
   }
   const range = findValueRange(device, command);
   const amount = RangedValueSchema.safeParse(value).data;
   if (range && amount !== undefined && (amount < range.min || amount > range.max)) {
-    const field = `${fieldPrefix}value`;
-    const message = `${field} must be between ${range.min} and ${range.max}, received ${amount}`;
-    return { field, code: 'outOfRange', message, ...range };
+    const violation = `must be between ${range.min} and ${range.max}, received ${amount}`;
+    return { ...createFieldError(`${fieldPrefix}value`, 'outOfRange', violation), ...range };
   }
   return undefined;
 }

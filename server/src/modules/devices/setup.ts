@@ -3,7 +3,12 @@ import type { z } from 'zod';
 import type { Context } from '../../context.js';
 import { COMMANDS_BY_DEVICE_TYPE } from '../../contract/constants.js';
 import { createId } from '../../db/ids.js';
-import { assertBelowLimit, createValidationError, ProblemError } from '../../http/problemError.js';
+import {
+  assertBelowLimit,
+  createFieldError,
+  createValidationError,
+  ProblemError,
+} from '../../http/problemError.js';
 import { emitHomeChanged } from '../../realtime/appEvents.js';
 import { recordEvent } from '../history/service.js';
 import { changeHubConfig, confirmHubConfig, requestHub } from '../hubs/service.js';
@@ -20,9 +25,9 @@ type DeviceChanges = Partial<Pick<Device, 'name' | 'roomId' | 'polarity'>>;
  * light could be opened by an automation during a leak.
  */
 function findConflictingType(type: DeviceType, addedTypes: DeviceType[]): DeviceType | undefined {
-  const takesCommands = (deviceType: DeviceType) => COMMANDS_BY_DEVICE_TYPE[deviceType].length > 0;
+  const isControllable = (deviceType: DeviceType) => COMMANDS_BY_DEVICE_TYPE[deviceType].length > 0;
   return addedTypes.find(
-    (added) => added === type || (takesCommands(added) && takesCommands(type)),
+    (added) => added === type || (isControllable(added) && isControllable(type)),
   );
 }
 
@@ -74,8 +79,8 @@ async function assertRoomInHome(
   if (!roomId) return;
   const rooms = await listRooms(context, homeId);
   if (rooms.some((room) => room.id === roomId)) return;
-  const message = `roomId must be a room of this home, received ${roomId}`;
-  throw createValidationError([{ field: 'roomId', code: 'unknownRoom', message }]);
+  const violation = `must be a room of this home, received ${roomId}`;
+  throw createValidationError([createFieldError('roomId', 'unknownRoom', violation)]);
 }
 
 export async function createDevice(

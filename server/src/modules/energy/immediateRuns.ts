@@ -11,7 +11,7 @@ import { replanHome } from './replanning.js';
 import { energyRules } from './tables.js';
 import { RUN_TIME_TOLERANCE_MS } from './timeline.js';
 
-/** Planned loads move aside for "Run now", but loads that are under "Run now" themselves do not. */
+/** An immediate run displaces planned runs, but not other immediate runs. */
 function assertCapacityAvailable(
   rule: RuleRow,
   rules: RuleRow[],

@@ -25,7 +25,7 @@ function serializeRule(rule: RuleRow): EnergyRule {
   return { id, deviceId, hoursNeeded, deadline, enabled, loadKw, priority };
 }
 
-async function planInNewArea(transaction: Context, home: Home): Promise<void> {
+async function replanAndRefreshPrices(transaction: Context, home: Home): Promise<void> {
   await replanHome(transaction, home);
   await requestPriceRefresh(transaction, home.priceArea);
 }
@@ -80,10 +80,10 @@ export const energyModule: ServerModule = {
   async onHubConnected(context, home) {
     const schedule = await findSchedule(context, home.id);
     if (schedule) await sendToHomeHub(context, home.id, 'applyEnergySchedule', schedule);
-    else await changeHome(context, home.id, planInNewArea);
+    else await changeHome(context, home.id, replanAndRefreshPrices);
   },
   async onHomeUpdated(transaction, home, previousHome) {
-    if (home.priceArea !== previousHome.priceArea) await planInNewArea(transaction, home);
+    if (home.priceArea !== previousHome.priceArea) await replanAndRefreshPrices(transaction, home);
     else if (home.timezone !== previousHome.timezone) await replanHome(transaction, home);
   },
   async getRemovalImpact(context, target) {

@@ -1,6 +1,6 @@
 import { getTotalDurationMs } from '../../calendar.js';
 import { roundNumber, sumBy } from '../../numbers.js';
-import { priceRuns } from './planCosts.js';
+import { computeRunCost } from './planCosts.js';
 import { planLoads, type Load, type LoadPlan, type PlannerInput } from './planner.js';
 
 const MIN_SAVING_NOK = 0.1;
@@ -47,7 +47,7 @@ function evaluatePlans({ loads, priceByHour }: PlannerInput, plans: LoadPlan[]) 
   const lastDeadlineMs = Math.max(...loads.map((load) => load.deadlineMs));
   const totals = plans.map(({ load, runs, nextRuns, shortfallMs }) => {
     const countedRuns = load.deadlineMs < lastDeadlineMs ? [...runs, ...nextRuns] : runs;
-    const { cost, unpricedMs } = priceRuns(countedRuns, load.loadKw, priceByHour);
+    const { cost, unpricedMs } = computeRunCost(countedRuns, load.loadKw, priceByHour);
     const runMs = getTotalDurationMs(countedRuns);
     return { load, cost, shortfallMs, runMs, pricedMs: runMs - unpricedMs };
   });
@@ -60,7 +60,7 @@ function evaluatePlans({ loads, priceByHour }: PlannerInput, plans: LoadPlan[]) 
 type Evaluation = ReturnType<typeof evaluatePlans>;
 
 /** An order must not look cheaper because a load runs less, or runs in hours with no price. */
-function keepsRunTime(current: Evaluation, candidate: Evaluation): boolean {
+function preservesRunTime(current: Evaluation, candidate: Evaluation): boolean {
   return [...current.totalByLoad].every(([load, { shortfallMs, runMs, pricedMs }]) => {
     const total = candidate.totalByLoad.get(load);
     if (!total || total.shortfallMs > shortfallMs) return false;
@@ -68,7 +68,7 @@ function keepsRunTime(current: Evaluation, candidate: Evaluation): boolean {
   });
 }
 
-/** Returns the cheapest priority order found, or null if it saves next to nothing. */
+/** Returns the cheapest priority order found, or null if it saves less than `MIN_SAVING_NOK`. */
 export function suggestOrder(input: PlannerInput): OrderSuggestion | null {
   const plans = planLoads(input);
   if (plans.some((plan) => plan.status === 'pricesMissing')) return null;
@@ -77,7 +77,7 @@ export function suggestOrder(input: PlannerInput): OrderSuggestion | null {
   for (const loads of listCandidateOrders(input.loads)) {
     const candidate = evaluatePlans(input, planLoads({ ...input, loads }));
     const saving = roundNumber(current.cost - candidate.cost, 2);
-    if (saving > best.saving && keepsRunTime(current, candidate)) best = { loads, saving };
+    if (saving > best.saving && preservesRunTime(current, candidate)) best = { loads, saving };
   }
   return best.saving >= MIN_SAVING_NOK ? best : null;
 }

@@ -5,7 +5,7 @@ import type { PriceByHour } from '../prices/service.js';
 import { planLoads, type LoadPlan, type PlannerInput } from './planner.js';
 
 /** Returns the cost in NOK of the priced runs, and the duration of the others. */
-export function priceRuns(runs: Interval[], loadKw: number, priceByHour: PriceByHour) {
+export function computeRunCost(runs: Interval[], loadKw: number, priceByHour: PriceByHour) {
   let cost = 0;
   let unpricedMs = 0;
   for (const { startMs, endMs } of runs) {
@@ -18,7 +18,7 @@ export function priceRuns(runs: Interval[], loadKw: number, priceByHour: PriceBy
 
 /** Returns the cost in NOK until each load's deadline; null if any run has no price. */
 export function getPlanCost(plans: LoadPlan[], priceByHour: PriceByHour): number | null {
-  const totals = plans.map(({ runs, load }) => priceRuns(runs, load.loadKw, priceByHour));
+  const totals = plans.map(({ runs, load }) => computeRunCost(runs, load.loadKw, priceByHour));
   return totals.some((total) => total.unpricedMs > 0) ? null : sumBy(totals, (total) => total.cost);
 }
 

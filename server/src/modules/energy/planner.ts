@@ -113,7 +113,7 @@ function planLoad(state: PlannerState, load: Load, immediateRuns: Interval[]): L
   return { ...periodPlan, load, runNowUntilMs, runs, nextRuns };
 }
 
-/** Loads under "Run now" reserve their time first; then each load chooses in priority order. */
+/** Immediate runs are reserved first; then each load chooses in priority order. */
 export function planLoads(
   input: PlannerInput,
   strategy: Demand['strategy'] = 'cheapest',

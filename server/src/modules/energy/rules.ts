@@ -2,7 +2,12 @@ import { eq } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { DEFAULT_LOAD_KW, LOAD_DEVICE_TYPES } from '../../contract/constants.js';
 import { createId } from '../../db/ids.js';
-import { createValidationError, ProblemError, requireFound } from '../../http/problemError.js';
+import {
+  createFieldError,
+  createValidationError,
+  ProblemError,
+  requireFound,
+} from '../../http/problemError.js';
 import { findDeviceLabel } from '../devices/service.js';
 import type { Home } from '../homes/schemas.js';
 import { changeHome } from '../homes/service.js';
@@ -17,13 +22,10 @@ async function getLoadDevice(context: Context, homeId: string, deviceId: string)
   const label = await findDeviceLabel(context, homeId, deviceId);
   const deviceType = LOAD_DEVICE_TYPES.find((type) => type === label?.deviceType);
   if (label && deviceType) return { deviceName: label.deviceName, deviceType };
-  throw createValidationError([
-    {
-      field: 'deviceId',
-      code: label ? 'commandUnsupported' : 'unknownDevice',
-      message: `deviceId must be a device of this home with type ${LOAD_DEVICE_TYPES.join(', ')}, received ${deviceId}`,
-    },
-  ]);
+  const code = label ? 'commandUnsupported' : 'unknownDevice';
+  const types = LOAD_DEVICE_TYPES.join(', ');
+  const violation = `must be a device of this home with type ${types}, received ${deviceId}`;
+  throw createValidationError([createFieldError('deviceId', code, violation)]);
 }
 
 /** Numbers the rules from 1 in the given order. */

@@ -17,7 +17,7 @@ export const energyRules = mysqlTable('energy_rules', {
   loadKw: double().notNull(),
   priority: int().notNull(),
   runNowUntil: instantColumn(),
-  /** A deadline before this instant was under other terms, so it does not count as missed. */
+  /** A deadline before this instant had other rule values, so it does not count as missed. */
   savedAt: instantColumn().notNull(),
 });
 

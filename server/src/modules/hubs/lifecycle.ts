@@ -10,7 +10,7 @@ import { recordEvent } from '../history/service.js';
 import type { Home } from '../homes/schemas.js';
 import { changeHome } from '../homes/service.js';
 import { limitFailedAttempts } from '../rateLimits/service.js';
-import { announcePresence } from './presence.js';
+import { emitPresence } from './presence.js';
 import { findHub, findHubBySerial, type HubRow } from './queries.js';
 import { requestHubAt } from './requests.js';
 import type { Hub } from './schemas.js';
@@ -68,7 +68,7 @@ export async function claimHub<Result>(
       .set({ homeId, wasClaimed: true })
       .where(and(eq(hubs.serial, serial), isNull(hubs.homeId), isNotNull(hubs.secretHash)));
     if (update.affectedRows === 0) throw createAlreadyClaimedError(serial);
-    await announcePresence(transaction, [serial]);
+    await emitPresence(transaction, [serial]);
     emitHomeChanged(transaction, homeId, ['snapshot', 'protection']);
     return { result, delivery: await invalidateConfig(transaction, serial) };
   });

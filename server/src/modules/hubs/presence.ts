@@ -8,7 +8,7 @@ import { hubs } from './tables.js';
 
 const OFFLINE_ALARM_DELAY_MS = 10 * MINUTE_MS;
 
-export async function announcePresence(context: Context, serials: string[]): Promise<void> {
+export async function emitPresence(context: Context, serials: string[]): Promise<void> {
   const rows = await context.db
     .select({ hub: hubs, associationId: homes.associationId })
     .from(hubs)
@@ -35,7 +35,7 @@ export async function markHubsOnline(
     .update(hubs)
     .set({ instanceId: context.instanceId, lastSeen: context.clock.now(), offlineAlarmDueAt: null })
     .where(and(inArray(hubs.serial, serials), condition));
-  await announcePresence(context, serials);
+  await emitPresence(context, serials);
 }
 
 /** Leaves a hub online that has since connected to an instance other than `instanceId`. */
@@ -53,7 +53,7 @@ export async function markHubsOffline(
       offlineAlarmDueAt: getTimeFromNow(context.clock, OFFLINE_ALARM_DELAY_MS),
     })
     .where(and(inArray(hubs.serial, serials), eq(hubs.instanceId, instanceId)));
-  await announcePresence(context, serials);
+  await emitPresence(context, serials);
 }
 
 /** Stores whether each hub is connected to this instance now. */

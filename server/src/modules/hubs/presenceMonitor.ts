@@ -20,7 +20,7 @@ async function listStoredSerials({ db }: Context, instanceId: string): Promise<s
   return rows.map((row) => row.serial);
 }
 
-async function releaseDeadInstances(context: Context): Promise<void> {
+async function markOrphanedHubsOffline(context: Context): Promise<void> {
   const { db } = context;
   const instances = db.selectDistinct({ id: hubs.instanceId }).from(hubs).as('instances');
   const deadInstances = await db
@@ -75,7 +75,7 @@ export class PresenceMonitor {
 
   private async checkPresence(): Promise<void> {
     await this.holdInstanceLock();
-    await releaseDeadInstances(this.context);
+    await markOrphanedHubsOffline(this.context);
     await reconcileConnections(this.context);
     await refreshLastSeen(this.context);
   }

@@ -6,7 +6,7 @@ export { PresenceMonitor } from './presenceMonitor.js';
 export { findHub, findHubBySerial, getHubWithStatus, findHubAddress, listHubs } from './queries.js';
 export { deliverToHub, requestHub, sendHubCommand, sendToHomeHub } from './requests.js';
 export {
-  announceDiscoveryChange,
+  emitDiscoveryChanged,
   storeHomeStatuses,
   storeStateMessages,
   type StateMessage,

@@ -81,7 +81,7 @@ export async function storeStateMessages(
   await storeLivePower(context, selectLatestPerHome(powerReports));
 }
 
-export async function announceDiscoveryChange(context: Context, serial: string): Promise<void> {
+export async function emitDiscoveryChanged(context: Context, serial: string): Promise<void> {
   const hub = await findHubBySerial(context, serial);
   if (hub?.homeId) emitHomeChanged(context, hub.homeId, ['candidates']);
 }

@@ -39,7 +39,7 @@ interface SocketPushPayload extends SendPayload<PushMessage> {
 }
 
 /** Removal and sign-out also stop the messages that are waiting for a retry. */
-async function isStillEntitled(
+async function isRecipientAuthorized(
   context: Context,
   { userId, target, pushToken }: UserRecipient,
 ): Promise<boolean> {
@@ -64,7 +64,7 @@ function defineSendJob<Message>(
     concurrency,
     async runJob(context, { message, delivery, recipient }, { jobId, isLastAttempt }) {
       const sendMessage = selectSender(context.channels);
-      if (!sendMessage || (recipient && !(await isStillEntitled(context, recipient)))) {
+      if (!sendMessage || (recipient && !(await isRecipientAuthorized(context, recipient)))) {
         return setDeliveryStatus(context, delivery, 'unavailable');
       }
       try {
@@ -93,7 +93,7 @@ export const socketPushJob: JobDefinition<SocketPushPayload> = defineJob({
   concurrency: 64,
   async runJob(context, payload) {
     const { message, delivery, recipient, retryCount } = payload;
-    if (!(await isStillEntitled(context, recipient))) return;
+    if (!(await isRecipientAuthorized(context, recipient))) return;
     if (await pushToSockets(context, recipient.userId, message)) {
       return setDeliveryStatus(context, delivery, 'accepted');
     }

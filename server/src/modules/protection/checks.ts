@@ -32,14 +32,14 @@ function reportsBattery({ battery, isBatteryLow }: Device): boolean {
   return battery !== null || isBatteryLow !== null;
 }
 
-function isBatteryCharged({ battery, isBatteryLow }: Device): boolean {
+function isBatterySufficient({ battery, isBatteryLow }: Device): boolean {
   return !isBatteryLow && (battery === null || battery >= LOW_BATTERY_PERCENT);
 }
 
 function listDeviceChecks(
   { clock }: Context,
   devices: Device[],
-  isHubListening: boolean,
+  isDeviceNetworkOnline: boolean,
 ): ProtectionCheck[] {
   const selectDevices = (...types: DeviceType[]) =>
     devices.filter(({ type }) => types.includes(type));
@@ -58,8 +58,12 @@ function listDeviceChecks(
       detectors,
       ({ lastTest }) => lastTest !== null && new Date(lastTest.at) > testDeadline,
     ),
-    ...checkDevices('devicesReporting', safetyDevices, ({ online }) => online && isHubListening),
-    ...checkDevices('batteriesCharged', devices.filter(reportsBattery), isBatteryCharged),
+    ...checkDevices(
+      'devicesReporting',
+      safetyDevices,
+      ({ online }) => online && isDeviceNetworkOnline,
+    ),
+    ...checkDevices('batteriesCharged', devices.filter(reportsBattery), isBatterySufficient),
     ...checkDevices(
       'devicesFaultFree',
       devices,
