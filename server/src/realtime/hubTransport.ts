@@ -51,8 +51,9 @@ async function sendToLocalHub(
   if (!connection) return NOT_REACHABLE;
   const { socket, connectedAtMs } = connection;
   const { name, request, timeoutMs, receivedAtMs } = message;
-  if (Date.now() - receivedAtMs > DURATIONS_MS.maxCommandTransit)
+  if (Date.now() - receivedAtMs > DURATIONS_MS.maxCommandTransit) {
     return { ok: false, code: 'expired' };
+  }
   const envelope = { name, request, connectionAgeMs: performance.now() - connectedAtMs };
   return emitRequest(socket, envelope, timeoutMs);
 }

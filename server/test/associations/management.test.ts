@@ -51,8 +51,9 @@ describe('joining an association', () => {
 
   it('limits a user to 10 unknown join codes', async () => {
     const { home, association } = await startEmptyAssociation();
-    for (let attempt = 0; attempt < 10; attempt++)
+    for (let attempt = 0; attempt < 10; attempt++) {
       await joinAssociation(home, { joinCode: '00000000' }, 'H0101');
+    }
 
     expect((await joinAssociation(home, association, 'H0101')).body.code).toBe('rateLimited');
   });

@@ -74,8 +74,9 @@ describe('hub events', () => {
         value,
         { events: [value], devices: [value], deviceId: sensor.id, value },
       ]) {
-        for (const name of ['hub:events', 'hub:state', 'hub:discoveryChanged'])
+        for (const name of ['hub:events', 'hub:state', 'hub:discoveryChanged']) {
           hub.socket.emit(name, payload, value);
+        }
         app.socket.emit('command', payload, value);
       }
     }

@@ -24,8 +24,9 @@ async function getTargetAlarm(
   { homeId, alarmId, triggerId }: AlarmAction,
 ): Promise<AlarmRow> {
   const row = requireFound(await findAlarmRow(context, homeId, alarmId), 'alarm', alarmId);
-  if (row.resolvedAt)
+  if (row.resolvedAt) {
     throw new ProblemError('alarmAlreadyResolved', `alarm ${alarmId} is resolved`);
+  }
   if (triggerId && triggerId !== row.triggerId) {
     throw new ProblemError(
       'triggerOutdated',

@@ -131,8 +131,9 @@ async function runEscalationStep(
     .where(eq(escalations.homeId, home.id));
 
   const nextStepAt = new Date(step.dueAtMs + DURATIONS_MS.contactInterval);
-  for (const row of alarms)
+  for (const row of alarms) {
     await updateAlarm(transaction, row, { escalatesAt: isComplete ? null : nextStepAt });
+  }
   if (isComplete) {
     const runAt = getTimeFromNow(transaction.clock, DURATIONS_MS.contactInterval);
     return enqueueJob(transaction, allClearJob, { homeId: home.id, alarmId: alarm.id }, runAt);

@@ -60,8 +60,9 @@ export function removeManager(
   userId: string,
 ): Promise<void> {
   return changeAssociation(context, associationId, async (transaction, { name, managerIds }) => {
-    if (!managerIds.includes(userId))
+    if (!managerIds.includes(userId)) {
       throw new ProblemError('notFound', `manager ${userId} not found`);
+    }
     if (managerIds.length === 1) {
       throw new ProblemError('lastManager', `user ${userId} is the last manager`, {
         names: [name],

@@ -16,12 +16,13 @@ export function requestWaterCheck(
 ): Promise<void> {
   return changeAssociation(context, associationId, async (transaction, association) => {
     const targetUnits = await listUnits(transaction, associationId, inArray(units.id, unitIds));
-    for (const unitId of unitIds)
+    for (const unitId of unitIds) {
       requireFound(
         targetUnits.find(({ id }) => id === unitId),
         'unit',
         unitId,
       );
+    }
     await consumeRateLimit(transaction, 'waterChecksPerAssociation', associationId);
     await updateUnits(transaction, targetUnits, { waterCheckRequestedAt: transaction.clock.now() });
     await notifyResidents(transaction, targetUnits, (homeId) => ({

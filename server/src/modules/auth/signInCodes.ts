@@ -75,7 +75,8 @@ export async function verifySignInCode(context: Context, email: string, code: st
     const user = await findOrCreateUser(transaction, email, row.language);
     return { token: await createSession(transaction, user.id), user };
   });
-  if (!session)
+  if (!session) {
     throw new ProblemError('signInCodeInvalid', 'code does not match the latest one sent');
+  }
   return session;
 }

@@ -39,8 +39,9 @@ export function updateHome(
 ): Promise<Home> {
   return changeHubConfig(context, homeId, async (transaction, previousHome) => {
     const home = await storeHomeChanges(transaction, previousHome, changes);
-    for (const module of context.modules)
+    for (const module of context.modules) {
       await module.onHomeUpdated?.(transaction, home, previousHome);
+    }
     return home;
   });
 }

@@ -93,11 +93,13 @@ export function transferAdminRole(
 ): Promise<void> {
   const actorId = caller.user.id;
   return changeHome(context, caller.home.id, async (transaction, home) => {
-    if (home.ownerId !== actorId)
+    if (home.ownerId !== actorId) {
       throw new ProblemError('adminRequired', 'The role was already handed over');
+    }
     const member = await getMember(transaction, home.id, 'id', memberId);
-    if (!member.userId)
+    if (!member.userId) {
       throw new ProblemError('memberNotActive', `member ${memberId} has not accepted`);
+    }
     if (member.userId === actorId) return;
     const { db } = transaction;
     await db.update(memberships).set({ role: 'member' }).where(eq(memberships.homeId, home.id));
@@ -111,8 +113,9 @@ export function transferAdminRole(
 }
 
 export async function deleteMembershipsOfHome(transaction: Context, home: Home): Promise<void> {
-  for (const member of await listMembers(transaction, home.id))
+  for (const member of await listMembers(transaction, home.id)) {
     await deleteMembership(transaction, member);
+  }
 }
 
 /** The homes that the user administers are handled by the homes module. */

@@ -33,7 +33,8 @@ export const membersModule: ServerModule = {
   onHomeDeletion: deleteMembershipsOfHome,
   async onUserDeletion(transaction, user) {
     await deleteMembershipsOfUser(transaction, user);
-    for (const { id } of await listInvitations(transaction, user))
+    for (const { id } of await listInvitations(transaction, user)) {
       await declineInvitation(transaction, user, id);
+    }
   },
 };

@@ -37,8 +37,9 @@ export class MessageBatch {
   ): void {
     const isConfigured = this.transaction.channels[channel] !== undefined;
     const delivery = tracking && this.trackDelivery(tracking, channel, isConfigured);
-    if (isConfigured)
+    if (isConfigured) {
       this.jobs.push(createJob(SEND_JOBS[channel], { message, delivery, recipient }));
+    }
   }
 
   /** Its delivery is never `pending`, because the app may stay closed. */

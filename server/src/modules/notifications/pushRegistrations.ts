@@ -22,8 +22,9 @@ export async function registerPushToken(
       .onDuplicateKeyUpdate({ set: registration });
   });
   if (previousRegistrations.length > 0) return;
-  for (const { home } of await listHomesOfMember(context, userId))
+  for (const { home } of await listHomesOfMember(context, userId)) {
     emitHomeChanged(context, home.id, ['protection']);
+  }
 }
 
 export function listPushRegistrations(
