@@ -3,10 +3,10 @@ import path from 'node:path';
 import { parseArgs } from 'node:util';
 import { chromium, type Browser } from '@playwright/test';
 import type { Language } from '@/api/schema';
-import { DEV_APP_DIRECTORY, REPOSITORY_DIRECTORY } from '../../dev/stack/paths';
+import { REPOSITORY_DIRECTORY } from '../../dev/stack/paths';
 import { findChromium } from '../../dev/stack/prerequisites';
-import { runExpo } from '../../dev/stack/processes/expoCli';
-import { captureScene, DEFAULT_VIEWPORT, listVariants } from './captureScene';
+import { exportWebApp } from '../../dev/stack/webApp';
+import { applyVariant, captureScene, listVariants } from './captureScene';
 import { openScene } from './openScene';
 import type { Scene } from './scene';
 import { SCENES } from './scenes';
@@ -41,13 +41,14 @@ async function runWorker(browser: Browser, language: Language, queue: [string, S
     timezoneId: 'Europe/Oslo',
     reducedMotion: 'reduce',
   });
+  const session = await page.context().newCDPSession(page);
   for (let entry = queue.shift(); entry; entry = queue.shift()) {
     const [name, scene] = entry;
     try {
-      await page.setViewportSize(DEFAULT_VIEWPORT);
-      await openScene(page, server, scene, language);
-      for (const variant of selectVariants(language)) {
-        await captureScene(page, variant, path.join(OUTPUT_DIRECTORY, variant.name, name));
+      for (const [index, variant] of selectVariants(language).entries()) {
+        await applyVariant(page, session, variant);
+        if (index === 0) await openScene(page, server, scene, language);
+        await captureScene(page, path.join(OUTPUT_DIRECTORY, variant.name, name));
       }
       console.log(`Captured ${name} (${language})`);
     } catch (error) {
@@ -63,14 +64,7 @@ async function captureScreenshots() {
   const languages = LANGUAGES.filter((language) => selectVariants(language).length > 0);
   if (languages.length === 0) throw new Error(`No variant matches --variant ${options.variant}`);
   if (selectScenes().length === 0) throw new Error(`No scene matches --scene ${options.scene}`);
-  if (!options['skip-export']) {
-    await runExpo(DEV_APP_DIRECTORY, [
-      'export',
-      '--platform=web',
-      '--output-dir',
-      BUNDLE_DIRECTORY,
-    ]);
-  }
+  if (!options['skip-export']) await exportWebApp(BUNDLE_DIRECTORY);
 
   const browser = await chromium.launch({ executablePath: findChromium() });
   for (const language of languages) {

@@ -29,7 +29,10 @@ export const DEVICES = {
   waterHeater: { ...WATER_HEATER, roomId: 'Bathroom' },
   ventilation: buildDevice('ventilation', { roomId: 'Utility room' }),
   meterReader: buildDevice('meterReader', { roomId: 'Utility room' }),
-  ioModule: buildDevice('ioModule', { roomId: 'Utility room' }),
+  ioModule: buildDevice('ioModule', {
+    roomId: 'Utility room',
+    state: { silenceCmd: true, statusRead: true },
+  }),
   evCharger: CHARGER,
 } satisfies Record<Device['type'], Device>;
 

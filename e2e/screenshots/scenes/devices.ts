@@ -98,7 +98,7 @@ export const DEVICE_SCENES: Scenes = {
     },
   },
   'pairing-setup': { steps: SETUP, api: CANDIDATES },
-  'pairing-add-device': { steps: [...SETUP, 'devices.types.smoke'], api: CANDIDATES },
+  'pairing-add-device': { steps: [...SETUP, { pressText: 'Acme SD-120' }], api: CANDIDATES },
   'pairing-valve-check': {
     steps: listDetailSteps(DEVICES.valve, 'devices.valve.unverified.title'),
     snapshot: { devices: overrideDevice('valve', { polarity: null }) },
@@ -107,5 +107,5 @@ export const DEVICE_SCENES: Scenes = {
   ...createAccessScenes('rooms', { steps: ROOMS }),
   'rooms-empty': { steps: ROOMS, snapshot: EMPTY_HOME },
   'rooms-long-names': { steps: ROOMS, snapshot: LONG_NAMES_HOME },
-  'rooms-new-sheet': { steps: [...ROOMS, 'rooms.add'] },
+  'rooms-new-sheet': { steps: [...ROOMS, 'rooms.new'] },
 };

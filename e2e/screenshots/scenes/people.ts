@@ -39,7 +39,7 @@ function createManagerScene(
 ): Scene {
   const association = buildAssociation({ units: UNITS, ...overrides });
   return {
-    steps: ['dashboard.switchHome', { pressText: association.name }, ...steps],
+    steps: [{ pressText: association.name }, ...steps],
     api: {
       listAssociations: { items: [association] },
       getAssociation: association,
