@@ -3,6 +3,7 @@ import { TONES, type Tone } from '@/theme/colors';
 import { useColors } from '@/theme/useColors';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
+import { useIsNarrowScreen } from './layout/useIsNarrowScreen';
 import { TextButton } from './TextButton';
 import type { Action } from './Touchable';
 
@@ -34,7 +35,9 @@ export function Notice({
 }: Props) {
   const colors = useColors();
   const { foreground, background } = TONES[tone];
-  const isActionInline = action && action.label.length <= MAX_INLINE_LABEL_LENGTH;
+  const needsFullWidth = useIsNarrowScreen() && !title;
+  const isActionInline =
+    action && action.label.length <= MAX_INLINE_LABEL_LENGTH && !needsFullWidth;
   return (
     <View
       role={tone === 'danger' ? 'alert' : 'status'}

@@ -2,6 +2,7 @@ import { View } from 'react-native';
 import { AppText } from './AppText';
 import type { IconName } from './Icon';
 import { IconTile } from './IconTile';
+import { useIsNarrowScreen } from './layout/useIsNarrowScreen';
 import { Spinner } from './Spinner';
 import { Touchable, type Action } from './Touchable';
 
@@ -13,6 +14,7 @@ interface Props extends Action {
 
 /** A round tile above its label, for shortcuts and type pickers. */
 export function TileButton({ icon, label, isSelected, className = '', ...controlProps }: Props) {
+  const isNarrow = useIsNarrowScreen();
   return (
     <Touchable
       aria-label={label}
@@ -21,11 +23,13 @@ export function TileButton({ icon, label, isSelected, className = '', ...control
       {...controlProps}
     >
       {controlProps.isPending ? (
-        <View className="h-16 w-16 items-center justify-center rounded-full bg-tint">
+        <View
+          className={`items-center justify-center rounded-full bg-tint ${isNarrow ? 'h-12 w-12' : 'h-16 w-16'}`}
+        >
           <Spinner />
         </View>
       ) : (
-        <IconTile icon={icon} size="large" isFilled={isSelected} />
+        <IconTile icon={icon} size={isNarrow ? 'medium' : 'large'} isFilled={isSelected} />
       )}
       <AppText variant="caption" className="text-center" maxFontSizeMultiplier={1.3}>
         {label}

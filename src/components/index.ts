@@ -1,3 +1,4 @@
+export { AdminOnlyNotice } from './AdminOnlyNotice';
 export { AppText } from './AppText';
 export { Badge } from './Badge';
 export { Button } from './Button';
@@ -29,6 +30,7 @@ export { IconButton } from './IconButton';
 export { IconTile } from './IconTile';
 export { ListScreen } from './layout/ListScreen';
 export { Screen } from './layout/Screen';
+export { useIsNarrowScreen } from './layout/useIsNarrowScreen';
 export { MenuRow } from './MenuRow';
 export { BottomSheet } from './modals/BottomSheet';
 export { confirmAction } from './modals/confirmation';

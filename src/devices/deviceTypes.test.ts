@@ -19,7 +19,7 @@ describe('summarizeDevice', () => {
     ['On · 60%', buildDevice('light')],
     ['Off', buildDevice('light', { state: { on: false } })],
     ['22.8° → 24.0°', buildDevice('floorHeat')],
-    ['On · 2 kW', buildDevice('waterHeater')],
+    ['On · 2\u00a0kW', buildDevice('waterHeater')],
     ['Paused', buildDevice('evCharger', { state: { on: false, charging: false } })],
     ['Automatic · level 2', buildDevice('ventilation')],
     ['21.5° · 38%', buildDevice('airSensor', { state: { co2: null } })],

@@ -35,13 +35,13 @@ describe('date formatters', () => {
 describe('number formatters', () => {
   it('uses the decimal separator of the language', () => {
     expect([english.formatKroner(41.2), norwegian.formatKroner(41.2)]).toEqual([
-      '41.20 kr',
-      '41,20 kr',
+      '41.20\u00a0kr',
+      '41,20\u00a0kr',
     ]);
   });
 
   it('omits the sign of a negative value that rounds to zero', () => {
-    expect(english.formatPrice(-0.001)).toBe('0.00 kr/kWh');
+    expect(english.formatPrice(-0.001)).toBe('0.00\u00a0kr/kWh');
   });
 });
 

@@ -22,10 +22,10 @@ export function createNumberFormatters(language: Language) {
   return {
     formatNumber,
     formatKroner: (amount: number, fractionDigits = 2) =>
-      `${formatNumber(amount, fractionDigits, fractionDigits)} kr`,
-    formatPrice: (pricePerKwh: number) => `${formatNumber(pricePerKwh, 2, 2)} kr/kWh`,
-    formatKwh: (kWh: number) => `${formatNumber(kWh, 1, 1)} kWh`,
-    formatKw: (kW: number) => `${formatNumber(kW)} kW`,
+      `${formatNumber(amount, fractionDigits, fractionDigits)}\u00a0kr`,
+    formatPrice: (pricePerKwh: number) => `${formatNumber(pricePerKwh, 2, 2)}\u00a0kr/kWh`,
+    formatKwh: (kWh: number) => `${formatNumber(kWh, 1, 1)}\u00a0kWh`,
+    formatKw: (kW: number) => `${formatNumber(kW)}\u00a0kW`,
     formatTemperature: (celsius: number) => `${formatNumber(celsius, 1, 1)}°`,
     formatPercent: (percent: number) =>
       `${formatNumber(percent, 0)}${language === 'nb' ? '\u00a0' : ''}%`,

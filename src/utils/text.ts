@@ -7,6 +7,11 @@ export function joinDetails(...parts: (string | null | undefined | false)[]): st
   return parts.filter(Boolean).join(' · ');
 }
 
+/** One line for text with no space, such as an email address, which would break mid-word. */
+export function getLineLimit(text: string, maxLineCount?: number): number | undefined {
+  return /\s/.test(text) ? maxLineCount : 1;
+}
+
 /** `1:05`. A negative `remainingMs` gives `0:00`. */
 export function formatCountdown(remainingMs: number): string {
   const seconds = Math.max(0, Math.ceil(remainingMs / 1000));

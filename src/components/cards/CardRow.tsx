@@ -1,6 +1,7 @@
 import type { ReactNode } from 'react';
 import { View } from 'react-native';
 import type { Tone } from '@/theme/colors';
+import { getLineLimit } from '@/utils/text';
 import { AppText } from '../AppText';
 import { Icon, type IconName } from '../Icon';
 import { IconTile } from '../IconTile';
@@ -45,10 +46,14 @@ export function CardRow({
     <>
       {leading ?? (icon && <IconTile icon={icon} tone={tone} isFilled={isIconFilled} />)}
       <View className="flex-1">
-        <AppText variant="label" numberOfLines={3}>
+        <AppText variant="label" numberOfLines={getLineLimit(title, 3)}>
           {title}
         </AppText>
-        {!!subtitle && <AppText variant="secondary">{subtitle}</AppText>}
+        {!!subtitle && (
+          <AppText variant="secondary" numberOfLines={getLineLimit(subtitle)}>
+            {subtitle}
+          </AppText>
+        )}
       </View>
       {trailing}
       {onPress && !trailing && !control && <Icon name="chevron-forward" size={20} />}

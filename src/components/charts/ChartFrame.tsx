@@ -4,11 +4,9 @@ import { View } from 'react-native';
 import { AppText } from '../AppText';
 import { SelectionLayer, type ChartSelection } from './SelectionLayer';
 import { TimeAxis, type AxisTick } from './TimeAxis';
-import { PLOT_HEIGHT } from './useValueAxis';
 
 /** Room for the upper half of the highest axis label. */
 const TOP_PADDING = 8;
-const PLOT_STYLE = { height: TOP_PADDING + PLOT_HEIGHT, paddingTop: TOP_PADDING };
 
 export interface ChartProps extends ChartSelection {
   ticks: AxisTick[];
@@ -19,6 +17,7 @@ export interface ChartProps extends ChartSelection {
 interface Props extends ChartProps {
   itemCount: number;
   axisWidth: number;
+  plotHeight: number;
   renderPlot: (plotWidth: number, itemWidth: number) => ReactNode;
 }
 
@@ -27,6 +26,7 @@ export function ChartFrame({
   marker,
   itemCount,
   axisWidth,
+  plotHeight,
   renderPlot,
   ...selection
 }: Props) {
@@ -36,8 +36,15 @@ export function ChartFrame({
   const getColumnCenter = (index: number) => axisWidth + (index + 0.5) * itemWidth;
 
   return (
-    <View className="gap-1.5" onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}>
-      <View aria-hidden className="pointer-events-none" style={PLOT_STYLE}>
+    <View
+      className="-mb-2 -mt-1 gap-1"
+      onLayout={({ nativeEvent }) => setWidth(nativeEvent.layout.width)}
+    >
+      <View
+        aria-hidden
+        className="pointer-events-none"
+        style={{ height: TOP_PADDING + plotHeight, paddingTop: TOP_PADDING }}
+      >
         {plotWidth > 0 && (
           <>
             {[marker?.index, selection.selectedIndex].map(

@@ -13,7 +13,7 @@ interface Props {
 /** The empty state of a chart inside a card. */
 export function ChartPlaceholder({ icon, title, message }: Props) {
   return (
-    <View accessible className="min-h-[200px] items-center justify-center gap-1 px-2">
+    <View accessible className="min-h-[152px] items-center justify-center gap-1 px-2">
       <IconTile icon={icon} />
       <AppText variant="label" className="mt-2 text-center">
         {title}

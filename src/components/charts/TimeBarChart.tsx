@@ -7,6 +7,7 @@ import { ChartFrame, type ChartProps } from './ChartFrame';
 import { useValueAxis } from './useValueAxis';
 import { createValueScale } from './valueScale';
 
+const PLOT_HEIGHT = 72;
 const MIN_AXIS_MAXIMUM = 0.1;
 const GAP_SHARE = 0.24;
 /** Distinguishes a value of zero from a missing one. */
@@ -21,7 +22,7 @@ export function TimeBarChart({ bars, ...chartProps }: Props) {
   const colors = useColors();
   const values = bars.flatMap(({ value }) => value ?? []);
   const scale = createValueScale([0, MIN_AXIS_MAXIMUM, ...values], MIN_AXIS_MAXIMUM);
-  const axisProps = useValueAxis(scale);
+  const axisProps = useValueAxis(scale, PLOT_HEIGHT);
   const data = bars.map(({ value, color }, index) =>
     value === null
       ? { value: 0, frontColor: 'transparent' }
@@ -33,6 +34,7 @@ export function TimeBarChart({ bars, ...chartProps }: Props) {
       {...chartProps}
       itemCount={bars.length}
       axisWidth={axisProps.yAxisLabelWidth}
+      plotHeight={PLOT_HEIGHT}
       renderPlot={(plotWidth, itemWidth) => (
         <BarChart
           {...axisProps}

@@ -6,6 +6,8 @@ import { ChartFrame, type ChartProps } from './ChartFrame';
 import { useValueAxis } from './useValueAxis';
 import { createValueScale } from './valueScale';
 
+const PLOT_HEIGHT = 108;
+
 interface Props extends ChartProps {
   /** At equal intervals, with at least one number. Null leaves a gap. */
   values: (number | null)[];
@@ -21,7 +23,7 @@ export function TimeLineChart({ values, minSpan, threshold = Infinity, ...chartP
     values.flatMap((value) => value ?? []),
     minSpan,
   );
-  const axisProps = useValueAxis(scale);
+  const axisProps = useValueAxis(scale, PLOT_HEIGHT);
   // Relative to the axis minimum, where gifted-charts then also puts the missing values.
   const data = values.map((value, index) => ({
     value: value === null ? undefined : value - scale.min,
@@ -33,6 +35,7 @@ export function TimeLineChart({ values, minSpan, threshold = Infinity, ...chartP
       {...chartProps}
       itemCount={values.length}
       axisWidth={axisProps.yAxisLabelWidth}
+      plotHeight={PLOT_HEIGHT}
       renderPlot={(plotWidth, itemWidth) => (
         <LineChart
           {...axisProps}

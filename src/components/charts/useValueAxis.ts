@@ -5,22 +5,28 @@ import { useFormatters } from '@/utils/useFormatters';
 
 import type { ValueScale } from './valueScale';
 
-export const PLOT_HEIGHT = 108;
 const LABEL_FONT_SIZE = 11;
 const LABEL_CHARACTER_WIDTH = 7;
 const LABEL_GAP = 8;
+const MIN_LABEL_SPACING = 18;
 
 /** The gifted-charts props that bar and line charts share. */
-export function useValueAxis({ ticks, step, fractionDigits }: ValueScale) {
+export function useValueAxis({ ticks, step, fractionDigits }: ValueScale, plotHeight: number) {
   const colors = useColors();
   const { formatNumber } = useFormatters();
   // The labels have a fixed width and gifted-charts cannot cap their scaling, so it is cancelled.
   const fontSize = LABEL_FONT_SIZE / useWindowDimensions().fontScale;
-  const labels = ticks.map((tick) => formatNumber(tick, fractionDigits, fractionDigits));
+  const stepHeight = plotHeight / (ticks.length - 1);
+  const labelInterval = Math.ceil(MIN_LABEL_SPACING / stepHeight);
+  const labels = ticks.map((tick) =>
+    Math.round(tick / step) % labelInterval === 0
+      ? formatNumber(tick, fractionDigits, fractionDigits)
+      : ' ',
+  );
   const maxLabelLength = Math.max(...labels.map((label) => label.length));
   return {
     stepValue: step,
-    stepHeight: PLOT_HEIGHT / (ticks.length - 1),
+    stepHeight,
     yAxisLabelTexts: labels,
     yAxisLabelWidth: maxLabelLength * LABEL_CHARACTER_WIDTH + LABEL_GAP,
     yAxisTextStyle: { color: colors.textMuted, fontFamily: 'Poppins_400Regular', fontSize },

@@ -36,10 +36,10 @@ export function WeekdayPicker({ value, onChange, isDisabled }: Props) {
             aria-checked={isSelected}
             isDisabled={isDisabled}
             onPress={() => toggleWeekday(weekday)}
-            className="flex-1 px-0.5"
+            className="min-h-11 flex-1 items-center justify-center px-0.5"
           >
             <View
-              className={`h-11 items-center justify-center rounded-full border ${isSelected ? 'border-primary bg-primary' : 'border-border'}`}
+              className={`aspect-square w-full max-w-12 items-center justify-center rounded-full border ${isSelected ? 'border-primary bg-primary' : 'border-border'}`}
             >
               <AppText
                 variant="caption"

@@ -32,12 +32,18 @@ export function PickerButton({
         aria-label={`${label}: ${valueText}`}
         onPress={openPicker}
         className={`min-h-[50px] flex-row items-center gap-3 rounded-field border bg-input px-4 py-2 ${error ? 'border-danger' : 'border-border'}`}
+        // Overrides the dimming of a disabled control, whose value must stay readable.
+        style={controlState.isDisabled && { opacity: 1 }}
         {...controlState}
       >
-        <AppText numberOfLines={2} className="flex-1">
+        <AppText
+          color={controlState.isDisabled ? 'textMuted' : 'text'}
+          numberOfLines={2}
+          className="flex-1"
+        >
           {valueText}
         </AppText>
-        <Icon name={icon} size={20} />
+        {!controlState.isDisabled && <Icon name={icon} size={20} />}
       </Touchable>
     </FieldFrame>
   );

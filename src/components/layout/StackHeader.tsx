@@ -7,6 +7,7 @@ import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { TextButton } from '../TextButton';
 import type { Action } from '../Touchable';
+import { useIsNarrowScreen } from './useIsNarrowScreen';
 
 interface Props {
   title: string;
@@ -17,6 +18,7 @@ export function StackHeader({ title, action }: Props) {
   const { t } = useTranslation();
   const navigation = useNavigation();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowScreen();
   const hasBackButton = !useIsFirstScreen();
   return (
     <View className="border-b border-border bg-header" style={{ paddingTop: insets.top }}>
@@ -29,7 +31,12 @@ export function StackHeader({ title, action }: Props) {
             className="-ml-2.5 mr-0.5"
           />
         )}
-        <AppText variant="title" role="heading" numberOfLines={1} className="flex-1">
+        <AppText
+          variant={isNarrow ? 'section' : 'title'}
+          role="heading"
+          numberOfLines={2}
+          className="flex-1 py-1"
+        >
           {title}
         </AppText>
         {action && <TextButton {...action} isLarge className="ml-3" />}

@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import { useIsOnline } from '@/api/connection';
-import { joinDetails } from '@/utils/text';
+import { getLineLimit, joinDetails } from '@/utils/text';
 import { AppText } from '../AppText';
 import { IconButton } from '../IconButton';
 import { IconTile } from '../IconTile';
@@ -45,7 +45,7 @@ export function PersonRow({ person, isCurrentUser, status, isRemoving, onRemove 
         <IconTile icon="mail" tone="warning" />
       )}
       <View accessible className="flex-1">
-        <AppText variant="label" numberOfLines={3}>
+        <AppText variant="label" numberOfLines={getLineLimit(name, 3)}>
           {name}
         </AppText>
         {!!person.displayName && (

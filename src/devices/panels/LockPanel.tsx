@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import type { DeviceOfType } from '@/api/snapshot';
 import { Notice } from '@/components';
 import { LockButton } from '../lock/LockButton';
-import { useRelockCountdown } from '../lock/useLockStatus';
+import { useRelockCountdown } from '../lock/useRelockCountdown';
 
 /** Offers both commands in every state, because a lock's reported state can be stale. */
 export function LockPanel({ device }: { device: DeviceOfType<'lock'> }) {

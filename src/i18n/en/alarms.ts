@@ -26,7 +26,7 @@ export const alarms = {
     lowBattery: 'Replace the battery soon, so the device keeps working.',
     hub: 'Check the hub’s power and network. Until it is back, no alarm can reach you.',
     deviceNetwork:
-      'The hub can’t hear any of its devices, so it can’t react to water or smoke. Try restarting it.',
+      'The hub can’t reach any of its devices, so it can’t react to water or smoke. Try restarting it.',
     unavailable:
       'The hub can’t reach this device. Check its power or battery, and its distance from the hub.',
     leftNetwork:

@@ -95,7 +95,7 @@ export const association = {
     message: 'The current code stops working. Units that have already joined stay.',
     done: 'The join code has been replaced.',
   },
-  managers: { title: 'Managers', notSignedIn: 'Hasn’t signed in yet' },
+  managers: { title: 'Managers', notSignedIn: 'Hasn’t opened the association yet' },
   addManager: {
     title: 'Add a manager',
     message:

@@ -209,7 +209,7 @@ export const devices = {
       'Varde checks that it’s you each time you unlock. Set a PIN, fingerprint or face unlock in the phone’s settings, then try again.',
     authenticationFailed: 'We couldn’t confirm that it’s you, so the door wasn’t unlocked.',
     unreachable: 'The door can’t be unlocked while your phone or the hub is offline.',
-    relockDetail: 'locks in {{countdown}}',
+    relockDetail: 'Locks in {{countdown}}',
     relockNotice: 'Locks again in {{countdown}}',
     jammedHint:
       'The bolt is stuck, so the door may be open. Check that it is fully shut, then lock it again.',

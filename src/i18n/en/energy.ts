@@ -28,7 +28,6 @@ export const energy = {
     now: 'Now',
     hour: 'at {{range}}',
     cheap: 'cheap',
-    mean: 'on average',
     cheapest: 'Cheapest {{hours}}',
     range: '{{lowest}} to {{highest}}',
     summary: 'Price chart, {{range}}',
@@ -47,7 +46,6 @@ export const energy = {
     message_other: '{{names}} run right away instead of waiting for cheap hours.',
   },
   nextRun: {
-    title: '{{name}} {{time}}',
     readyBy: '{{duration}}, ready by {{time}}',
     provisional: 'may change',
     none: { title: 'No more runs planned', hint: 'See the plan and your energy rules' },
@@ -203,7 +201,7 @@ export const energy = {
   tariff: {
     title: 'Tariff',
     explanation:
-      'Enter the rates from your bill. The plan, the charts and all costs, also earlier ones, then use what you really pay.',
+      'Enter the rates from your bill. The plan, the charts and the costs then use what you really pay. Your first entry also covers earlier days; later changes apply from the day you save them.',
     contract: 'Contract',
     models: {
       spot: { label: 'Spot', hint: 'The market price in your area, hour by hour.' },

@@ -43,7 +43,7 @@ export const errors = {
     energyRuleExists: 'This device already has an energy rule.',
     energyRuleDisabled: 'Turn the rule on first.',
     loadExceedsPowerLimit:
-      'A single load can’t use more than the power limit of {{limit, number}} kW.',
+      'A single device can’t use more than the power limit of {{limit, number}} kW.',
     automationLoop:
       'This would loop without end: {{names}}. Less ventilation raises CO₂, which starts it again.',
     limitExceeded: 'You’ve reached the limit of {{limit, number}}. Remove one first.',

@@ -19,7 +19,7 @@ export const safety = {
       message: 'Alarms can’t reach you. Check the hub’s power and network.',
     },
     networkOffline: {
-      title: 'Devices can’t be heard',
+      title: 'Devices not reachable',
       message: 'The hub has lost contact with all its devices. Try restarting it.',
     },
     noDevices: {
@@ -88,7 +88,8 @@ export const safety = {
     title: 'Motion',
     armed: 'Armed',
     disarmed: 'Disarmed',
-    suspended: 'Paused until {{time}}',
+    suspended: 'Paused',
+    resumesAt: 'Resumes at {{time}}',
     arm: 'Arm',
     disarm: 'Disarm',
   },

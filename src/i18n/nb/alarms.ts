@@ -16,14 +16,14 @@ export const alarms: Translations['alarms'] = {
   },
   states: { active: 'Aktiv', silenced: 'Dempet', acknowledged: 'Bekreftet', resolved: 'Avsluttet' },
   advice: {
-    smoke: 'Hvis det brenner: Få alle ut og ring 110.',
+    smoke: 'Brenner det? Få alle ut og ring\u00a0110.',
     motion: 'Mistenker du innbrudd, bør du bli ute og ringe politiet på 112.',
     frost:
       'Det er under {{frostThreshold}} °C i rommet. Skru opp varmen og lukk vinduene før rørene fryser.',
     lowBattery: 'Bytt batteriet snart, så enheten fortsetter å virke.',
-    hub: 'Sjekk at huben har strøm og nett. Ingen alarmer når deg før den er tilbake.',
+    hub: 'Sjekk at huben har strøm og nett. Du får ingen alarmer før den er tilkoblet igjen.',
     deviceNetwork:
-      'Huben hører ingen av enhetene, og kan ikke reagere på vann eller røyk. Prøv å starte den på nytt.',
+      'Huben får ikke kontakt med noen av enhetene, og kan ikke reagere på vann eller røyk. Prøv å starte den på nytt.',
     unavailable:
       'Huben får ikke kontakt med enheten. Sjekk strøm eller batteri, og avstanden til huben.',
     leftNetwork:
@@ -35,13 +35,13 @@ export const alarms: Translations['alarms'] = {
       present: 'Sensoren er fortsatt våt',
       unknown: 'Sensoren var våt ved siste melding',
       cleared: 'Sensoren er tørr igjen',
-      hint: 'Du kan avslutte alarmen når sensoren er tørr.',
+      hint: 'Kan avsluttes når sensoren er tørr.',
     },
     smoke: {
       present: 'Det er fortsatt røyk',
       unknown: 'Det var røyk ved siste melding',
       cleared: 'Røyken er borte',
-      hint: 'Du kan avslutte alarmen når røyken er borte.',
+      hint: 'Kan avsluttes når røyken er borte.',
     },
     motion: {
       present: 'Det er fortsatt bevegelse',
@@ -110,8 +110,8 @@ export const alarms: Translations['alarms'] = {
   acknowledge: 'Bekreft',
   silence: 'Demp',
   silencedNeighboursOnly:
-    'Sirenene hos naboene har stoppet. Huben din kan ikke nås, så demp dine egne røykvarslere for hånd.',
-  otherAlarm: 'Også åpen: {{alarm}}',
+    'Sirenene hos naboene har stoppet. Vi får ikke kontakt med huben din, så dine egne røykvarslere må du dempe for hånd.',
+  otherAlarm: 'Pågår også: {{alarm}}',
   resolve: {
     action: 'Avslutt',
     title: 'Avslutt alarmen',
@@ -126,7 +126,7 @@ export const alarms: Translations['alarms'] = {
     fireService: 'Ring 110',
     contact: 'Ring nødkontakt',
     title: 'Hvem vil du ringe?',
-    failed: 'Anropet kunne ikke startes. Slå {{phoneNumber}} selv.',
+    failed: 'Anropet kunne ikke startes. Ring {{phoneNumber}} selv.',
     empty: 'Ingen nødkontakter ennå',
     emptyMember: 'Administratoren kan legge dem til.',
     add: 'Legg til en kontakt',
@@ -151,6 +151,6 @@ export const alarms: Translations['alarms'] = {
       stairs: 'Ikke bruk heisen. Er det røyk i trappen, blir du inne med døren lukket.',
       call: 'Ring 110 hvis du ser flammer eller røyk.',
     },
-    silenceHint: 'Demp stopper bare sirenene hjemme hos deg.',
+    silenceHint: '«Demp» stopper bare sirenene hjemme hos deg.',
   },
 };

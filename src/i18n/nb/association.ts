@@ -5,7 +5,7 @@ export const association: Translations['association'] = {
   accessLost: {
     title: 'Du forvalter ikke lenger dette boligselskapet',
     message: 'Det er slettet, eller du er fjernet som forvalter.',
-    action: 'Gå til dine hjem',
+    action: 'Gå til hjemmene dine',
   },
   create: {
     title: 'Nytt boligselskap',
@@ -100,7 +100,7 @@ export const association: Translations['association'] = {
     message: 'Dagens kode slutter å virke. Boliger som allerede er med, blir værende.',
     done: 'Beboerkoden er byttet.',
   },
-  managers: { title: 'Forvaltere', notSignedIn: 'Har ikke logget inn ennå' },
+  managers: { title: 'Forvaltere', notSignedIn: 'Har ikke vært innom ennå' },
   addManager: {
     title: 'Legg til en forvalter',
     message:

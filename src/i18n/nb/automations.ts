@@ -8,7 +8,7 @@ export const automations: Translations['automations'] = {
   empty: 'Ingen automasjoner ennå',
   emptyMessage: 'De kjører på huben, også uten internett.',
   templates: {
-    title: 'Forslag til ditt hjem',
+    title: 'Forslag til hjemmet ditt',
     arrival: 'Lys i gangen når du kommer hjem',
     bedtime: 'Alt av ved leggetid',
     sunset: 'Lys ved solnedgang',
@@ -38,7 +38,7 @@ export const automations: Translations['automations'] = {
     },
     motion: {
       title: 'Bevegelse i et rom',
-      hint: 'Enten alarmen er på eller av',
+      hint: 'Uansett om alarmen er på eller av',
       phrase: 'Ved bevegelse i {{subject}}',
     },
     doorUnlocked: {
@@ -93,7 +93,7 @@ export const automations: Translations['automations'] = {
     minutesAfter: '{{minutes}} min etter',
     sunsetHint: 'I mørketiden kjører den midt på dagen. Når det er midnattssol, kjører den ikke.',
     room: 'Rom',
-    anyRoom: 'Hvilket som helst rom',
+    anyRoom: 'Uansett rom',
     door: 'Dør',
     price: 'Pris',
     priceHint: 'Kjører én gang hver gang prisen faller under dette.',

@@ -24,7 +24,7 @@ export const common: Translations['common'] = {
   adminOnly: 'Bare hjemmets administrator kan endre dette.',
   increase: 'Øk {{label}}',
   decrease: 'Reduser {{label}}',
-  loadFailed: 'Kunne ikke laste dette',
+  loadFailed: 'Fikk ikke hentet innholdet',
   refreshFailed: 'Dette kan være utdatert',
   slowRequest: 'Dette tar lengre tid enn vanlig',
   connection: {

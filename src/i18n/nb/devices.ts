@@ -13,7 +13,7 @@ export const devices: Translations['devices'] = {
     waterHeater: 'Varmtvann',
     evCharger: 'Elbillader',
     ventilation: 'Ventilasjon',
-    meterReader: 'Målerleser',
+    meterReader: 'HAN-leser',
     airSensor: 'Luftsensor',
     ioModule: 'IO-modul',
   },
@@ -26,7 +26,7 @@ export const devices: Translations['devices'] = {
     smoke: 'Røyk oppdaget',
     testSmoke: 'Røyk under test',
     noSmoke: 'Ingen røyk',
-    sounding: 'Sirenen går',
+    sounding: 'Sirenen uler',
     testing: 'Testes',
     locked: 'Låst',
     unlocked: 'Ulåst',
@@ -50,7 +50,7 @@ export const devices: Translations['devices'] = {
     meterTotal: 'Målerstand, kWh',
     temperature: 'Temperatur',
     co2: 'CO₂ ppm',
-    humidity: 'Luftfuktighet',
+    humidity: 'Fuktighet',
   },
   controls: {
     temperature: 'temperatur',
@@ -94,7 +94,7 @@ export const devices: Translations['devices'] = {
     offline: {
       badge: 'Frakoblet',
       title: 'Enheten er frakoblet',
-      message: 'Du ser det den sist meldte. Sjekk strøm eller batteri, og avstanden til huben.',
+      message: 'Du ser sist kjente status. Sjekk strøm eller batteri, og avstanden til huben.',
     },
     fault: {
       badge: 'Feil',
@@ -115,7 +115,7 @@ export const devices: Translations['devices'] = {
   detail: {
     title: 'Enhet',
     removed: 'Enheten er fjernet',
-    seenJustNow: 'Sist sett nå',
+    seenJustNow: 'Akkurat nå',
     seen: 'Sist sett {{time}}',
     neverSeen: 'Ingen melding ennå',
     lastReported: 'Sist meldt',
@@ -123,7 +123,7 @@ export const devices: Translations['devices'] = {
     batteryLow: 'Lavt',
     batteryGood: 'Godt',
     room: 'Rom',
-    openAlarm: 'Enheten har en åpen alarm',
+    openAlarm: 'Enheten har en pågående alarm',
     viewAlarm: 'Vis',
     history: 'Siste hendelser',
     rename: 'Gi nytt navn',
@@ -140,8 +140,8 @@ export const devices: Translations['devices'] = {
   heating: {
     active: 'Varmer',
     pending: 'Stiller inn …',
-    thermostat: 'Rommet har {{temperature}}',
-    floorHeat: 'Gulvet har {{temperature}}',
+    thermostat: '{{temperature}} i rommet',
+    floorHeat: '{{temperature}} i gulvet',
     unknown: 'Ingen måling ennå',
   },
   purposes: {
@@ -153,7 +153,7 @@ export const devices: Translations['devices'] = {
     energy: { title: 'Forbruk og kostnad', hint: 'Time for time på Strøm-fanen' },
     climate: { title: 'Inneklima', hint: 'Siste døgn på Klima-fanen' },
     buildingLink: {
-      title: 'Kobling til SD-anlegg',
+      title: 'SD-anlegg',
       hint: 'Signaler, tillatelser og siste kommando',
     },
   },
@@ -165,7 +165,7 @@ export const devices: Translations['devices'] = {
       wet: 'Sensoren «{{name}}» er fortsatt våt.',
       unresolved: 'Lekkasjealarmen er ikke avsluttet.',
       consequence:
-        'Setter du på vannet, kan skaden bli større. Ventilen stenger igjen etter {{minutes}} minutter hvis alarmen fortsatt er åpen, eller straks en sensor blir våt.',
+        'Setter du på vannet, kan skaden bli større. Ventilen stenger igjen etter {{minutes}} minutter hvis alarmen ikke er avsluttet, eller straks en sensor blir våt.',
       confirm: 'Åpne likevel',
       cancel: 'Hold den stengt',
       active:
@@ -198,7 +198,7 @@ export const devices: Translations['devices'] = {
     unlockDoor: 'Lås opp',
     sheetTitle: 'Lås opp {{name}}',
     relockAfter: 'Lås igjen etter',
-    suspendMotion: 'Sett alarm for bevegelse på pause',
+    suspendMotion: 'Ikke varsle om bevegelse',
     suspendMotionHint: 'Til døren låses igjen',
     confirm: 'Lås opp nå',
     noScreenLock: 'Telefonen har ingen skjermlås',
@@ -206,7 +206,7 @@ export const devices: Translations['devices'] = {
       'Varde sjekker at det er deg hver gang du låser opp. Legg inn PIN-kode, fingeravtrykk eller ansikt i telefonens innstillinger, og prøv igjen.',
     authenticationFailed: 'Vi fikk ikke bekreftet at det er deg, så døren ble ikke låst opp.',
     unreachable: 'Døren kan ikke låses opp mens telefonen eller huben er frakoblet.',
-    relockDetail: 'låses om {{countdown}}',
+    relockDetail: 'Låses om {{countdown}}',
     relockNotice: 'Låses igjen om {{countdown}}',
     jammedHint:
       'Låsen sitter fast, så døren kan være åpen. Sjekk at den er helt lukket, og lås på nytt.',
@@ -214,7 +214,7 @@ export const devices: Translations['devices'] = {
   smoke: {
     test: 'Test røykvarsleren',
     pressButton: 'Trykk på testknappen på varsleren nå',
-    responded: 'Huben hørte røykvarsleren',
+    responded: 'Røykvarsleren svarte',
     testWindow:
       'De neste {{countdown}} regnes som en test. Røyk som varer over 30 sekunder, utløser likevel alarmen.',
     lastTested: 'Sist testet {{time}}',
@@ -227,15 +227,15 @@ export const devices: Translations['devices'] = {
     title: 'Fjerne {{name}}?',
     consequences: {
       valve: 'Varde kan ikke lenger stenge vannet med den ved en lekkasje.',
-      leakSensor: 'Lekkasjer der blir ikke lenger oppdaget, og åpne alarmer fra den avsluttes.',
+      leakSensor: 'Lekkasjer der blir ikke lenger oppdaget, og pågående alarmer fra den avsluttes.',
       smoke:
-        'Den varsler ikke lenger deg eller de andre varslerne, og åpne alarmer fra den avsluttes.',
+        'Den varsler ikke lenger deg eller de andre varslerne, og pågående alarmer fra den avsluttes.',
       other: 'Du kan koble den til igjen senere. Historikken beholdes.',
     },
     done: '{{name}} er fjernet',
   },
   impact: {
-    introduction: 'Dette påvirker disse reglene:',
+    introduction: 'Disse reglene påvirkes:',
     automationChanged: '«{{name}}» mister handlingene for denne enheten',
     automationDisabled: '«{{name}}» slås av',
     energyRule: 'Strømregelen for {{name}} slettes',

@@ -10,7 +10,7 @@ export const energy: Translations['energy'] = {
     thisHour: '{{price}} denne timen',
     noReading: 'Ingen måling nå',
     meterUnresponsive: 'Måleren sender ikke data akkurat nå.',
-    noMeter: 'Med en målerleser ser du også hva hjemmet bruker.',
+    noMeter: 'Med en HAN-leser ser du også hva hjemmet bruker.',
   },
   basis: {
     models: { spot: 'Spotpris', spotWithSupport: 'Spotpris etter strømstøtte', fixed: 'Fastpris' },
@@ -26,7 +26,6 @@ export const energy: Translations['energy'] = {
     now: 'Nå',
     hour: 'kl. {{range}}',
     cheap: 'billig',
-    mean: 'i snitt',
     cheapest: 'Billigst kl. {{hours}}',
     range: '{{lowest}} til {{highest}}',
     summary: 'Prisgraf, {{range}}',
@@ -45,7 +44,6 @@ export const energy: Translations['energy'] = {
     message_other: '{{names}} går med en gang i stedet for å vente på billige timer.',
   },
   nextRun: {
-    title: '{{name}} {{time}}',
     readyBy: '{{duration}}, ferdig innen {{time}}',
     provisional: 'kan endres',
     none: { title: 'Ikke noe mer planlagt', hint: 'Se planen og strømreglene dine' },
@@ -71,11 +69,11 @@ export const energy: Translations['energy'] = {
     },
   },
   noMeter: {
-    title: 'Ingen målerleser ennå',
+    title: 'Ingen HAN-leser ennå',
     adminHint:
-      'Koble en til HAN-porten på strømmåleren, så ser du forbruk og kostnad uansett leverandør.',
+      'Koble en leser til HAN-porten på strømmåleren, så ser du forbruk og kostnad uansett leverandør.',
     memberHint: 'Når administratoren legger til en, vises forbruk og kostnad her.',
-    pair: 'Legg til målerleser',
+    pair: 'Legg til HAN-leser',
   },
   hour: {
     title: 'Denne timen',
@@ -113,10 +111,10 @@ export const energy: Translations['energy'] = {
     scope: {
       none: 'En grense kan gi lavere nettleie',
       wholeHome: 'For hele hjemmet, time for time',
-      plannedLoads: 'Teller bare disse reglene til du legger til en målerleser',
+      plannedLoads: 'Teller bare disse reglene til du legger til en HAN-leser',
     },
     explanation:
-      'Varde planlegger innenfor grensen. Med målerleser skrus også ladingen ned og varmen settes på pause når en time er i ferd med å gå over.',
+      'Varde planlegger innenfor grensen. Med HAN-leser skrus også ladingen ned og varmen settes på pause når en time er i ferd med å gå over.',
     field: 'Høyeste samlede effekt',
     hint: 'Nettleien går vanligvis opp et trinn ved 5, 10, 15 og 20 kW.',
     oversizedLoads: 'Øk grensen, eller senk effekten i regelen for {{names}}.',
@@ -166,7 +164,8 @@ export const energy: Translations['energy'] = {
     section: 'Regler',
     add: 'Ny regel',
     schedule: '{{hoursNeeded}} t innen {{deadline}}',
-    hubOffline: 'Har den strøm, følger den siste plan. Endringer sendes når den er tilbake.',
+    hubOffline:
+      'Så lenge den har strøm, følger den planen den fikk sist. Endringer sendes når den er tilbake.',
     adminOnly: 'Bare administratoren kan endre reglene, grensen og strømavtalen.',
     empty: {
       title: 'Ingen strømregler ennå',
@@ -204,7 +203,7 @@ export const energy: Translations['energy'] = {
   tariff: {
     title: 'Strømavtale',
     explanation:
-      'Legg inn satsene fra regningen. Da bruker planen, grafene og alle kostnader, også tidligere, det du faktisk betaler.',
+      'Legg inn satsene fra regningen. Da viser planen, grafene og kostnadene det du faktisk betaler. De første satsene gjelder også bakover i tid. Senere endringer gjelder fra dagen du lagrer dem.',
     contract: 'Avtale',
     models: {
       spot: { label: 'Spot', hint: 'Markedsprisen i området ditt, time for time.' },

@@ -16,7 +16,7 @@ export const errors: Translations['errors'] = {
     adminRequired: 'Bare hjemmets administrator kan gjøre dette.',
     notFound: 'Dette finnes ikke lenger, eller du har mistet tilgangen.',
     serialUnknown: 'Ingen hub har dette serienummeret. Sjekk etiketten.',
-    joinCodeUnknown: 'Ingen boligselskap har denne koden. Be styret om den som gjelder nå.',
+    joinCodeUnknown: 'Ingen boligselskaper har denne koden. Be styret om den som gjelder nå.',
     hubNotReachable: 'Får ikke kontakt med huben – sjekk strøm og nettverk',
     hubAlreadyClaimed: 'Huben tilhører allerede et hjem. Eieren må fjerne den først.',
     hubRestartRequired:
@@ -81,7 +81,7 @@ export const errors: Translations['errors'] = {
     hubNotReachable: 'Får ikke kontakt med huben – sjekk strøm og nettverk',
     deviceNetworkOffline: 'Huben får ikke kontakt med enhetene nå.',
     deviceOffline: 'Enheten er frakoblet. Sjekk strøm eller batteri.',
-    leakAlarmOpen: 'Ventilen holdes stengt så lenge en lekkasjealarm er åpen.',
+    leakAlarmOpen: 'Ventilen holdes stengt til lekkasjealarmen er avsluttet.',
     notPermitted: 'Dette er ikke tillatt.',
     powerLimit: 'Da ville hjemmet gått over effektgrensen.',
     jammed: 'Låsen har kilt seg. Sjekk døren.',

@@ -88,7 +88,7 @@ export const history: Translations['history'] = {
     restored: '{{device}} går som normalt igjen',
   },
   problems: {
-    tamper: { present: '{{device}} meldte om tukling', cleared: '{{device}} er på plass igjen' },
+    tamper: { present: '{{device}} meldte om sabotasje', cleared: '{{device}} er på plass igjen' },
     fault: {
       present: '{{device}} meldte om feil',
       cleared: '{{device}} melder ikke lenger om feil',

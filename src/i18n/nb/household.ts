@@ -7,7 +7,7 @@ export const household: Translations['household'] = {
     remove: 'Fjern {{name}}',
     limitReached: 'Listen har plass til {{limit}}. Fjern noen for å legge til en ny.',
   },
-  members: { title: 'Medlemmer', invited: 'Invitert, har ikke svart ennå' },
+  members: { title: 'Medlemmer', invited: 'Venter på svar' },
   invite: {
     title: 'Inviter et medlem',
     message:

@@ -19,13 +19,13 @@ export const pairing: Translations['pairing'] = {
     waterHeater: 'berederen',
     evCharger: 'laderen',
     ventilation: 'viften',
-    meterReader: 'målerleseren',
+    meterReader: 'HAN-leseren',
     airSensor: 'sensoren',
     ioModule: 'modulen',
   },
   instruction: 'Hold inne knappen til lyset blinker, og ha enheten nær huben.',
   chargerInstruction:
-    'Lagre innstillingene over i laderen. En Zigbee-lader trenger du bare å sette i paringsmodus.',
+    'Lagre innstillingene ovenfor i laderen. En Zigbee-lader trenger du bare å sette i paringsmodus.',
   secondsLeft_one: '{{count}} sekund igjen',
   secondsLeft_other: '{{count}} sekunder igjen',
   notFound: 'Fant ingen enhet',
@@ -64,7 +64,7 @@ export const pairing: Translations['pairing'] = {
   valveCheck: {
     title: 'Kontroller ventilen',
     stage: 'Trinn {{stage}} av {{stageCount}}',
-    leakWarning: 'En lekkasjealarm er åpen, og kontrollen kan sette på vannet. Vent hvis du kan.',
+    leakWarning: 'En lekkasjealarm pågår, og kontrollen kan sette på vannet. Vent hvis du kan.',
     start: {
       title: 'Åpne en kaldtvannskran',
       message:

@@ -14,7 +14,7 @@ export const protection: Translations['protection'] = {
     hubOnline: {
       passed: 'Huben er tilkoblet',
       failed: 'Ingen hub er tilkoblet',
-      advice: 'Uten den når ingen alarmer deg. Sjekk at huben har strøm og nett.',
+      advice: 'Uten den får du ingen alarmer. Sjekk at huben har strøm og nett.',
     },
     valvePresent: {
       passed: 'En ventil kan stenge vannet',
@@ -48,7 +48,7 @@ export const protection: Translations['protection'] = {
       advice: 'Disse er ikke testet det siste halvåret.',
     },
     devicesReporting: {
-      passed: 'Alle trygghetsenheter er tilkoblet',
+      passed: 'Ventiler, vannsensorer og røykvarslere er tilkoblet',
       failed: 'Noen enheter svarer ikke',
       advice: 'Sjekk strøm eller batteri, og avstanden til huben.',
     },
@@ -58,8 +58,8 @@ export const protection: Translations['protection'] = {
       advice: 'Bytt dem snart, så enhetene fortsetter å virke.',
     },
     devicesFaultFree: {
-      passed: 'Ingen feil eller tukling',
-      failed: 'Det er meldt om feil eller tukling',
+      passed: 'Ingen feil eller sabotasje',
+      failed: 'Det er meldt om feil eller sabotasje',
       advice: 'Sjekk at hver enhet er hel, lukket og sitter i festet.',
     },
     emergencyContactPresent: {
@@ -68,7 +68,7 @@ export const protection: Translations['protection'] = {
       advice: 'Legg til noen som varsles når ingen hjemme svarer på en røykalarm.',
     },
     reachableWhenAppClosed: {
-      passed: 'Alarmer når deg også med appen lukket',
+      passed: 'Du varsles også når appen er lukket',
       failed: 'Du kan gå glipp av en alarm',
       advice: 'Når appen er lukket, kan du bare nås på e-post.',
     },
@@ -104,6 +104,6 @@ export const protection: Translations['protection'] = {
     lowerHeating: 'Senk varmen',
     lowerHeatingHint: 'Med {{degrees}} °C',
     comingHome:
-      'Når du kommer hjem, omgjøres bare det Borte gjorde. Ingen dør låses opp, og vannet forblir stengt hvis det har vært en lekkasje.',
+      'Når du kommer hjem, tilbakestilles bare det «Borte» endret. Ingen dør låses opp, og vannet forblir stengt hvis det har vært en lekkasje.',
   },
 };

@@ -26,7 +26,7 @@ export const settings: Translations['settings'] = {
   notifications: {
     title: 'Varsler',
     permissionDenied: 'Telefonen blokkerer varsler fra Varde, så du kan gå glipp av en alarm.',
-    channels: 'Slik når Varde deg',
+    channels: 'Slik blir du varslet',
     push: 'Pushvarsler',
     pushStatus: {
       available: 'På, også når appen er lukket',
@@ -41,7 +41,7 @@ export const settings: Translations['settings'] = {
     alarmTypes: 'Varsle meg om',
     critical: 'Lekkasje og røyk',
     alwaysOn: 'Alltid på',
-    motion: 'Bevegelse når aktivert',
+    motion: 'Bevegelse når alarmen er på',
     frost: 'Frostfare',
     offline: 'Frakoblet hub eller enhet',
     lowBattery: 'Lavt batteri',

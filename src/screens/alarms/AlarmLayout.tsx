@@ -11,13 +11,13 @@ import type { GradientTone } from '@/theme/colors';
 import { AlarmEmblem } from './AlarmEmblem';
 
 const MIN_REGULAR_HEIGHT = 740;
-const EMBLEM_SIZES = { regular: 144, reduced: 100, header: 48 };
+const EMBLEM_SIZES = { regular: 144, header: 48 };
 
 interface Props extends PropsWithChildren {
   tone: GradientTone;
   icon: IconName;
   isPulsing: boolean;
-  /** Shrinks the emblem to leave room for more content. */
+  /** Moves the emblem into the header to leave room for more content. */
   isDense?: boolean;
   title: string;
   subtitle?: string;
@@ -64,6 +64,7 @@ export function AlarmLayout({
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
+  const isEmblemInHeader = isCompact || isDense;
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
   const emblemProps = { icon, isPulsing: isPulsing && isFocused, isUrgent: tone === 'danger' };
@@ -77,7 +78,7 @@ export function AlarmLayout({
     >
       {isFocused && <StatusBar style="light" />}
       <AlarmHeader>
-        {isCompact && <AlarmEmblem {...emblemProps} size={EMBLEM_SIZES.header} />}
+        {isEmblemInHeader && <AlarmEmblem {...emblemProps} size={EMBLEM_SIZES.header} />}
       </AlarmHeader>
       <ScrollView
         indicatorStyle="white"
@@ -87,9 +88,9 @@ export function AlarmLayout({
         contentContainerClassName="gap-3 px-5 pb-3"
       >
         <View className="items-center gap-0.5 pb-1">
-          {!isCompact && (
+          {!isEmblemInHeader && (
             <View className="py-2">
-              <AlarmEmblem {...emblemProps} size={EMBLEM_SIZES[isDense ? 'reduced' : 'regular']} />
+              <AlarmEmblem {...emblemProps} size={EMBLEM_SIZES.regular} />
             </View>
           )}
           <AppText variant="display" color="onGradient" role="heading" className="text-center">

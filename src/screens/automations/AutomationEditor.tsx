@@ -5,6 +5,7 @@ import { useIsOnline } from '@/api/connection';
 import type { Automation } from '@/api/schema';
 import { useIsAdmin } from '@/api/snapshot';
 import {
+  AdminOnlyNotice,
   Notice,
   Screen,
   SectionHeader,
@@ -97,7 +98,7 @@ export function AutomationEditor({ automation, template }: Props) {
       footer={errorSummary && <Notice tone="danger" message={errorSummary} />}
     >
       <HubNotice />
-      {isReadOnly && <Notice tone="neutral" message={t('common.adminOnly')} />}
+      {isReadOnly && <AdminOnlyNotice />}
       <TextField
         control={control}
         name="name"

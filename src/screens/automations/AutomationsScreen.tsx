@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useAutomations } from '@/api/resources/automations';
 import { useIsAdmin } from '@/api/snapshot';
-import { EmptyState, ListScreen, Notice, QueryView } from '@/components';
+import { AdminOnlyNotice, EmptyState, ListScreen, QueryView } from '@/components';
 import { HubNotice } from '@/devices/HubNotice';
 import type { ScreenProps } from '@/navigation/stack';
 import { AutomationCard } from './AutomationCard';
@@ -42,7 +42,7 @@ export function AutomationsScreen({ navigation }: ScreenProps<'Automations'>) {
       listHeader={
         <>
           <HubNotice />
-          {!isAdmin && <Notice tone="neutral" message={t('common.adminOnly')} />}
+          {!isAdmin && <AdminOnlyNotice />}
           <QueryView query={query} skeletonHeights={[128, 128, 128]}>
             {() => isEmpty && emptyContent}
           </QueryView>

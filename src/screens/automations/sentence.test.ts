@@ -23,7 +23,7 @@ describe('buildSentence', () => {
     ['When there is motion in a deleted room', { kind: 'motion', params: { roomId: 'deleted' } }],
     ['When any door is unlocked', { kind: 'doorUnlocked', params: {} }],
     [
-      'When the price falls below 0.50 kr/kWh',
+      'When the price falls below 0.50\u00a0kr/kWh',
       { kind: 'priceBelow', params: { pricePerKwh: 0.5 } },
     ],
     ['When CO₂ rises above 900 ppm in any room', { kind: 'co2Above', params: { ppm: 900 } }],

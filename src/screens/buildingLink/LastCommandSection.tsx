@@ -5,7 +5,7 @@ import { describeCommandFailure } from '@/i18n/describeError';
 import { capitalizeText } from '@/utils/text';
 import { useFormatters } from '@/utils/useFormatters';
 
-const STATUS_TONES = { done: 'success', refused: 'warning', failed: 'danger' } as const;
+const STATUS_TONES = { done: 'success', refused: 'neutral', failed: 'danger' } as const;
 
 function CommandCard({
   command,

@@ -3,7 +3,14 @@ import { useIsOnline } from '@/api/connection';
 import { useSetBuildingLink } from '@/api/resources/buildingLink';
 import type { BuildingPermissions } from '@/api/schema';
 import { useCanControl, useDevicesOfType, useIsAdmin } from '@/api/snapshot';
-import { CardList, Notice, SectionHeader, showErrorToast, SwitchRow } from '@/components';
+import {
+  AdminOnlyNotice,
+  CardList,
+  Notice,
+  SectionHeader,
+  showErrorToast,
+  SwitchRow,
+} from '@/components';
 
 type PermissionName = keyof BuildingPermissions;
 
@@ -63,7 +70,7 @@ export function PermissionsSection({ permissions }: Props) {
           {...t('buildingLink.awaitingHub', { returnObjects: true })}
         />
       )}
-      {!isAdmin && <Notice tone="neutral" message={t('common.adminOnly')} />}
+      {!isAdmin && <AdminOnlyNotice />}
     </>
   );
 }

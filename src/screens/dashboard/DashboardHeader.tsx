@@ -3,7 +3,7 @@ import { View } from 'react-native';
 import { useSafeAreaInsets } from 'react-native-safe-area-context';
 import { useSignedInUser } from '@/api/resources/account';
 import { useHome, useHomeSnapshot } from '@/api/snapshot';
-import { AppText, Icon, IconTile, Touchable } from '@/components';
+import { AppText, Icon, IconTile, Touchable, useIsNarrowScreen } from '@/components';
 import { useAppNavigation } from '@/navigation/stack';
 import { useCurrentTime } from '@/utils/serverClock';
 import { useFormatters } from '@/utils/useFormatters';
@@ -51,6 +51,7 @@ export function DashboardHeader() {
   const { t } = useTranslation();
   const navigation = useAppNavigation();
   const insets = useSafeAreaInsets();
+  const isNarrow = useIsNarrowScreen();
   const { name } = useHome();
   return (
     <View
@@ -62,7 +63,7 @@ export function DashboardHeader() {
         onPress={() => navigation.navigate('HomeList')}
         className="flex-1 flex-row items-center gap-3"
       >
-        <IconTile icon="home" size="small" isFilled />
+        {!isNarrow && <IconTile icon="home" size="small" isFilled />}
         <View className="flex-1">
           <Greeting />
           <View className="flex-row items-center gap-1">

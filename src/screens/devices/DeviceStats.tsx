@@ -8,7 +8,7 @@ import { useFormatters } from '@/utils/useFormatters';
 import { hasLowBattery } from './deviceProblems';
 
 const RECENT_REPORT_AGE_MS = 60_000;
-const STATS_PER_CARD = 3;
+const STATS_PER_CARD = 4;
 
 function useConnectionStat({ online, lastSeen }: Device) {
   const { t } = useTranslation();

@@ -20,19 +20,39 @@ import { renderScreen } from '@test/renderScreen';
 
 import { EnergyTab } from './EnergyTab';
 
+const DEFAULT_HANDLERS = {
+  listPrices: buildDayPrices(),
+  getConsumption: buildConsumption(),
+  getEnergyPlan: buildPlan(),
+  getPowerLimit: buildPowerLimit(),
+  getLivePower: { power: buildLivePower() },
+};
+
 function renderTab(api: ApiHandlers = {}, snapshot: Partial<HomeSnapshot> = {}) {
   return renderScreen(EnergyTab, {
     snapshot: buildSnapshot({ devices: [buildDevice('meterReader'), CHARGER], ...snapshot }),
-    api: {
-      listPrices: buildDayPrices(),
-      getConsumption: buildConsumption(),
-      getEnergyPlan: buildPlan(),
-      getPowerLimit: buildPowerLimit(),
-      getLivePower: { power: buildLivePower() },
-      ...api,
-    },
+    api: { ...DEFAULT_HANDLERS, ...api },
   });
 }
+
+describe('when every request fails', () => {
+  it('shows one error, whose Retry restores the cards', async () => {
+    const problem = buildProblem('internalError');
+    const { api } = await renderTab({
+      listPrices: problem,
+      getConsumption: problem,
+      getEnergyPlan: problem,
+      getPowerLimit: problem,
+    });
+    expect(screen.getAllByText(/^Something went wrong/)).toHaveLength(1);
+    api.setHandlers(DEFAULT_HANDLERS);
+
+    await pressButton('Retry');
+
+    expect(screen.getByText('39.0 kWh today · 58.90 kr')).toBeOnTheScreen();
+    expect(screen.queryByText(/^Something went wrong/)).toBeNull();
+  });
+});
 
 describe('banner', () => {
   it('shows the power, the price, and a total that includes the open hour', async () => {
@@ -114,7 +134,7 @@ describe('consumption', () => {
     selectChartColumn(/^Consumption chart/, 1);
 
     expect(screen.getByLabelText(/^Consumption chart/)).toHaveAccessibilityValue({
-      text: 'Today 01–02, Used 2.0 kWh, Cost 3.00 kr, Per kWh 1.50 kr',
+      text: 'Today 01–02, Used 2.0\u00a0kWh, Cost 3.00\u00a0kr, Per kWh 1.50\u00a0kr',
     });
     expect(screen.getByText('3.00 kr')).toBeOnTheScreen();
   });

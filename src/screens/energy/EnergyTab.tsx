@@ -5,16 +5,28 @@ import { HubNotice } from '@/devices/HubNotice';
 import { MissingPricesNotice } from './MissingPricesNotice';
 import { ConsumptionCard } from './overview/ConsumptionCard';
 import { EnergyBanner } from './overview/EnergyBanner';
-import { useHasMeter } from './overview/metering';
+import { useHasMeter, useTodayPrices } from './overview/metering';
 import { NextRunCard } from './overview/NextRunCard';
 import { NoMeterSection } from './overview/NoMeterSection';
 import { PowerSection } from './overview/PowerSection';
 import { PriceCard } from './overview/PriceCard';
+import { TariffCard } from './TariffCard';
 
 export function EnergyTab() {
   const hasMeter = useHasMeter();
   const planQuery = useEnergyPlan();
   const powerLimitQuery = usePowerLimit();
+  const queries = [planQuery, powerLimitQuery, useTodayPrices()];
+
+  // One error replaces the identical errors that each card would show.
+  if (queries.every(({ isLoadingError }) => isLoadingError)) {
+    const refetchQueries = () => queries.map((query) => query.refetch());
+    return (
+      <Screen isRefreshable>
+        <QueryView query={{ ...planQuery, refetch: refetchQueries }}>{() => null}</QueryView>
+      </Screen>
+    );
+  }
   return (
     <Screen isRefreshable>
       <HubNotice />
@@ -34,6 +46,7 @@ export function EnergyTab() {
       ) : (
         <NoMeterSection />
       )}
+      <TariffCard basis={planQuery.data?.basis} />
     </Screen>
   );
 }

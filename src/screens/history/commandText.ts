@@ -92,8 +92,11 @@ export function describeCommand(
     icon,
     tone: badge === 'failed' ? 'danger' : 'neutral',
     title: i18n.t(`history.commands.${key}.attempted`, { value }),
-    origin: joinDetails(record.source !== 'bms' && deviceName, source),
+    origin: source,
     badge,
-    reason: isExplainedByBadge ? undefined : describeCommandFailure({ reason }),
+    reason: joinDetails(
+      record.source !== 'bms' && deviceName,
+      !isExplainedByBadge && describeCommandFailure({ reason }),
+    ),
   };
 }

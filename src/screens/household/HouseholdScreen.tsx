@@ -1,7 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { useLeaveHome } from '@/api/resources/members';
 import { useHome, useIsAdmin } from '@/api/snapshot';
-import { DestructiveRow, Notice, Screen } from '@/components';
+import { AdminOnlyNotice, DestructiveRow, Screen } from '@/components';
 import { useHomeNavigation } from '@/navigation/useHomeNavigation';
 import { ContactsSection } from './ContactsSection';
 import { MembersSection } from './MembersSection';
@@ -30,7 +30,7 @@ export function HouseholdScreen() {
       <ContactsSection />
       {!isAdmin && (
         <>
-          <Notice tone="neutral" message={t('common.adminOnly')} />
+          <AdminOnlyNotice />
           <LeaveHomeRow />
         </>
       )}

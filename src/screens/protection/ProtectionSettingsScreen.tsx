@@ -5,11 +5,11 @@ import { useProtectionSettings } from '@/api/resources/protection';
 import type { ProtectionSettings } from '@/api/schema';
 import { useDevicesOfType, useIsAdmin } from '@/api/snapshot';
 import {
+  AdminOnlyNotice,
   AppText,
   Badge,
   CardList,
   CardRow,
-  Notice,
   QueryView,
   Screen,
   SectionHeader,
@@ -121,7 +121,7 @@ export function ProtectionSettingsScreen() {
   return (
     <Screen title={t('protection.settings.title')} isRefreshable>
       <HubNotice />
-      {!isAdmin && <Notice tone="neutral" icon="lock-closed" message={t('common.adminOnly')} />}
+      {!isAdmin && <AdminOnlyNotice />}
       <QueryView query={query} skeletonHeights={[250, 290]}>
         {(settings) => <SettingsEditor settings={settings} />}
       </QueryView>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useIsAdmin, useRooms } from '@/api/snapshot';
-import { EmptyState, ListScreen, Notice } from '@/components';
+import { AdminOnlyNotice, EmptyState, ListScreen } from '@/components';
 import { NewRoomButton } from './NewRoomButton';
 import { RoomCard } from './RoomCard';
 
@@ -15,7 +15,7 @@ export function RoomsScreen() {
       items={rooms}
       getKey={({ id }) => id}
       renderItem={(room) => <RoomCard room={room} />}
-      listHeader={!isAdmin && <Notice tone="neutral" message={t('common.adminOnly')} />}
+      listHeader={!isAdmin && <AdminOnlyNotice />}
       emptyState={
         <EmptyState icon="bed" title={t('rooms.empty')} message={t('rooms.emptyMessage')} />
       }

@@ -5,7 +5,7 @@ import type { HomeSnapshot } from '@/api/schema';
 import { useDevicesOfType, useHomeSnapshot, type DeviceOfType } from '@/api/snapshot';
 import { AppText, Card, IconTile, type IconName } from '@/components';
 import { LockButton } from '@/devices/lock/LockButton';
-import { useLockStatus } from '@/devices/lock/useLockStatus';
+import { useRelockCountdown } from '@/devices/lock/useRelockCountdown';
 import { summarizeLock } from '@/devices/summaries';
 import type { Tone } from '@/theme/colors';
 import { joinDetails } from '@/utils/text';
@@ -20,11 +20,20 @@ interface SecurityCardProps extends PropsWithChildren {
   isFilled?: boolean;
   title: string;
   statusText: string;
+  /** A line across the whole card, for what does not fit beside the icon. */
+  note?: string | null;
   /** Puts the text below the icon, where a device's own name has room. */
   isStacked: boolean;
 }
 
-function SecurityCard({ title, statusText, isStacked, children, ...iconProps }: SecurityCardProps) {
+function SecurityCard({
+  title,
+  statusText,
+  note,
+  isStacked,
+  children,
+  ...iconProps
+}: SecurityCardProps) {
   return (
     <Card className="shrink grow basis-[40%] justify-between">
       <View accessible className="flex-row flex-wrap items-center gap-x-2.5 gap-y-2">
@@ -35,6 +44,11 @@ function SecurityCard({ title, statusText, isStacked, children, ...iconProps }: 
           </AppText>
           <AppText variant="secondary">{statusText}</AppText>
         </View>
+        {!!note && (
+          <AppText variant="secondary" color="text" className="basis-full">
+            {note}
+          </AppText>
+        )}
       </View>
       {children}
     </Card>
@@ -45,7 +59,7 @@ function DoorCard({ lock, showsName }: { lock: DeviceOfType<'lock'>; showsName: 
   const { t } = useTranslation();
   const title = showsName ? lock.name : t('safety.door');
   const isReporting = useHomeSnapshot(isHubListening) && lock.online;
-  const statusText = useLockStatus(lock);
+  const countdown = useRelockCountdown(lock);
   const { icon = 'lock-closed', tone, text } = summarizeLock(lock.state);
   useAnnouncement(joinDetails(title, text));
   return (
@@ -54,7 +68,8 @@ function DoorCard({ lock, showsName }: { lock: DeviceOfType<'lock'>; showsName: 
       icon={icon}
       tone={isReporting ? tone : 'neutral'}
       title={title}
-      statusText={isReporting ? statusText : t('common.unknown')}
+      statusText={isReporting ? text : t('common.unknown')}
+      note={isReporting && countdown ? t('devices.lock.relockDetail', { countdown }) : null}
     >
       <LockButton lock={lock} variant="outline" />
     </SecurityCard>
@@ -74,7 +89,7 @@ function MotionCard({ isStacked }: Pick<SecurityCardProps, 'isStacked'>) {
   const { isMotionArmed, motionSuspendedUntil } = useHomeSnapshot(({ status }) => status);
   const isReporting = useHomeSnapshot(hasReportingMotionSensor);
   const armedText = motionSuspendedUntil
-    ? t('safety.motion.suspended', { time: formatTime(motionSuspendedUntil) })
+    ? t('safety.motion.suspended')
     : joinDetails(t('safety.motion.armed'), !isReporting && t('safety.sensors.notReporting'));
   const statusText = isMotionArmed ? armedText : t('safety.motion.disarmed');
   useAnnouncement(joinDetails(t('safety.motion.title'), statusText));
@@ -86,6 +101,11 @@ function MotionCard({ isStacked }: Pick<SecurityCardProps, 'isStacked'>) {
       isFilled={isReporting && isMotionArmed && !motionSuspendedUntil}
       title={t('safety.motion.title')}
       statusText={statusText}
+      note={
+        isMotionArmed && motionSuspendedUntil
+          ? t('safety.motion.resumesAt', { time: formatTime(motionSuspendedUntil) })
+          : null
+      }
     >
       <MotionButton variant="outline" />
     </SecurityCard>

@@ -1,6 +1,6 @@
 import { useTranslation } from 'react-i18next';
 import { useHome, useHub, useIsAdmin } from '@/api/snapshot';
-import { CardList, CardRow, Notice, Screen, SectionHeader } from '@/components';
+import { AdminOnlyNotice, CardList, CardRow, Notice, Screen, SectionHeader } from '@/components';
 import type { ScreenProps } from '@/navigation/stack';
 import { joinDetails } from '@/utils/text';
 import { HomeAdminMenu } from './HomeAdminMenu';
@@ -39,11 +39,7 @@ export function HomeSettingsScreen({ navigation }: ScreenProps<'HomeSettings'>) 
           action={isAdmin ? addHubAction : undefined}
         />
       )}
-      {isAdmin ? (
-        <HomeAdminMenu />
-      ) : (
-        <Notice tone="neutral" icon="lock-closed" message={t('common.adminOnly')} />
-      )}
+      {isAdmin ? <HomeAdminMenu /> : <AdminOnlyNotice />}
     </Screen>
   );
 }

@@ -11,9 +11,7 @@ export function AccountLoadingScreen({ query }: Props) {
   const signOutAction = useSignOutAction();
   return (
     <SignInLayout>
-      <QueryView query={query} isCompact>
-        {() => null}
-      </QueryView>
+      <QueryView query={query}>{() => null}</QueryView>
       {query.error && <TextButton {...signOutAction} />}
     </SignInLayout>
   );

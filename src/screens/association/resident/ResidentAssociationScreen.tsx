@@ -3,6 +3,7 @@ import { useAssociations, useLeaveAssociation, useResidency } from '@/api/resour
 import type { Residency } from '@/api/schema';
 import { useHub, useIsAdmin, useIsHomeLive } from '@/api/snapshot';
 import {
+  AdminOnlyNotice,
   CardList,
   DestructiveRow,
   EmptyState,
@@ -56,7 +57,7 @@ function LeaveRow({ name }: { name: string }) {
   const { t } = useTranslation();
   const isAdmin = useIsAdmin();
   const leaving = useLeaveAssociation();
-  if (!isAdmin) return <Notice tone="neutral" message={t('common.adminOnly')} />;
+  if (!isAdmin) return <AdminOnlyNotice />;
   return (
     <DestructiveRow
       icon="exit-outline"

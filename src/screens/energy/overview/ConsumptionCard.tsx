@@ -52,7 +52,7 @@ export function ConsumptionCard() {
           onChange={showPeriod}
         />
       )}
-      <QueryView query={query} skeletonHeights={[200]} isCompact>
+      <QueryView query={query} skeletonHeights={[168]} isCompact>
         {(consumption) =>
           hasReadings(consumption) ? (
             <ConsumptionChart

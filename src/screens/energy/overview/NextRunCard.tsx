@@ -2,7 +2,7 @@ import { millisecondsInHour } from 'date-fns/constants';
 import type { ComponentProps } from 'react';
 
 import type { EnergyPlan } from '@/api/schema';
-import { CardList, CardRow } from '@/components';
+import { CardList, CardRow, useIsNarrowScreen } from '@/components';
 import { getDeviceIcon } from '@/devices/deviceTypes';
 import { i18n } from '@/i18n';
 import { useAppNavigation } from '@/navigation/stack';
@@ -19,6 +19,7 @@ function describeNextRun(
   loads: LoadPlan[],
   nowMs: number,
   formatters: Formatters,
+  titleSeparator: string,
 ): ComponentProps<typeof CardRow> {
   const [next] = loads
     .flatMap((load) => listRemainingRuns(load, nowMs).map((run) => ({ load, run })))
@@ -39,10 +40,7 @@ function describeNextRun(
   );
   return {
     icon: getDeviceIcon(device.type),
-    title: i18n.t('energy.nextRun.title', {
-      name: truncateName(device.name),
-      time: formatRun(next.run, nowMs, formatters),
-    }),
+    title: [truncateName(device.name), formatRun(next.run, nowMs, formatters)].join(titleSeparator),
     subtitle: joinDetails(
       i18n.t('energy.nextRun.readyBy', {
         duration: formatRunTime(remainingMs / millisecondsInHour),
@@ -58,11 +56,13 @@ export function NextRunCard({ plan }: { plan: EnergyPlan }) {
   const formatters = useFormatters();
   const nowMs = usePlanTime();
   const loads = useItemsWithDevice(plan.loads);
+  // On a narrow screen the time range would otherwise wrap at its dash.
+  const titleSeparator = useIsNarrowScreen() ? '\n' : ' ';
   const [warning] = usePlanWarnings(loads, nowMs);
   return (
     <CardList>
       <CardRow
-        {...describeNextRun(loads, nowMs, formatters)}
+        {...describeNextRun(loads, nowMs, formatters, titleSeparator)}
         onPress={() => navigation.navigate('EnergyRules')}
       />
       {!!warning && <CardNote text={warning} isWarning className="py-2.5" />}

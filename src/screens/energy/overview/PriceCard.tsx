@@ -3,34 +3,14 @@ import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
 import { usePrices } from '@/api/resources/prices';
-import type { PriceBasis } from '@/api/schema';
-import { useHome } from '@/api/snapshot';
-import { AppText, Card, ChipGroup, Icon, QueryView, Touchable } from '@/components';
+import { AppText, Card, ChipGroup, QueryView } from '@/components';
 import { ChartPlaceholder } from '@/components/charts';
-import { useAppNavigation } from '@/navigation/stack';
 import { useCurrentTime } from '@/utils/serverClock';
-import { capitalizeText, joinDetails } from '@/utils/text';
+import { capitalizeText } from '@/utils/text';
 import { useFormatters } from '@/utils/useFormatters';
 
-import { describePriceBasis } from '../priceBasis';
 import { getFirstDay } from './periods';
 import { PriceChart } from './PriceChart';
-
-function TariffLink({ basis }: { basis: PriceBasis }) {
-  const navigation = useAppNavigation();
-  const { priceArea } = useHome();
-  return (
-    <Touchable
-      onPress={() => navigation.navigate('Tariff')}
-      className="-mb-3.5 min-h-11 flex-row items-center gap-2 border-t border-border py-2"
-    >
-      <AppText variant="caption" className="flex-1">
-        {joinDetails(describePriceBasis(basis), basis.model !== 'fixed' && priceArea)}
-      </AppText>
-      <Icon name="chevron-forward" size={16} />
-    </Touchable>
-  );
-}
 
 export function PriceCard() {
   const { t } = useTranslation();
@@ -58,21 +38,18 @@ export function PriceCard() {
           onChange={setOffset}
         />
       </View>
-      <QueryView query={query} skeletonHeights={[255]} isCompact>
-        {({ day, items, status, basis }) => (
-          <>
-            {status === 'available' ? (
-              <PriceChart key={day} hours={items} now={now} />
-            ) : (
-              <ChartPlaceholder
-                icon={status === 'missing' ? 'cloud-offline' : 'time'}
-                title={t(`energy.prices.${status}.title`)}
-                message={t(`energy.prices.${status}.message`)}
-              />
-            )}
-            <TariffLink basis={basis} />
-          </>
-        )}
+      <QueryView query={query} skeletonHeights={[152]} isCompact>
+        {({ day, items, status, basis }) =>
+          status === 'available' ? (
+            <PriceChart key={day} hours={items} basis={basis} now={now} />
+          ) : (
+            <ChartPlaceholder
+              icon={status === 'missing' ? 'cloud-offline' : 'time'}
+              title={t(`energy.prices.${status}.title`)}
+              message={t(`energy.prices.${status}.message`)}
+            />
+          )
+        }
       </QueryView>
     </Card>
   );

@@ -1,16 +1,21 @@
 import { useState } from 'react';
 import { useTranslation } from 'react-i18next';
+import { View } from 'react-native';
 
-import type { HourlyPrice } from '@/api/schema';
+import type { HourlyPrice, PriceBasis } from '@/api/schema';
+import { useHome } from '@/api/snapshot';
+import { AppText } from '@/components';
 import { ChartLegend, ChartReadout, TimeBarChart } from '@/components/charts';
 import { i18n } from '@/i18n';
 import { joinDetails } from '@/utils/text';
 import { useFormatters, type Formatters } from '@/utils/useFormatters';
 
+import { describePriceBasis } from '../priceBasis';
 import { containsTime, createDayTicks, formatHourRange, formatHourRanges } from './hours';
 
 interface Props {
   hours: HourlyPrice[];
+  basis: PriceBasis;
   now: Date;
 }
 
@@ -36,25 +41,27 @@ function describeHour(hour: HourlyPrice, formatters: Formatters) {
   };
 }
 
-function describeMean(hours: HourlyPrice[], { formatPrice }: Formatters) {
-  const priceSum = hours.reduce((sum, { pricePerKwh }) => sum + pricePerKwh, 0);
-  return { value: formatPrice(priceSum / hours.length), label: i18n.t('energy.prices.mean') };
-}
-
-export function PriceChart({ hours, now }: Props) {
+export function PriceChart({ hours, basis, now }: Props) {
   const { t } = useTranslation();
   const formatters = useFormatters();
+  const { priceArea } = useHome();
   const [selectedIndex, setSelectedIndex] = useState<number | null>(null);
   const currentIndex = hours.findIndex((hour) => containsTime(hour, now));
   const selectedHour = selectedIndex === null ? undefined : hours[selectedIndex];
-  const readout = selectedHour
-    ? describeHour(selectedHour, formatters)
-    : describeMean(hours, formatters);
+  const readout = selectedHour && describeHour(selectedHour, formatters);
   const cheapHours = hours.filter(({ isCheap }) => isCheap);
 
   return (
     <>
-      <ChartReadout {...readout} />
+      <View className="-my-1.5 min-h-7 justify-center">
+        {readout ? (
+          <ChartReadout {...readout} />
+        ) : (
+          <AppText variant="caption">
+            {joinDetails(describePriceBasis(basis), basis.model !== 'fixed' && priceArea)}
+          </AppText>
+        )}
+      </View>
       <TimeBarChart
         bars={hours.map(({ pricePerKwh, isCheap }) => ({
           value: pricePerKwh,
@@ -66,7 +73,7 @@ export function PriceChart({ hours, now }: Props) {
         }
         summary={t('energy.prices.summary', { range: formatPriceRange(hours, formatters) })}
         selectedIndex={selectedIndex}
-        selectionText={`${readout.value} ${readout.label}`}
+        selectionText={readout && `${readout.value} ${readout.label}`}
         onSelect={setSelectedIndex}
       />
       {cheapHours.length > 0 && (

@@ -28,9 +28,13 @@ export function getTotalCost({ buckets, totalCost }: Consumption): number | null
   return buckets.some(({ cost }) => cost !== null) ? totalCost : null;
 }
 
+export function useTodayPrices() {
+  return usePrices(useFormatters().formatIsoDay(useCurrentTime()));
+}
+
 export function useCurrentPrice(): number | undefined {
   const now = useCurrentTime();
-  const { data } = usePrices(useFormatters().formatIsoDay(now));
+  const { data } = useTodayPrices();
   return data?.items.find((hour) => containsTime(hour, now))?.pricePerKwh;
 }
 

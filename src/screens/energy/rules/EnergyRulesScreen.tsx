@@ -3,13 +3,12 @@ import { useTranslation } from 'react-i18next';
 import { useEnergyPlan, useEnergyRules, usePowerLimit } from '@/api/resources/energy';
 import type { EnergyRule } from '@/api/schema';
 import { useHub, useIsAdmin, useIsHomeLive } from '@/api/snapshot';
-import { CardList, CardRow, Notice, QueryView, Screen, SectionHeader } from '@/components';
+import { AdminOnlyNotice, Notice, QueryView, Screen, SectionHeader } from '@/components';
 import { HubNotice } from '@/devices/HubNotice';
-import { useAppNavigation } from '@/navigation/stack';
 
 import { useItemsWithDevice } from '../loads';
 import { MissingPricesNotice } from '../MissingPricesNotice';
-import { describePriceBasis } from '../priceBasis';
+import { TariffCard } from '../TariffCard';
 import { LimitSettings } from './LimitSettings';
 import { OrderSuggestion } from './OrderSuggestion';
 import { PlanCard } from './PlanCard';
@@ -32,7 +31,6 @@ function PlanDeliveryNotice() {
 
 function RuleSections({ items }: { items: EnergyRule[] }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
   const isAdmin = useIsAdmin();
   const rules = useItemsWithDevice(items);
   const planQuery = useEnergyPlan();
@@ -55,15 +53,8 @@ function RuleSections({ items }: { items: EnergyRule[] }) {
         {({ maxKw }) => <LimitSettings maxKw={maxKw} rules={rules} />}
       </QueryView>
       <SectionHeader title={t('energy.prices.title')} />
-      <CardList>
-        <CardRow
-          icon="pricetag"
-          title={t('energy.tariff.title')}
-          subtitle={planQuery.data && describePriceBasis(planQuery.data.basis)}
-          onPress={() => navigation.navigate('Tariff')}
-        />
-      </CardList>
-      {!isAdmin && <Notice tone="neutral" message={t('energy.rules.adminOnly')} />}
+      <TariffCard basis={planQuery.data?.basis} />
+      {!isAdmin && <AdminOnlyNotice message={t('energy.rules.adminOnly')} />}
     </>
   );
 }

@@ -6,9 +6,9 @@ import { useSetTariff, useTariff } from '@/api/resources/prices';
 import type { Tariff } from '@/api/schema';
 import { useIsAdmin } from '@/api/snapshot';
 import {
+  AdminOnlyNotice,
   AppText,
   FormError,
-  Notice,
   QueryView,
   Screen,
   SectionHeader,
@@ -55,7 +55,7 @@ function TariffForm({ tariff }: { tariff: Tariff }) {
       {isAdmin ? (
         <AppText color="textMuted">{t('energy.tariff.explanation')}</AppText>
       ) : (
-        <Notice tone="neutral" message={t('common.adminOnly')} />
+        <AdminOnlyNotice />
       )}
       <SectionHeader title={t('energy.tariff.contract')} />
       <ContractFields {...fieldProps} />

@@ -11,14 +11,14 @@ export function createTariffValues(
   { contract, gridFee, vatPercent }: Tariff,
   { formatNumber }: Formatters,
 ) {
-  const formatRate = (rate: number | undefined) =>
-    rate === undefined ? '' : formatNumber(rate, MAX_FRACTION_DIGITS);
+  const formatRate = (rate: number | undefined, minFractionDigits = 2) =>
+    rate === undefined ? '' : formatNumber(rate, MAX_FRACTION_DIGITS, minFractionDigits);
   const support = contract.model === 'spotWithSupport' ? contract : undefined;
   return {
     contract: {
       model: contract.model,
       thresholdPerKwh: formatRate(support?.thresholdPerKwh),
-      sharePercent: formatRate(support?.sharePercent),
+      sharePercent: formatRate(support?.sharePercent, 0),
       pricePerKwh: formatRate(contract.model === 'fixed' ? contract.pricePerKwh : undefined),
     },
     hasGridFee: gridFee !== null,
@@ -28,7 +28,7 @@ export function createTariffValues(
       dayPerKwh: formatRate(gridFee?.dayPerKwh),
       nightPerKwh: formatRate(gridFee?.nightPerKwh),
     },
-    vatPercent: formatRate(vatPercent),
+    vatPercent: formatRate(vatPercent, 0),
   };
 }
 
