@@ -10,27 +10,22 @@ import {
 } from '../../realtime/appEvents.js';
 import { generateBase32Code } from '../../text.js';
 import { listHubs } from '../hubs/service.js';
-import type { User } from '../users/schemas.js';
-import { listUsers } from '../users/service.js';
 import {
   getAssociationRow,
   listManagedAssociationIds,
   listManagerIds,
+  listManagers,
   listOngoingAlarms,
   listUnits,
   lockAssociation,
 } from './queries.js';
-import { removeUnit } from './residency.js';
+import { removeAllUnits } from './residency.js';
 import type { Association, Unit } from './schemas.js';
 import { associations, managers } from './tables.js';
 
 const JOIN_CODE_LENGTH = 8;
 const ALARM_TYPES_BY_SEVERITY = ['smoke', 'leak'] as const;
 const unitNameCollator = new Intl.Collator('nb', { numeric: true });
-
-export function serializeManager({ id, email, displayName }: User) {
-  return { userId: id, email, displayName };
-}
 
 /** Runs `operation` in a transaction that holds the association's lock. */
 export function changeAssociation<Result>(
@@ -82,9 +77,8 @@ async function listUnitStatuses(context: Context, associationId: string): Promis
 
 export async function getAssociationDetail(context: Context, associationId: string) {
   const association = await getAssociation(context, associationId);
-  const managerUsers = await listUsers(context, association.managerIds);
   const units = await listUnitStatuses(context, associationId);
-  return { ...association, units, managers: managerUsers.map(serializeManager) };
+  return { ...association, units, managers: await listManagers(context, associationId) };
 }
 
 export async function insertManager(
@@ -118,12 +112,11 @@ export function replaceJoinCode(context: Context, associationId: string): Promis
 }
 
 export function deleteAssociation(context: Context, associationId: string): Promise<void> {
-  return changeAssociation(context, associationId, async (transaction, { managerIds }) => {
-    for (const unit of await listUnits(transaction, associationId)) {
-      await removeUnit(transaction, associationId, unit.id);
-    }
+  return changeAssociation(context, associationId, async (transaction, association) => {
+    await removeAllUnits(transaction, association);
     await transaction.db.delete(associations).where(eq(associations.id, associationId));
-    for (const userId of managerIds)
-      removeUserFromRoom(transaction, userId, `association:${associationId}`);
+    for (const userId of association.managerIds) {
+      await removeUserFromRoom(transaction, userId, `association:${associationId}`);
+    }
   });
 }

@@ -1,16 +1,24 @@
-import { eq, ne } from 'drizzle-orm';
+import { eq, inArray, ne } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { createId } from '../../db/ids.js';
 import type { HomeCaller } from '../../http/bindRoutes.js';
 import { assertBelowLimit, ProblemError, requireFound } from '../../http/problemError.js';
-import { enqueueJob } from '../../jobs/queue.js';
+import { createJob, enqueueJob, enqueueJobs } from '../../jobs/queue.js';
 import { emitAssociationChanged, emitHomeChanged } from '../../realtime/appEvents.js';
 import { isSameName } from '../../text.js';
-import { recordEvent } from '../history/service.js';
+import { recordEvents } from '../history/service.js';
 import type { Home } from '../homes/schemas.js';
-import { changeHome, storeHomeChanges } from '../homes/service.js';
+import { changeHome } from '../homes/service.js';
+import { homes } from '../homes/tables.js';
 import { limitFailedAttempts } from '../rateLimits/service.js';
-import { findUnitOfHome, listOngoingAlarms, listUnits, lockAssociation } from './queries.js';
+import { endAlertsOfDeletedUnit } from './allClear.js';
+import {
+  findUnitOfHome,
+  listOngoingAlarms,
+  listUnits,
+  lockAssociation,
+  lockUnitOfHome,
+} from './queries.js';
 import { associationRelayJob, homeRelayJob } from './relay.js';
 import { associations, units, type AssociationRow } from './tables.js';
 
@@ -28,21 +36,18 @@ export async function findResidency(context: Context, homeId: string) {
 
 async function applyResidencyChange(
   transaction: Context,
-  home: Home,
+  homeIds: string[],
   association: AssociationRow,
   { code, actorId }: { code: 'associationJoined' | 'associationLeft'; actorId?: string },
 ): Promise<void> {
-  const homeId = home.id;
-  await storeHomeChanges(transaction, home, {
-    associationId: code === 'associationJoined' ? association.id : null,
-  });
-  await recordEvent(transaction, {
-    homeId,
-    actorId,
-    details: { code, associationName: association.name },
-  });
-  await enqueueJob(transaction, homeRelayJob, { homeId });
-  emitHomeChanged(transaction, homeId, ['association']);
+  const associationId = code === 'associationJoined' ? association.id : null;
+  const details = { code, associationName: association.name };
+  const events = homeIds.map((homeId) => ({ homeId, actorId, details }));
+  const relayJobs = homeIds.map((homeId) => createJob(homeRelayJob, { homeId }));
+  await transaction.db.update(homes).set({ associationId }).where(inArray(homes.id, homeIds));
+  await recordEvents(transaction, events);
+  await enqueueJobs(transaction, relayJobs);
+  for (const homeId of homeIds) emitHomeChanged(transaction, homeId, ['snapshot', 'association']);
   emitAssociationChanged(transaction, association.id);
 }
 
@@ -52,7 +57,7 @@ export async function leaveAssociation(
   home: Home,
   actorId?: string,
 ): Promise<void> {
-  const membership = await findUnitOfHome(transaction, home.id);
+  const membership = await lockUnitOfHome(transaction, home.id);
   if (!membership) return;
   const { unit, association } = membership;
   const ongoingAlarms = await listOngoingAlarms(transaction, association.id);
@@ -60,7 +65,11 @@ export async function leaveAssociation(
     await enqueueJob(transaction, associationRelayJob, { associationId: association.id });
   }
   await transaction.db.delete(units).where(eq(units.id, unit.id));
-  await applyResidencyChange(transaction, home, association, { code: 'associationLeft', actorId });
+  await endAlertsOfDeletedUnit(transaction, membership);
+  await applyResidencyChange(transaction, [home.id], association, {
+    code: 'associationLeft',
+    actorId,
+  });
 }
 
 export async function removeUnit(
@@ -76,6 +85,22 @@ export async function removeUnit(
       if (home.associationId === associationId) await leaveAssociation(transaction, home);
     },
   );
+}
+
+/** The association must be locked, so that no home joins or leaves meanwhile. */
+export async function removeAllUnits(
+  transaction: Context,
+  association: AssociationRow,
+): Promise<void> {
+  const removedUnits = await listUnits(transaction, association.id);
+  const homeIds = removedUnits.map((unit) => unit.homeId);
+  // This locks the homes, so no trigger is being forwarded when its unit is deleted.
+  await applyResidencyChange(transaction, homeIds, association, { code: 'associationLeft' });
+  await transaction.db.delete(units).where(eq(units.associationId, association.id));
+  const alertedUnits = removedUnits.filter(
+    (unit) => unit.areManagersAlerted || unit.smokeNotifiedAt,
+  );
+  for (const unit of alertedUnits) await endAlertsOfDeletedUnit(transaction, { unit, association });
 }
 
 async function getAssociationByJoinCode(
@@ -127,7 +152,7 @@ export async function joinAssociation(
     } else {
       await leaveAssociation(transaction, home, actorId);
       await db.insert(units).values({ ...unit, id: createId(), joinedAt: clock.now() });
-      await applyResidencyChange(transaction, home, association, {
+      await applyResidencyChange(transaction, [home.id], association, {
         code: 'associationJoined',
         actorId,
       });
