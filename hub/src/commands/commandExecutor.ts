@@ -100,8 +100,9 @@ export class CommandExecutor {
   private dispatchCommand(command: Command, onFinish: OutcomeCallback): void {
     const device = this.context.home.findDevice(command.deviceId);
     if (!device) return onFinish(createFailure('deviceNotFound'));
-    const capabilities = this.context.driver.findDiscoveredDevice(device.externalId)?.capabilities;
-    const validationFailure = validateAction(command, device.type, capabilities);
+    const findCapabilities = () =>
+      this.context.driver.findDiscoveredDevice(device.externalId)?.capabilities;
+    const validationFailure = validateAction(command, device.type, findCapabilities);
     if (validationFailure) return onFinish(validationFailure);
     const refusalReason = runGuards(this.interlocks, command);
     if (refusalReason) return onFinish(createFailure(refusalReason), 'refused');

@@ -9,28 +9,31 @@ import { createFailure } from './command.js';
 
 type Range = NonNullable<CommandOutcome['range']>;
 
-/** Returns the failure if the device cannot take the command or its value. */
+/**
+ * Returns the failure if the device cannot take the command or its value. Deriving capabilities is
+ * slow, so `findCapabilities` is called only when needed, and never for `closeValve`.
+ */
 export function validateAction(
   action: DeviceAction,
   type: DeviceType,
-  capabilities: DeviceCapabilities | undefined,
+  findCapabilities: () => DeviceCapabilities | undefined,
 ): CommandOutcome | undefined {
   const supportedCommands: readonly string[] = COMMANDS_BY_DEVICE_TYPE[type];
   if (!supportedCommands.includes(action.command)) return createFailure('commandUnsupported');
   switch (action.command) {
     case 'setLevel':
       if (type === 'ventilation') return validateInteger(action.value, RANGES.ventilationLevel);
-      if (capabilities?.hasLevels === false) return createFailure('commandUnsupported');
+      if (findCapabilities()?.hasLevels === false) return createFailure('commandUnsupported');
       return validateInteger(action.value, RANGES.lightLevel);
     case 'setSetpoint':
       return validateNumber(
         action.value,
-        intersectRanges(RANGES.setpoint, capabilities?.setpointRange),
+        intersectRanges(RANGES.setpoint, findCapabilities()?.setpointRange),
       );
     case 'setChargeCurrent':
       return validateInteger(
         action.value,
-        intersectRanges(RANGES.chargeCurrent, capabilities?.chargeCurrentRange),
+        intersectRanges(RANGES.chargeCurrent, findCapabilities()?.chargeCurrentRange),
       );
     case 'unlockDoor':
       return validateInteger(getRelockMinutes(action), RANGES.relockMinutes);

@@ -107,7 +107,8 @@ export class DeviceRegistry {
     this.saveRecord(deviceId, record, {
       isDurable: isCritical && JSON.stringify(record.state) !== JSON.stringify(previous.state),
     });
-    return { ...report, previousState, previousHealth: previous.health } as AppliedReport;
+    // On Node 20, keys that are added after a leading spread allocate hidden classes on each call.
+    return { previousState, previousHealth: previous.health, ...report } as AppliedReport;
   }
 
   /** Makes the state unknown until the device reports again. */

@@ -42,9 +42,7 @@ export class EnergyFeature implements Feature {
     });
     bus.addListener('configChanged', () => this.applyConfig());
     bus.addListener('statusChanged', () => this.controller.reconcileLoads());
-    bus.addListener('availabilityChanged', (deviceId) => {
-      if (this.registry.findLoad(deviceId)) this.controller.reconcileLoads();
-    });
+    bus.addListener('availabilityChanged', (deviceId) => this.reconcileDevice(deviceId));
     bus.addListener('deviceRemoving', (deviceId) => this.controller.releaseLoad(deviceId));
     bus.addListener('homeReleasing', () => this.releaseHome());
     this.applyConfig();
@@ -67,12 +65,18 @@ export class EnergyFeature implements Feature {
   private handleReport(report: AppliedReport): void {
     if (isLoadType(report.type)) {
       this.registry.recordReport(report.deviceId, report.state, report.isCached);
-      this.controller.reconcileLoads();
+      this.reconcileDevice(report.deviceId);
     } else if (report.type === 'meterReader') {
       if (report.isCached || report.deviceId !== this.meter.findDeviceId()) return;
       this.meter.applyReport(report.state);
       if (typeof report.state.powerW === 'number') this.controller.handlePowerSample();
     }
+  }
+
+  /** The state of one load is no input to the target of another. */
+  private reconcileDevice(deviceId: string): void {
+    const load = this.registry.findLoad(deviceId);
+    if (load) this.controller.reconcileLoads([load]);
   }
 
   private releaseHome(): void {

@@ -32,9 +32,9 @@ export class LoadController {
   }
 
   /** Idempotent, so it is called whenever any of its inputs may have changed. */
-  reconcileLoads(): void {
+  reconcileLoads(loads = this.registry.listLoads()): void {
     const usage = this.meter.findUsage();
-    for (const load of this.registry.listLoads()) {
+    for (const load of loads) {
       this.registry.advanceRecord(load);
       this.runTime.sampleLoad(load);
       this.limiter.liftObsoleteRestriction(load, usage);

@@ -61,7 +61,7 @@ export class ZigbeeNode {
       this.descriptor,
       this.devices.map(({ config }) => config.type),
     );
-    return { ...this.description, isNewlyJoined: this.isNewlyJoined };
+    return { isNewlyJoined: this.isNewlyJoined, ...this.description };
   }
 
   /** Zigbee2MQTT applies a new `filtered_cache` only after it has published one more message. */
