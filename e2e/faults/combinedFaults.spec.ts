@@ -35,7 +35,7 @@ async function prepareWorkloads(context: WorkloadContext, triggerCount: number) 
   ];
 
   async function repeatCycles(workload: Workload): Promise<void> {
-    do await workload.runCycle();
+    do await context.injector.superviseCycle(workload.runCycle(), workload.cycleDurationMs);
     while (leaks.remainingTriggerCount > 0);
   }
 

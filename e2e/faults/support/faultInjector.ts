@@ -8,12 +8,14 @@ import type { SeededRandom } from './seededRandom';
 
 const MIN_UPTIME_MS = 2 * SECOND_MS;
 const MAX_UPTIME_MS = 100 * SECOND_MS;
+const MAX_CYCLE_DELAY_MS = 30 * SECOND_MS;
 
 /** Fails every component on its own random schedule, so that faults overlap. */
 export class FaultInjector {
   /** By `Fault.kind`: how often it was injected, and how many triggers began during it. */
   readonly statistics: Record<string, { faultCount: number; triggerCount: number }> = {};
   private readonly activeFaults = new Set<Fault>();
+  private readonly overdueCycles = new Set<Promise<void>>();
 
   constructor(
     private readonly faultLists: Fault[][],
@@ -38,6 +40,19 @@ export class FaultInjector {
     return workload;
   }
 
+  /**
+   * No new fault begins while `cycle` is overdue. A chain of outages therefore cannot cause a
+   * timeout: what is still missing then is missing from a healthy system.
+   */
+  async superviseCycle(cycle: Promise<void>, nominalDurationMs: number): Promise<void> {
+    const timer = globalThis.setTimeout(
+      () => this.overdueCycles.add(cycle),
+      nominalDurationMs + MAX_CYCLE_DELAY_MS,
+    );
+    await cycle.finally(() => clearTimeout(timer));
+    this.overdueCycles.delete(cycle);
+  }
+
   recordTrigger(home: ProductionHome): void {
     this.writeLog(`[trigger] ${home.hub.serial} at ${Date.now()}`);
     const faults = [...this.activeFaults].filter((fault) => (fault.home ?? home) === home);
@@ -52,7 +67,7 @@ export class FaultInjector {
     while (!signal.aborted) {
       for (const fault of random.drawSample(faults, faults.length)) {
         await waitRandomly(MIN_UPTIME_MS, MAX_UPTIME_MS);
-        if (signal.aborted) return;
+        if (signal.aborted || this.overdueCycles.size > 0) continue;
         await this.injectFault(fault, () => waitRandomly(0, fault.maxDurationMs));
       }
     }

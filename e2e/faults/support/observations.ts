@@ -7,7 +7,7 @@ import type { ProductionStack } from '../../../dev/stack/production/productionSt
 import { MINUTE_MS, waitUntil } from '../../../dev/stack/time';
 import type { Alarm } from '../../../src/api/schema';
 
-/** An effect that is this late counts as lost. Outages can overlap and follow each other. */
+/** An effect that is this late counts as lost. */
 export const RECOVERY_TIMEOUT_MS = 4 * MINUTE_MS;
 const REQUEST_INTERVAL_MS = 700;
 
@@ -17,12 +17,17 @@ export function waitForOpenAlarms(
   description: string,
   isExpected: (alarms: Alarm[]) => boolean,
 ): Promise<Alarm[]> {
+  let alarms: Alarm[] | undefined;
   const findAlarms = async () => {
-    const snapshot = await client.getSnapshot().catch(() => undefined);
-    if (snapshot && isExpected(snapshot.openAlarms)) return snapshot.openAlarms;
+    alarms = (await client.getSnapshot().catch(() => undefined))?.openAlarms;
+    if (alarms && isExpected(alarms)) return alarms;
     return setTimeout(REQUEST_INTERVAL_MS, undefined);
   };
-  return waitUntil(`${description} (${hub.name})`, findAlarms, RECOVERY_TIMEOUT_MS);
+  return waitUntil(`${description} (${hub.name})`, findAlarms, RECOVERY_TIMEOUT_MS).catch(
+    ({ message }: Error) => {
+      throw new Error(`${message}\nOpen alarms: ${JSON.stringify(alarms)}`);
+    },
+  );
 }
 
 export async function waitUntilValveClosed(valve: InstalledDevice): Promise<void> {

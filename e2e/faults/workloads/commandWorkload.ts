@@ -40,6 +40,7 @@ export async function createCommandWorkload(context: WorkloadContext): Promise<W
   }
 
   return {
+    cycleDurationMs: MAX_COMMAND_INTERVAL_MS,
     async runCycle() {
       const setpoint = (SETPOINTS.min + (commands.length % SETPOINTS.count)) / 100;
       const commandId = phone.sendCommand({

@@ -34,6 +34,7 @@ export async function createRelockWorkload(context: WorkloadContext): Promise<Wo
   }
 
   return {
+    cycleDurationMs: MAX_UNLOCK_DELAY_MS + RELOCK_DELAY_MS,
     async runCycle() {
       await Promise.all(locks.map(runLockCycle));
     },

@@ -10,6 +10,7 @@ import {
 import type { Workload, WorkloadContext } from './workload';
 
 const ESCALATION_DELAY_MS = MINUTE_MS;
+const CONTACT_INTERVAL_MS = MINUTE_MS / 2;
 const FIRST_CONTACT = '+4791234561';
 const SECOND_CONTACT = '+4791234562';
 const RECIPIENTS = [FIRST_CONTACT, SECOND_CONTACT, 'Alarm centre'];
@@ -58,6 +59,7 @@ export async function createSmokeWorkload(context: WorkloadContext): Promise<Wor
   }
 
   return {
+    cycleDurationMs: ESCALATION_DELAY_MS + CONTACT_INTERVAL_MS,
     async runCycle() {
       cycleCount += 1;
       await escalateSmoke();

@@ -17,6 +17,8 @@ export interface WorkloadContext {
 
 /** Uses one feature of a home, and throws when the product breaks a guarantee. */
 export interface Workload {
+  /** The longest that a cycle takes without faults. */
+  cycleDurationMs: number;
   runCycle(): Promise<void>;
   /** Runs after the last cycle, when no fault is active. */
   verifyOutcome(): void | Promise<void>;
