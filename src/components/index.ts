@@ -1,4 +1,5 @@
 export { AdminOnlyNotice } from './AdminOnlyNotice';
+export { AnnouncedText } from './AnnouncedText';
 export { AppText } from './AppText';
 export { Badge } from './Badge';
 export { Button } from './Button';
@@ -20,7 +21,7 @@ export { FieldFrame } from './forms/FieldFrame';
 export { FormError } from './forms/FormError';
 export { PickerButton } from './forms/PickerButton';
 export { SelectField } from './forms/SelectField';
-export { TextField } from './forms/TextField';
+export { SIGNED_DECIMAL_KEYBOARD, TextField } from './forms/TextField';
 export { TimeField } from './forms/TimeField';
 export { useDiscardGuard } from './forms/useDiscardGuard';
 export { useFormSubmit } from './forms/useFormSubmit';

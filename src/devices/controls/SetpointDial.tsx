@@ -1,8 +1,7 @@
 import { useState, type ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View, type GestureResponderEvent } from 'react-native';
-import { AppText, IconButton } from '@/components';
-import { AnnouncedText } from '@/components/AnnouncedText';
+import { AnnouncedText, AppText, IconButton } from '@/components';
 import { useScrollLock } from '@/components/layout/scrollLock';
 import { useFormatters } from '@/utils/useFormatters';
 import { clampToRange, type Range } from '../ranges';

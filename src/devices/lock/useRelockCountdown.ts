@@ -1,6 +1,6 @@
 import type { DeviceOfType } from '@/api/snapshot';
 import { formatCountdown } from '@/utils/text';
-import { useRemainingMs } from '../useRemainingMs';
+import { useRemainingMs } from '@/utils/useRemainingMs';
 
 /** `1:45` until the hub relocks the door, or null when no relock is ahead. */
 export function useRelockCountdown({ state }: DeviceOfType<'lock'>): string | null {

@@ -7,8 +7,8 @@ import { AppText, Button, Notice, showErrorToast } from '@/components';
 import { getCurrentTime } from '@/utils/serverClock';
 import { formatCountdown } from '@/utils/text';
 import { useFormatters } from '@/utils/useFormatters';
+import { useRemainingMs } from '@/utils/useRemainingMs';
 import { NoSirenNotice } from '../NoSirenNotice';
-import { useRemainingMs } from '../useRemainingMs';
 
 export function SmokePanel({ device }: { device: DeviceOfType<'smoke'> }) {
   const { t } = useTranslation();

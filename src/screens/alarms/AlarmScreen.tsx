@@ -12,7 +12,7 @@ import { useCurrentTime } from '@/utils/serverClock';
 import { joinDetails } from '@/utils/text';
 import { useAnnouncement } from '@/utils/useAnnouncement';
 import { useFormatters } from '@/utils/useFormatters';
-import { isHubListening } from '../safety/safetyStatus';
+import { isDeviceNetworkReachable } from '../safety/safetyStatus';
 import { AlarmActions, SecondaryAlarmActions } from './AlarmActions';
 import { AlarmHint, AlarmLayout } from './AlarmLayout';
 import { ALARM_PRESENTATIONS, getAlarmSubtype, getAlarmTitle, isUrgentAlarm } from './alarmTypes';
@@ -46,13 +46,13 @@ function AlarmAdvice({ alarm }: { alarm: Alarm }) {
 function AlarmTimeline({ alarm, deliveries }: Props) {
   const formatters = useFormatters();
   const isLive = useIsHomeLive();
-  const isListening = useHomeSnapshot(isHubListening);
+  const isReachable = useHomeSnapshot(isDeviceNetworkReachable);
   const isDeviceOnline = useDevice(alarm.deviceId)?.online ?? false;
-  const isCauseObservable = isLive && (alarm.type === 'offline' || (isListening && isDeviceOnline));
+  const isCauseObservable = isLive && (alarm.type === 'offline' || (isReachable && isDeviceOnline));
   return (
     <Timeline
       entries={listTimelineEntries(
-        { alarm, deliveries, isCauseObservable, isHubListening: isListening },
+        { alarm, deliveries, isCauseObservable, isDeviceNetworkReachable: isReachable },
         formatters,
       )}
     />
@@ -79,11 +79,11 @@ function OpenAlarmDetails({ alarm, deliveries }: Props) {
 
 /** Whether the screen shows a panel or a notice in addition to the timeline. */
 function useHasExtraContent(alarm: Alarm): boolean {
-  const isListening = useHomeSnapshot(isHubListening);
+  const isReachable = useHomeSnapshot(isDeviceNetworkReachable);
   const device = useDevice(alarm.deviceId);
   const currentTime = useCurrentTime();
   const offersRemoval = !!device && findRemovalReason({ alarm, device }, currentTime) !== null;
-  return alarm.type === 'smoke' || alarm.state === 'resolved' || offersRemoval || !isListening;
+  return alarm.type === 'smoke' || alarm.state === 'resolved' || offersRemoval || !isReachable;
 }
 
 function AlarmView({ alarm, deliveries, children }: PropsWithChildren<Props>) {

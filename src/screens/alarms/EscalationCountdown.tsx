@@ -4,8 +4,8 @@ import { useNotificationChannels } from '@/api/resources/account';
 import { useContacts } from '@/api/resources/contacts';
 import type { Delivery } from '@/api/schema';
 import { AppText } from '@/components';
-import { useRemainingMs } from '@/devices/useRemainingMs';
 import { formatCountdown } from '@/utils/text';
+import { useRemainingMs } from '@/utils/useRemainingMs';
 import { AlarmPanel } from './AlarmLayout';
 
 interface Props {

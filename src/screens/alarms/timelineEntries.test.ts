@@ -14,7 +14,7 @@ function listTexts(
   isCauseObservable = true,
 ) {
   return listTimelineEntries(
-    { alarm: buildAlarm(overrides), deliveries, isCauseObservable, isHubListening: true },
+    { alarm: buildAlarm(overrides), deliveries, isCauseObservable, isDeviceNetworkReachable: true },
     formatters,
   ).map(({ text }) => text);
 }

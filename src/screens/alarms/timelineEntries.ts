@@ -18,10 +18,10 @@ const SHUTOFF_STATUSES = {
   unconfirmed: 'warning',
 } as const;
 
-function describeShutoff({ shutoff, resolvedAt }: Alarm, isHubListening: boolean): Step {
+function describeShutoff({ shutoff, resolvedAt }: Alarm, isDeviceNetworkReachable: boolean): Step {
   if (!shutoff) return null;
   const { at } = shutoff;
-  const status = getShutoffStatus(shutoff.status, isHubListening && resolvedAt === null);
+  const status = getShutoffStatus(shutoff.status, isDeviceNetworkReachable && resolvedAt === null);
   const text = i18n.t(`alarms.shutoff.${status}`);
   return !resolvedAt && needsManualShutoff(status)
     ? { status: 'critical', text, detail: i18n.t('alarms.shutoff.closeByHand'), at }
@@ -90,14 +90,14 @@ function sortSteps(steps: Step[]): Step[] {
 interface TimelineInput {
   alarm: Alarm;
   deliveries: Delivery[];
-  isHubListening: boolean;
+  isDeviceNetworkReachable: boolean;
   /** False when a report that the cause has cleared could not reach the app. */
   isCauseObservable: boolean;
 }
 
 /** What Varde did, followed by what has happened since. */
 export function listTimelineEntries(
-  { alarm, deliveries, isHubListening, isCauseObservable }: TimelineInput,
+  { alarm, deliveries, isDeviceNetworkReachable, isCauseObservable }: TimelineInput,
   formatters: Formatters,
 ): TimelineEntry[] {
   const { formatIsoDay, formatTime, formatDayAndTime } = formatters;
@@ -118,7 +118,7 @@ export function listTimelineEntries(
   ];
   return [
     ...createEntries([
-      describeShutoff(alarm, isHubListening),
+      describeShutoff(alarm, isDeviceNetworkReachable),
       describeRepetition(alarm, formatters),
     ]),
     ...listDeliveryEntries(deliveries, formatInstant),

@@ -15,7 +15,7 @@ import {
   useFormSubmit,
 } from '@/components';
 import { HubNotice } from '@/devices/HubNotice';
-import { useAppNavigation } from '@/navigation/stack';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { useFormatters } from '@/utils/useFormatters';
 import { ActionsField } from './ActionsField';
 import {
@@ -57,7 +57,7 @@ function useErrorSummary({
 
 export function AutomationEditor({ automation, template }: Props) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const isOnline = useIsOnline();
   const isReadOnly = !useIsAdmin();
   const saveAutomation = useSaveAutomation(automation);
@@ -69,7 +69,7 @@ export function AutomationEditor({ automation, template }: Props) {
 
   function closeEditor() {
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   }
 
   const { submitForm, isSubmitting } = useFormSubmit(

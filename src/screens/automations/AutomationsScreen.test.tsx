@@ -88,7 +88,7 @@ describe('AutomationsScreen', () => {
 
     await pressButton('Welcome home');
     await pressButton('Delete automation');
-    await pressButton('Delete');
+    await pressButton('Delete automation');
 
     expect(api.getRequests('deleteAutomation')).toHaveLength(1);
   });

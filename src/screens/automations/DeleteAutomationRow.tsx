@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
-import { useIsOnline } from '@/api/connection';
 import { useDeleteAutomation } from '@/api/resources/automations';
 import type { Automation } from '@/api/schema';
-import { confirmAction, MenuRow, showErrorToast } from '@/components';
+import { DestructiveRow } from '@/components';
 
 interface Props {
   automation: Automation;
@@ -11,28 +10,18 @@ interface Props {
 
 export function DeleteAutomationRow({ automation: { id, name }, onDeleted }: Props) {
   const { t } = useTranslation();
-  const isOnline = useIsOnline();
-  const deleteAutomation = useDeleteAutomation();
-
-  async function confirmAndDelete() {
-    const isConfirmed = await confirmAction({
-      icon: 'trash',
-      title: t('automations.deleteTitle', { name }),
-      message: t('automations.deleteMessage'),
-      confirmLabel: t('common.delete'),
-      isDestructive: true,
-    });
-    if (isConfirmed) await deleteAutomation.mutateAsync(id).then(onDeleted, showErrorToast);
-  }
-
+  const deletion = useDeleteAutomation();
   return (
-    <MenuRow
+    <DestructiveRow
       icon="trash-outline"
-      label={t('automations.delete')}
-      isDestructive
-      isPending={deleteAutomation.isPending}
-      isDisabled={!isOnline}
-      onPress={confirmAndDelete}
+      texts={{
+        label: t('automations.delete'),
+        title: t('automations.deleteTitle', { name }),
+        message: t('automations.deleteMessage'),
+        done: t('automations.deleted'),
+      }}
+      isPending={deletion.isPending}
+      onConfirm={() => deletion.mutateAsync(id).then(onDeleted)}
     />
   );
 }

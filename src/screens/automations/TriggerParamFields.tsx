@@ -4,12 +4,12 @@ import { RANGES } from '@/api/constants';
 import {
   FieldFrame,
   SelectField,
+  SIGNED_DECIMAL_KEYBOARD,
   Stepper,
   TextField,
   TimeField,
   WeekdayPicker,
 } from '@/components';
-import { SIGNED_DECIMAL_KEYBOARD } from '@/components/forms/TextField';
 import { capitalizeText } from '@/utils/text';
 import type { AutomationValues } from './automationForm';
 import { listRoomOptions, useHomeInventory } from './homeInventory';

@@ -10,7 +10,7 @@ import { isLoadType } from '@/devices/typeGuards';
 import { useAppNavigation } from '@/navigation/stack';
 import { useCurrentTime } from '@/utils/serverClock';
 import { useFormatters } from '@/utils/useFormatters';
-import { isHubListening } from '../safety/safetyStatus';
+import { isDeviceNetworkReachable } from '../safety/safetyStatus';
 import { listDeviceProblems } from './deviceProblems';
 
 function ProblemBadge({ device }: { device: Device }) {
@@ -53,10 +53,10 @@ export const DeviceTile = memo(function DeviceTile({ deviceId }: { deviceId: str
   const navigation = useAppNavigation();
   const formatters = useFormatters();
   const device = useDevice(deviceId);
-  const isListening = useHomeSnapshot(isHubListening);
+  const isReachable = useHomeSnapshot(isDeviceNetworkReachable);
   if (!device) return null;
   // A device keeps its `online` flag while the hub or its device network is down.
-  const observedDevice = { ...device, online: device.online && isListening };
+  const observedDevice = { ...device, online: device.online && isReachable };
   const { icon, text, tone, isActive } = summarizeDevice(observedDevice, formatters);
 
   return (

@@ -126,6 +126,17 @@ describe('emergency contacts', () => {
     ]);
   });
 
+  it('repeats the idempotency key when a contact is saved again after a failure', async () => {
+    const { api } = await renderHousehold({ listContacts: { items: [] } });
+    await pressButton('Add a contact');
+
+    await pressButton('Save');
+    await pressButton('Save');
+
+    const keys = api.getRequests('createContact').map(({ body }) => body.idempotencyKey);
+    expect(keys).toEqual([expect.any(String), keys[0]]);
+  });
+
   it('edits a contact', async () => {
     const { api } = await renderHousehold({ updateContact: buildContact('Per', 2) });
 

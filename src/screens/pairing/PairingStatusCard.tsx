@@ -2,8 +2,7 @@ import type { ReactNode } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 import type { DeviceType, PairingSession } from '@/api/schema';
-import { AppText, Button, Card, IconTile, Spinner } from '@/components';
-import { AnnouncedText } from '@/components/AnnouncedText';
+import { AnnouncedText, AppText, Button, Card, IconTile, Spinner } from '@/components';
 import { describeError } from '@/i18n/describeError';
 import { CountdownRing } from './CountdownRing';
 

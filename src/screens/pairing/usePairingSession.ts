@@ -1,8 +1,8 @@
 import { useEffect, useEffectEvent } from 'react';
 import { useDeviceCandidates, useStartPairing, useStopPairing } from '@/api/resources/devices';
 import type { DeviceType } from '@/api/schema';
-import { useRemainingMs } from '@/devices/useRemainingMs';
 import { getCurrentTime } from '@/utils/serverClock';
+import { useRemainingMs } from '@/utils/useRemainingMs';
 
 /** Runs the hub's inclusion window: at once for `initialType`, and no longer than the screen. */
 export function usePairingSession(initialType: DeviceType | undefined) {

@@ -8,11 +8,11 @@ import { AlarmRow } from '../alarms/AlarmRow';
 import { sortAlarms } from '../alarms/alarmTypes';
 import { useSilence } from '../alarms/useSilence';
 import { describeSafetyStatus } from './bannerContent';
-import { getSafetyStatus, isHubListening, type SafetyStatus } from './safetyStatus';
+import { getSafetyStatus, isDeviceNetworkReachable, type SafetyStatus } from './safetyStatus';
 
 function SafetyBanner({ status, gapCount }: { status: SafetyStatus; gapCount: number }) {
   const navigation = useAppNavigation();
-  const context = { gapCount, isHubListening: useHomeSnapshot(isHubListening) };
+  const context = { gapCount, isDeviceNetworkReachable: useHomeSnapshot(isDeviceNetworkReachable) };
   const content = describeSafetyStatus(status, context, useFormatters());
   useAnnouncement(content.title);
 

@@ -12,7 +12,7 @@ import { joinDetails } from '@/utils/text';
 import { useAnnouncement } from '@/utils/useAnnouncement';
 import { useFormatters } from '@/utils/useFormatters';
 import { MotionButton } from './MotionButton';
-import { isHubListening } from './safetyStatus';
+import { isDeviceNetworkReachable } from './safetyStatus';
 
 interface SecurityCardProps extends PropsWithChildren {
   icon: IconName;
@@ -58,7 +58,7 @@ function SecurityCard({
 function DoorCard({ lock, showsName }: { lock: DeviceOfType<'lock'>; showsName: boolean }) {
   const { t } = useTranslation();
   const title = showsName ? lock.name : t('safety.door');
-  const isReporting = useHomeSnapshot(isHubListening) && lock.online;
+  const isReporting = useHomeSnapshot(isDeviceNetworkReachable) && lock.online;
   const countdown = useRelockCountdown(lock);
   const { icon = 'lock-closed', tone, text } = summarizeLock(lock.state);
   useAnnouncement(joinDetails(title, text));
@@ -78,7 +78,7 @@ function DoorCard({ lock, showsName }: { lock: DeviceOfType<'lock'>; showsName: 
 
 function hasReportingMotionSensor(snapshot: HomeSnapshot): boolean {
   return (
-    isHubListening(snapshot) &&
+    isDeviceNetworkReachable(snapshot) &&
     snapshot.devices.some(({ type, online }) => type === 'motion' && online)
   );
 }

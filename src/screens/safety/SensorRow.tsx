@@ -13,14 +13,14 @@ import { getDeviceIcon, summarizeDevice } from '@/devices/deviceTypes';
 import { useAppNavigation } from '@/navigation/stack';
 import { joinDetails } from '@/utils/text';
 import { useFormatters } from '@/utils/useFormatters';
-import { isHubListening } from './safetyStatus';
+import { isDeviceNetworkReachable } from './safetyStatus';
 import { summarizeSensors, type SensorType } from './sensorSummary';
 
 function SensorListItem({ sensor, onPress }: { sensor: Device; onPress: () => void }) {
   const { t } = useTranslation();
   const { icon, text, tone } = summarizeDevice(sensor, useFormatters());
   const room = useRooms().find(({ id }) => id === sensor.roomId);
-  const isReporting = useHomeSnapshot(isHubListening) && sensor.online;
+  const isReporting = useHomeSnapshot(isDeviceNetworkReachable) && sensor.online;
   return (
     <CardRow
       icon={icon}

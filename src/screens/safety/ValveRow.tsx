@@ -7,7 +7,7 @@ import { useAppNavigation } from '@/navigation/stack';
 import { joinDetails } from '@/utils/text';
 import { useAnnouncement } from '@/utils/useAnnouncement';
 import { useFormatters } from '@/utils/useFormatters';
-import { isHubListening } from './safetyStatus';
+import { isDeviceNetworkReachable } from './safetyStatus';
 import { describeValve } from './valveSummary';
 
 interface Props {
@@ -22,7 +22,7 @@ export function ValveRow({ valve, showsName }: Props) {
   const homeState = useHomeSnapshot((snapshot) => ({
     status: snapshot.status,
     shutoffStatus: snapshot.openAlarms.find(({ shutoff }) => shutoff)?.shutoff?.status,
-    isHubListening: isHubListening(snapshot),
+    isDeviceNetworkReachable: isDeviceNetworkReachable(snapshot),
   }));
   const { position, detail, tone } = describeValve(valve, { ...homeState, formatters });
   const title = t(`safety.valve.${position}`);

@@ -20,17 +20,17 @@ type StatusOfKind<Kind> = Extract<SafetyStatus, { kind: Kind }>;
 interface BannerContext {
   /** The number of failed protection checks. */
   gapCount: number;
-  isHubListening: boolean;
+  isDeviceNetworkReachable: boolean;
 }
 
 function describeShutoff(
   { shutoff }: Alarm,
-  isHubListening: boolean,
+  isDeviceNetworkReachable: boolean,
   { getDayOffset, formatTime }: Formatters,
 ) {
   if (!shutoff) return null;
   const { at } = shutoff;
-  const status = getShutoffStatus(shutoff.status, isHubListening);
+  const status = getShutoffStatus(shutoff.status, isDeviceNetworkReachable);
   if (status === 'closed' && getDayOffset(at) === 0) {
     return i18n.t('safety.banner.shutOffAt', { time: formatTime(at) });
   }
@@ -40,7 +40,7 @@ function describeShutoff(
 
 function describeAlarm(
   alarm: Alarm,
-  isHubListening: boolean,
+  isDeviceNetworkReachable: boolean,
   formatters: Formatters,
 ): BannerContent {
   return {
@@ -49,7 +49,7 @@ function describeAlarm(
     title: getAlarmTitle(alarm),
     lines: [
       joinDetails(alarm.deviceName, alarm.roomName, formatters.formatTimestamp(alarm.triggeredAt)),
-      describeShutoff(alarm, isHubListening, formatters),
+      describeShutoff(alarm, isDeviceNetworkReachable, formatters),
       i18n.t('safety.banner.openAlarm'),
     ],
   };
@@ -103,12 +103,12 @@ function createWarning(title: string, ...lines: BannerContent['lines']): BannerC
 
 export function describeSafetyStatus(
   status: SafetyStatus,
-  { gapCount, isHubListening }: BannerContext,
+  { gapCount, isDeviceNetworkReachable }: BannerContext,
   formatters: Formatters,
 ): BannerContent {
   switch (status.kind) {
     case 'alarm':
-      return describeAlarm(status.alarm, isHubListening, formatters);
+      return describeAlarm(status.alarm, isDeviceNetworkReachable, formatters);
     case 'buildingAlarm':
       return describeBuildingAlarm(status, formatters);
     case 'cached':

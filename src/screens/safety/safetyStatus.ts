@@ -17,7 +17,7 @@ export type SafetyStatus =
   | { kind: 'safe'; deviceCount: number };
 
 /** Whether a device's report would reach the server. */
-export function isHubListening({ hub, status }: HomeSnapshot): boolean {
+export function isDeviceNetworkReachable({ hub, status }: HomeSnapshot): boolean {
   return hub?.online === true && status.isDeviceNetworkOnline;
 }
 

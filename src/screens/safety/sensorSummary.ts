@@ -2,7 +2,7 @@ import type { Device, HomeSnapshot } from '@/api/schema';
 import { i18n } from '@/i18n';
 import type { Tone } from '@/theme/colors';
 import { formatNameList } from '@/utils/nameList';
-import { isDetectingHazard, isHubListening, isStateUnknown } from './safetyStatus';
+import { isDetectingHazard, isDeviceNetworkReachable, isStateUnknown } from './safetyStatus';
 
 export type SensorType = 'leakSensor' | 'smoke';
 
@@ -27,7 +27,7 @@ function describeClearSensors(type: SensorType, sensors: Device[]): string {
 /** The combined state of the home's sensors of `type`. It is clear only if each one reports clear. */
 export function summarizeSensors(type: SensorType, snapshot: HomeSnapshot): SensorSummary {
   const sensors = snapshot.devices.filter((device) => device.type === type);
-  const isReporting = (sensor: Device) => isHubListening(snapshot) && sensor.online;
+  const isReporting = (sensor: Device) => isDeviceNetworkReachable(snapshot) && sensor.online;
   const listNames = (predicate: (sensor: Device) => boolean | null) =>
     formatNameList(sensors.filter(predicate).map(({ name }) => name));
   const listDetectorNames = (flag: 'sounding' | 'test') =>
@@ -42,7 +42,7 @@ export function summarizeSensors(type: SensorType, snapshot: HomeSnapshot): Sens
     return { title: i18n.t('safety.smoke.sounding'), subtitle: soundingNames, tone: 'warning' };
   }
   const unknownNames = listNames((sensor) => !isReporting(sensor) || isStateUnknown(sensor));
-  const unknownText = isHubListening(snapshot)
+  const unknownText = isDeviceNetworkReachable(snapshot)
     ? unknownNames && i18n.t('safety.sensors.noStatus', { names: unknownNames })
     : i18n.t('safety.sensors.notReporting');
   if (snapshot.openAlarms.some((alarm) => alarm.type === ALARM_TYPES[type])) {

@@ -10,7 +10,7 @@ interface ValveContext {
   status: HomeStatus;
   /** Of the latest open leak alarm. */
   shutoffStatus: ShutoffStatus | undefined;
-  isHubListening: boolean;
+  isDeviceNetworkReachable: boolean;
   formatters: Formatters;
 }
 
@@ -39,7 +39,7 @@ function describeCondition(
 /** The position of an unreachable valve is unknown, whatever it last reported. */
 export function describeValve(valve: Valve, context: ValveContext) {
   const { position } = valve.state;
-  if (position && valve.online && context.isHubListening) {
+  if (position && valve.online && context.isDeviceNetworkReachable) {
     return { position, ...describeCondition(valve, context) };
   }
   const detail =

@@ -12,11 +12,11 @@ import {
   SectionHeader,
   SelectField,
   showToast,
+  SIGNED_DECIMAL_KEYBOARD,
   TextField,
   useDiscardGuard,
   useFormSubmit,
 } from '@/components';
-import { SIGNED_DECIMAL_KEYBOARD } from '@/components/forms/TextField';
 import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { PHONE_TIMEZONE } from '@/utils/useFormatters';
 import { HomeFields } from '../homes/HomeFields';

@@ -3,8 +3,9 @@ import { useTranslation } from 'react-i18next';
 import { useRequestSignInCode } from '@/api/resources/account';
 import { AppText, showErrorToast, showToast, TextButton } from '@/components';
 import { useLanguage } from '@/i18n';
-import { getCurrentTime, useCurrentTime } from '@/utils/serverClock';
+import { getCurrentTime } from '@/utils/serverClock';
 import { formatCountdown } from '@/utils/text';
+import { useRemainingMs } from '@/utils/useRemainingMs';
 
 const RESEND_DELAY_MS = 30_000;
 
@@ -18,7 +19,7 @@ export function ResendButton({ email, onCodeSent }: Props) {
   const language = useLanguage();
   const requestCode = useRequestSignInCode();
   const [sentAt, setSentAt] = useState(getCurrentTime);
-  const elapsedMs = Math.max(0, useCurrentTime(500).getTime() - sentAt.getTime());
+  const remainingMs = useRemainingMs(sentAt.getTime() + RESEND_DELAY_MS);
 
   function restartCountdown() {
     setSentAt(getCurrentTime());
@@ -26,10 +27,10 @@ export function ResendButton({ email, onCodeSent }: Props) {
     onCodeSent();
   }
 
-  if (elapsedMs < RESEND_DELAY_MS) {
+  if (remainingMs > 0) {
     return (
       <AppText variant="secondary">
-        {t('signIn.code.resendIn', { time: formatCountdown(RESEND_DELAY_MS - elapsedMs) })}
+        {t('signIn.code.resendIn', { time: formatCountdown(remainingMs) })}
       </AppText>
     );
   }

@@ -1,8 +1,7 @@
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AppText, IconButton, TextButton } from '@/components';
-import { AnnouncedText } from '@/components/AnnouncedText';
+import { AnnouncedText, AppText, IconButton, TextButton } from '@/components';
 import { useCurrentTime } from '@/utils/serverClock';
 import { useFormatters } from '@/utils/useFormatters';
 

@@ -17,7 +17,7 @@ import {
   useDiscardGuard,
   useFormSubmit,
 } from '@/components';
-import { useAppNavigation } from '@/navigation/stack';
+import { useCloseScreen } from '@/navigation/useCloseScreen';
 import { useFormatters } from '@/utils/useFormatters';
 
 import { ContractFields, GridFeeFields } from './tariffFields';
@@ -25,7 +25,7 @@ import { createTariffInput, createTariffValues } from './tariffValues';
 
 function TariffForm({ tariff }: { tariff: Tariff }) {
   const { t } = useTranslation();
-  const navigation = useAppNavigation();
+  const closeScreen = useCloseScreen();
   const isAdmin = useIsAdmin();
   const isOnline = useIsOnline();
   const setTariff = useSetTariff();
@@ -39,7 +39,7 @@ function TariffForm({ tariff }: { tariff: Tariff }) {
     await setTariff.mutateAsync(createTariffInput(values));
     showToast(t('common.saved'));
     allowLeaving();
-    navigation.goBack();
+    closeScreen();
   });
   const saveAction = {
     label: t('common.save'),

@@ -1,5 +1,5 @@
 import { useCallback, useSyncExternalStore } from 'react';
-import { getCurrentTime } from '@/utils/serverClock';
+import { getCurrentTime } from './serverClock';
 
 const POLL_INTERVAL_MS = 250;
 
