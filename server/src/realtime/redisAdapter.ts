@@ -23,8 +23,13 @@ export function connectRedisAdapter(
   logger: Logger,
   onReady: () => void,
 ) {
-  // Commands wait out an outage, because Socket.IO derives further promises from some of them.
-  const options = { maxRetriesPerRequest: null };
+  const options = {
+    // Commands stay queued during an outage, because Socket.IO derives promises from some of them.
+    maxRetriesPerRequest: null,
+    // Older Redis versions reject these handshake commands, which would be logged as failures.
+    disableClientInfo: true,
+    maintNotifications: 'disabled',
+  } as const;
   const publisher = new AdapterClient(redisUrl, options);
   const subscriber = new AdapterClient(redisUrl, options);
   const clients = [publisher, subscriber];
