@@ -98,6 +98,19 @@ describe('a unit that leaves during a smoke alarm', () => {
   });
 });
 
+describe('an association that is deleted during a smoke alarm', () => {
+  it('ends the alarm once for each neighbour', async () => {
+    const { server, association, neighbour, manager } = await startBuildingSmoke();
+
+    await readBody(manager.api.delete(association.path));
+    await server.waitUntilIdle();
+
+    expect(listSubjects(server, neighbour.admin).slice(1)).toEqual([
+      'No more updates on the smoke alarm at Fjellhus',
+    ]);
+  });
+});
+
 describe('a unit that leaves with no smoke alarm', () => {
   it('notifies nobody', async () => {
     const { server, home } = await startBuilding('smoke');
