@@ -153,6 +153,17 @@ describe('failing channels', () => {
     expect((await getStatusByChannel(home, alarm)).push).toBe('failed');
   });
 
+  it("logs an SMTP rejection without the recipient's address", async () => {
+    const { server, home, admin, sensor } = await startHomeWithSensor('leakSensor');
+    server.smtp.isFailing = true;
+
+    await triggerAlarm(home, sensor);
+
+    const logText = JSON.stringify(server.logs);
+    expect(logText).toContain('Mailbox unavailable');
+    expect(logText).not.toContain(admin.email);
+  });
+
   it('sends on the other channels while one hangs', async () => {
     const { server, hub, leakEvent } = await startReachableAdmin();
     let answerPush;

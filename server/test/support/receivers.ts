@@ -16,8 +16,9 @@ export async function startSmtpReceiver() {
     disableReverseLookup: true,
     async onData(stream, session, callback) {
       const { subject, text, messageId } = await simpleParser(stream);
-      if (receiver.isFailing) return callback(new Error('The receiver is failing'));
-      receiver.messages.push({ to: session.envelope.rcptTo[0].address, subject, text, messageId });
+      const to = session.envelope.rcptTo[0].address;
+      if (receiver.isFailing) return callback(new Error(`<${to}>: Mailbox unavailable`));
+      receiver.messages.push({ to, subject, text, messageId });
       callback();
     },
   });
