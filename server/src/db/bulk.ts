@@ -10,13 +10,25 @@ function encodeValue(column: MySqlColumn, value: unknown = column.default ?? nul
   return value === null ? null : column.mapToDriverValue(value);
 }
 
-/** Defines an INSERT of any number of rows, in chunks that do not block the event loop for long. */
-export function defineBulkInsert<Table extends MySqlTable>(table: Table) {
+/**
+ * Defines an INSERT of any number of rows, in chunks that do not block the event loop for long.
+ * With `updatedColumns`, a row whose key exists replaces those columns of the stored row.
+ */
+export function defineBulkInsert<Table extends MySqlTable>(
+  table: Table,
+  updatedColumns: MySqlColumn[] = [],
+) {
   const columns = Object.entries(getTableColumns(table)).filter(([, column]) => !column.generated);
-  // Unlike `values`, `select` takes SQL, in which one placeholder can stand for all rows.
-  const insertValues = definePreparedQuery(['values'], (db, { values }) =>
-    db.insert(table).select(sql`values ${values}`),
-  );
+  const updates = columns
+    .filter(([, column]) => updatedColumns.includes(column))
+    .map(([key, column]) => [key, sql`values(${column})`] as const);
+  const insertValues = definePreparedQuery(['values'], (db, { values }) => {
+    // Unlike `values`, `select` takes SQL, in which one placeholder can stand for all rows.
+    const query = db.insert<MySqlTable>(table).select(sql`values ${values}`);
+    return updates.length > 0
+      ? query.onDuplicateKeyUpdate({ set: Object.fromEntries(updates) })
+      : query;
+  });
   const encodeRow = (row: Record<string, unknown>) =>
     columns.map(([key, column]) => encodeValue(column, row[key]));
   return async (context: DatabaseContext, rows: Table['$inferInsert'][]): Promise<void> => {
@@ -39,10 +51,9 @@ export async function deleteInChunks(
   }
 }
 
-/** A CASE expression with which one UPDATE gives each row its own JSON value. */
+/** An expression with which one UPDATE gives each row its own JSON value. */
 export function selectJsonByKey(keyColumn: MySqlColumn, valueByKey: Map<string, unknown>): SQL {
-  const branches = [...valueByKey].map(
-    ([key, value]) => sql`when ${key} then ${JSON.stringify(value)}`,
-  );
-  return sql`case ${keyColumn} ${sql.join(branches, sql` `)} end`;
+  const keys = sql.param([...valueByKey.keys()]);
+  const values = sql.param([...valueByKey.values()].map((value) => JSON.stringify(value)));
+  return sql`elt(field(${keyColumn}, ${keys}), ${values})`;
 }

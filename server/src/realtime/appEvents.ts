@@ -16,13 +16,20 @@ function selectSockets({ realtime }: Context, room: SocketRoom) {
   return realtime.isClusterReachable() ? sockets : sockets.local;
 }
 
+/** Most homes have no app open, and Socket.IO encodes a packet before it looks for recipients. */
+function mayHaveSockets({ realtime }: Context, room: SocketRoom): boolean {
+  return realtime.isClusterReachable() || realtime.appNamespace.adapter.rooms.has(room);
+}
+
 export function emitToRoom<Name extends keyof ServerToAppEvents>(
   context: Context,
   room: SocketRoom,
   name: Name,
   payload: ServerToAppEvents[Name],
 ): void {
-  runAfterCommit(context, () => selectSockets(context, room).emit<string>(name, payload));
+  runAfterCommit(context, () => {
+    if (mayHaveSockets(context, room)) selectSockets(context, room).emit<string>(name, payload);
+  });
 }
 
 export function emitToHome<Name extends keyof ServerToAppEvents>(

@@ -1,6 +1,7 @@
 import { setTimeout as waitForDelay } from 'node:timers/promises';
 
-const MAX_BATCH_SIZE = 100;
+/** An item can be a home's complete state, and an alarm waits while a batch is being parsed. */
+const MAX_BATCH_SIZE = 25;
 /** The delay after a batch, in which the next one accumulates. */
 const BATCH_INTERVAL_MS = 20;
 

@@ -1,6 +1,6 @@
-import { sql } from 'drizzle-orm';
 import { floorTime, QUARTER_HOUR_MS } from '../../calendar.js';
 import type { Context } from '../../context.js';
+import { defineBulkInsert } from '../../db/bulk.js';
 import type { ReceivedDeviceReport } from '../../serverModule.js';
 import type { DeviceReport } from '../devices/schemas.js';
 import type { ClimateSample } from './schemas.js';
@@ -21,22 +21,17 @@ function createSample({ roomId, report }: ReceivedDeviceReport, nowMs: number) {
   return { ...measurements, roomId, at, deviceId: report.deviceId, deviceType: report.type };
 }
 
-export async function storeClimateSamples(
-  { db, clock }: Context,
+const upsertSamples = defineBulkInsert(climateSamples, [
+  climateSamples.tempC,
+  climateSamples.co2,
+  climateSamples.humidity,
+]);
+
+export function storeClimateSamples(
+  context: Context,
   reports: ReceivedDeviceReport[],
 ): Promise<void> {
-  const nowMs = clock.now().getTime();
+  const nowMs = context.clock.now().getTime();
   const samples = reports.flatMap((report) => createSample(report, nowMs) ?? []);
-  if (samples.length === 0) return;
-  const { tempC, co2, humidity } = climateSamples;
-  await db
-    .insert(climateSamples)
-    .values(samples)
-    .onDuplicateKeyUpdate({
-      set: {
-        tempC: sql`values(${tempC})`,
-        co2: sql`values(${co2})`,
-        humidity: sql`values(${humidity})`,
-      },
-    });
+  return upsertSamples(context, samples);
 }

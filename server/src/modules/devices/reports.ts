@@ -1,6 +1,7 @@
 import { and, eq, inArray } from 'drizzle-orm';
 import type { Context } from '../../context.js';
 import { selectJsonByKey } from '../../db/bulk.js';
+import { definePreparedQuery } from '../../db/preparedQuery.js';
 import { emitHomeChanged, emitToHome } from '../../realtime/appEvents.js';
 import type { ReceivedDeviceReport } from '../../serverModule.js';
 import type { Home } from '../homes/schemas.js';
@@ -12,21 +13,21 @@ interface HomeDeviceReport {
   report: DeviceReport;
 }
 
+const selectDevices = definePreparedQuery(['deviceIds'], (db, { deviceIds }) =>
+  db
+    .select({ id: devices.id, homeId: devices.homeId, roomId: devices.roomId, type: devices.type })
+    .from(devices)
+    .where(inArray(devices.id, deviceIds)),
+);
+
 /** Keeps the latest report of each device, if it comes from the device's home and has its type. */
 async function selectValidReports(
-  { db }: Context,
+  context: Context,
   reports: HomeDeviceReport[],
 ): Promise<ReceivedDeviceReport[]> {
   if (reports.length === 0) return [];
-  const rows = await db
-    .select({ id: devices.id, homeId: devices.homeId, roomId: devices.roomId, type: devices.type })
-    .from(devices)
-    .where(
-      inArray(
-        devices.id,
-        reports.map(({ report }) => report.deviceId),
-      ),
-    );
+  const deviceIds = reports.map(({ report }) => report.deviceId);
+  const rows = await selectDevices(context, { deviceIds: [deviceIds] });
   const deviceById = new Map(rows.map((row) => [row.id, row]));
   const reportByDeviceId = new Map<string, ReceivedDeviceReport>();
   for (const { homeId, report } of reports) {
