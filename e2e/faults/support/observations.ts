@@ -35,23 +35,27 @@ export async function waitUntilValveClosed(valve: InstalledDevice): Promise<void
   await waitUntil(`valve ${valve.name} is closed`, isClosed, RECOVERY_TIMEOUT_MS);
 }
 
-/** Repeats the request while the server or its database is down. */
+/** Repeats a request that loses its connection, or finds the server or its database down. */
+function retryRequest<Result extends { response: Response }>(sendRequest: () => Promise<Result>) {
+  const attemptRequest = async () => {
+    const result = await sendRequest().catch(() => undefined);
+    if (result && result.response.status < 500) return result;
+    return setTimeout(REQUEST_INTERVAL_MS, undefined);
+  };
+  return waitUntil<Result>('the server answers', attemptRequest, RECOVERY_TIMEOUT_MS);
+}
+
 export async function sendAlarmAction(
   { client }: ProductionHome,
   alarm: Alarm,
   action: 'acknowledge' | 'resolve',
 ): Promise<void> {
-  const sendRequest = async () => {
-    const result = await client.api
-      .POST(`/homes/{id}/alarms/{alarmId}/${action}`, {
-        params: { path: { id: client.id, alarmId: alarm.id } },
-        body: { triggerId: alarm.triggerId },
-      })
-      .catch(() => undefined);
-    if (result && result.response.status < 500) return result;
-    return setTimeout(REQUEST_INTERVAL_MS, undefined);
-  };
-  const { error } = await waitUntil(`${action} is answered`, sendRequest, RECOVERY_TIMEOUT_MS);
+  const { error } = await retryRequest(() =>
+    client.api.POST(`/homes/{id}/alarms/{alarmId}/${action}`, {
+      params: { path: { id: client.id, alarmId: alarm.id } },
+      body: { triggerId: alarm.triggerId },
+    }),
+  );
   // The response to an earlier attempt can be lost after its commit.
   if (error && error.code !== 'alarmAlreadyResolved') {
     throw new Error(`${action} of alarm ${alarm.id} failed with ${error.code}`);
@@ -64,7 +68,9 @@ export async function listAllAlarms({ client }: ProductionHome): Promise<Alarm[]
   let cursor: string | undefined;
   do {
     const params = { ...client.params, query: { kind: 'alarm' as const, cursor } };
-    const page = await readBody(client.api.GET('/homes/{id}/history', { params }));
+    const page = await readBody(
+      retryRequest(() => client.api.GET('/homes/{id}/history', { params })),
+    );
     alarms.push(...page.items.flatMap((item) => (item.kind === 'alarm' ? item.alarm : [])));
     cursor = page.nextCursor;
   } while (cursor);

@@ -29,7 +29,7 @@ function findTriggeredAlarm(alarms: Alarm[], { sensor, openAlarm }: SensorModel)
 }
 
 /** Each trigger must close the valve, and open or reactivate exactly one alarm. */
-export class LeakWorkload implements Workload {
+class LeakWorkload implements Workload {
   readonly cycleDurationMs = 2 * SENSOR_COUNT * MAX_REPORT_INTERVAL_MS;
   private readonly models: SensorModel[];
 
