@@ -1,12 +1,12 @@
 import { fork, type ChildProcess, type ForkOptions } from 'node:child_process';
-import { EventEmitter, on } from 'node:events';
+import { on } from 'node:events';
 import { createInterface } from 'node:readline';
 import { MINUTE_MS } from '../time';
 
 /** pino's levels 10 to 30: trace, debug and info. */
 const ROUTINE_LOG_LINE = /^\{"level":[123]0,/;
 const RETAINED_LINE_COUNT = 30;
-const EVENT_TIMEOUT_MS = 2 * MINUTE_MS;
+const MESSAGE_TIMEOUT_MS = 2 * MINUTE_MS;
 
 export type WriteLog = (line: string) => void;
 
@@ -23,7 +23,6 @@ interface NodeProcessOptions extends Pick<ForkOptions, 'cwd' | 'execArgv'> {
 export class NodeProcess {
   readonly child: ChildProcess;
   private readonly closed: Promise<unknown>;
-  private readonly output = new EventEmitter();
   private recentLines: string[] = [];
 
   constructor(private readonly options: NodeProcessOptions) {
@@ -32,7 +31,6 @@ export class NodeProcess {
     this.child = fork(entryPath, { cwd, execArgv, env, silent: true });
     this.child.on('error', (error) => this.handleLine(error.message));
     this.closed = new Promise((resolve) => this.child.once('close', resolve));
-    void this.closed.then(() => this.output.emit('close'));
     for (const input of [this.child.stdout, this.child.stderr]) {
       if (input) createInterface({ input }).on('line', (line) => this.handleLine(line));
     }
@@ -42,18 +40,14 @@ export class NodeProcess {
     return this.child.exitCode === null && this.child.signalCode === null;
   }
 
-  /** Returns the next output line that contains `text`. */
-  waitForLine(text: string): Promise<string> {
-    return this.waitForEvent<string>(this.output, 'line', (line) => line.includes(text));
-  }
-
   /** Returns the next IPC message of the given `type`. */
-  waitForMessage<Fields>(type: string): Promise<Fields> {
-    return this.waitForEvent<Fields & { type: string }>(
-      this.child,
-      'message',
-      (message) => message.type === type,
-    );
+  async waitForMessage<Fields>(type: string): Promise<Fields> {
+    const signal = AbortSignal.timeout(MESSAGE_TIMEOUT_MS);
+    for await (const [message] of on(this.child, 'message', { close: ['close'], signal })) {
+      if (message.type === type) return message;
+    }
+    const status = this.child.exitCode ?? this.child.signalCode;
+    throw new Error([`${this.options.name} exited with ${status}`, ...this.recentLines].join('\n'));
   }
 
   async stopProcess(signal: NodeJS.Signals = 'SIGTERM'): Promise<void> {
@@ -61,22 +55,8 @@ export class NodeProcess {
     await this.closed;
   }
 
-  private async waitForEvent<Value>(
-    emitter: EventEmitter,
-    eventName: string,
-    isExpected: (value: Value) => boolean,
-  ): Promise<Value> {
-    const signal = AbortSignal.timeout(EVENT_TIMEOUT_MS);
-    for await (const [value] of on(emitter, eventName, { close: ['close'], signal })) {
-      if (isExpected(value)) return value;
-    }
-    const status = this.child.exitCode ?? this.child.signalCode;
-    throw new Error([`${this.options.name} exited with ${status}`, ...this.recentLines].join('\n'));
-  }
-
   private handleLine(line: string): void {
     this.recentLines = [...this.recentLines, line].slice(-RETAINED_LINE_COUNT);
     if (!ROUTINE_LOG_LINE.test(line)) this.options.writeLog(`[${this.options.name}] ${line}`);
-    this.output.emit('line', line);
   }
 }
