@@ -39,6 +39,16 @@ function runStep(page: Page, step: Step, language: Language): Promise<void> {
   return page.getByText(getPattern(step.waitForText)).filter({ visible: true }).first().waitFor();
 }
 
+async function waitForContent(page: Page, language: Language): Promise<void> {
+  const t = i18n.getFixedT(language);
+  const skeleton = page.getByRole('progressbar', { name: t('common.loading') }).first();
+  await page.getByRole('heading').first().waitFor();
+  await skeleton.waitFor({ state: 'hidden' });
+  if (await page.getByText(t('errors.unexpected'), { exact: true }).isVisible()) {
+    throw new Error('The screen shows its error boundary');
+  }
+}
+
 /** Launches the app with empty storage and brings it into the state of `scene`. */
 export async function openScene(page: Page, server: SceneServer, scene: Scene, language: Language) {
   // A static file of the same origin unloads the app, which would otherwise rewrite its cache.
@@ -55,8 +65,8 @@ export async function openScene(page: Page, server: SceneServer, scene: Scene, l
   await page.locator('#root .bg-background').first().waitFor();
 
   for (const step of scene.steps ?? []) await runStep(page, step, language);
+  if (!scene.isLoading) await waitForContent(page, language);
   if (scene.isOffline) {
-    await page.getByRole('progressbar').first().waitFor({ state: 'hidden' });
     server.rejectConnections();
     await runStep(page, { waitForText: 'common.connection.offline' }, language);
   }

@@ -17,6 +17,8 @@ export interface Scene {
   user?: Partial<User>;
   api?: ApiHandlers;
   steps?: Step[];
+  /** The skeletons are captured instead of awaited. */
+  isLoading?: boolean;
   isSignedOut?: boolean;
   areNotificationsDenied?: boolean;
   /** The server becomes unreachable after the last step. */
@@ -42,7 +44,12 @@ export function createRequestScenes(
     ...scene.api,
     ...Object.fromEntries(operationIds.map((id) => [id, reply])),
   });
-  const loadingScene = { ...scene, steps, api: createHandlers(createPendingReply) };
+  const loadingScene = {
+    ...scene,
+    steps,
+    isLoading: true,
+    api: createHandlers(createPendingReply),
+  };
   return {
     [`${name}-loading`]: loadingScene,
     [`${name}-slow`]: { ...loadingScene, steps: [...steps, { waitForText: 'common.slowRequest' }] },

@@ -30,6 +30,7 @@ export const ENERGY_SCENES: Scenes = {
   'energy-partial-error': { steps: ENERGY, api: { listPrices: buildProblem('internalError') } },
   'energy-empty': { steps: ENERGY, snapshot: EMPTY_HOME, api: NO_RULES },
   'energy-hub-offline': { steps: ENERGY, snapshot: HUB_OFFLINE_HOME },
+  'energy-yesterday': { steps: [...ENERGY, 'energy.consumption.day.previous'] },
   'energy-month': { steps: [...ENERGY, 'energy.consumption.month.label'] },
   'energy-prices-missing': {
     steps: ENERGY,

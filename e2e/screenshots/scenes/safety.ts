@@ -20,10 +20,9 @@ import {
 const HISTORY: Step[] = ['dashboard.history'];
 const CHECK: Step[] = ['settings.title', 'settings.menu.ProtectionCheck'];
 const SETTINGS: Step[] = ['settings.title', 'settings.menu.ProtectionSettings'];
-const DASHBOARD: Step[] = [{ waitForText: 'safety.banner.safe' }];
 
 export const SAFETY_SCENES: Scenes = {
-  ...createAccessScenes('safety', { steps: DASHBOARD }),
+  ...createAccessScenes('safety', {}),
   ...createRequestScenes('safety', ['getHomeSnapshot'], {}),
   'safety-empty': { snapshot: EMPTY_HOME },
   'safety-hub-offline': { snapshot: HUB_OFFLINE_HOME },
