@@ -1,3 +1,4 @@
+import { View } from 'react-native';
 import { AppText } from './AppText';
 import { Icon, type IconName } from './Icon';
 import { Spinner } from './Spinner';
@@ -33,17 +34,27 @@ export function Button({
   return (
     <Touchable
       aria-label={accessibilityLabel}
-      className={`flex-row items-center justify-center gap-2 rounded-full border px-4 py-2 ${isLarge ? 'min-h-14' : 'min-h-12'} ${surfaceClass} ${className}`}
+      className={`flex-row items-center justify-center rounded-full border px-4 py-2 ${isLarge ? 'min-h-14' : 'min-h-12'} ${surfaceClass} ${className}`}
       {...controlProps}
     >
-      {controlProps.isPending ? (
-        <Spinner color={color} />
-      ) : (
-        icon && <Icon name={icon} size={19} color={color} />
+      {/* The spinner covers the hidden label, so a pending button keeps its size. */}
+      <View
+        className={`shrink flex-row items-center gap-2 ${controlProps.isPending ? 'opacity-0' : 'opacity-100'}`}
+      >
+        {icon && <Icon name={icon} size={19} color={color} />}
+        <AppText
+          variant={isLarge ? 'section' : 'label'}
+          color={color}
+          className="shrink text-center"
+        >
+          {label}
+        </AppText>
+      </View>
+      {controlProps.isPending && (
+        <View className="absolute inset-0 items-center justify-center">
+          <Spinner color={color} />
+        </View>
       )}
-      <AppText variant={isLarge ? 'section' : 'label'} color={color} className="shrink text-center">
-        {label}
-      </AppText>
     </Touchable>
   );
 }

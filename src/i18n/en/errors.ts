@@ -49,7 +49,7 @@ export const errors = {
     limitExceeded: 'You’ve reached the limit of {{limit, number}}. Remove one first.',
     payloadTooLarge: 'That is too much to save at once. Shorten it and try again.',
     rateLimited: 'Too many attempts. Try again in {{minutes}} min.',
-    internalError: 'Something went wrong on our side. Try again.',
+    internalError: 'Something went wrong on our side. Try again in a moment.',
     deliveryFailed: 'The message couldn’t be sent. Try again in a moment.',
     databaseUnavailable: 'Varde is unavailable right now. Try again in a moment.',
   } satisfies Record<ProblemCode, string>,

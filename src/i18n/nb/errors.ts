@@ -49,7 +49,7 @@ export const errors: Translations['errors'] = {
     limitExceeded: 'Du har nådd grensen på {{limit, number}}. Fjern en først.',
     payloadTooLarge: 'Dette er for mye å lagre på én gang. Kort det ned og prøv igjen.',
     rateLimited: 'For mange forsøk. Prøv igjen om {{minutes}} min.',
-    internalError: 'Noe gikk galt hos oss. Prøv igjen.',
+    internalError: 'Noe gikk galt hos oss. Vent litt, og prøv på nytt.',
     deliveryFailed: 'Meldingen kunne ikke sendes. Prøv igjen om litt.',
     databaseUnavailable: 'Varde er utilgjengelig akkurat nå. Prøv igjen om litt.',
   },

@@ -11,14 +11,15 @@ import type { GradientTone } from '@/theme/colors';
 import { AlarmEmblem } from './AlarmEmblem';
 
 const MIN_REGULAR_HEIGHT = 740;
-const EMBLEM_SIZES = { regular: 144, header: 48 };
+/** The largest that fits above the content is used. When none fits, the emblem is in the header. */
+const EMBLEM_SIZES = [144, 112, 80];
+const HEADER_EMBLEM_SIZE = 48;
+const EMBLEM_MARGIN = 8;
 
 interface Props extends PropsWithChildren {
   tone: GradientTone;
   icon: IconName;
   isPulsing: boolean;
-  /** Moves the emblem into the header to leave room for more content. */
-  isDense?: boolean;
   title: string;
   subtitle?: string;
   badgeLabel?: string;
@@ -52,7 +53,6 @@ export function AlarmLayout({
   tone,
   icon,
   isPulsing,
-  isDense,
   title,
   subtitle,
   badgeLabel,
@@ -64,9 +64,10 @@ export function AlarmLayout({
   const insets = useSafeAreaInsets();
   const { height, fontScale } = useWindowDimensions();
   const isCompact = height / fontScale < MIN_REGULAR_HEIGHT;
-  const isEmblemInHeader = isCompact || isDense;
   const [viewportHeight, setViewportHeight] = useState(Infinity);
   const [contentHeight, setContentHeight] = useState(0);
+  const freeHeight = isCompact ? 0 : viewportHeight - contentHeight - 2 * EMBLEM_MARGIN;
+  const emblemSize = EMBLEM_SIZES.find((size) => size <= freeHeight);
   const emblemProps = { icon, isPulsing: isPulsing && isFocused, isUrgent: tone === 'danger' };
 
   return (
@@ -78,38 +79,41 @@ export function AlarmLayout({
     >
       {isFocused && <StatusBar style="light" />}
       <AlarmHeader>
-        {isEmblemInHeader && <AlarmEmblem {...emblemProps} size={EMBLEM_SIZES.header} />}
+        {!emblemSize && <AlarmEmblem {...emblemProps} size={HEADER_EMBLEM_SIZE} />}
       </AlarmHeader>
       <ScrollView
         indicatorStyle="white"
         persistentScrollbar
         onLayout={({ nativeEvent }) => setViewportHeight(nativeEvent.layout.height)}
-        onContentSizeChange={(_width, newHeight) => setContentHeight(newHeight)}
-        contentContainerClassName="gap-3 px-5 pb-3"
       >
-        <View className="items-center gap-0.5 pb-1">
-          {!isEmblemInHeader && (
-            <View className="py-2">
-              <AlarmEmblem {...emblemProps} size={EMBLEM_SIZES.regular} />
-            </View>
-          )}
-          <AppText variant="display" color="onGradient" role="heading" className="text-center">
-            {title}
-          </AppText>
-          {!!subtitle && (
-            <AppText color="onGradient" className="max-w-full text-center">
-              {subtitle}
+        {!!emblemSize && (
+          <View className="items-center" style={{ marginVertical: EMBLEM_MARGIN }}>
+            <AlarmEmblem {...emblemProps} size={emblemSize} />
+          </View>
+        )}
+        <View
+          className="gap-3 px-5 pb-3"
+          onLayout={({ nativeEvent }) => setContentHeight(nativeEvent.layout.height)}
+        >
+          <View className="items-center gap-0.5 pb-1">
+            <AppText variant="display" color="onGradient" role="heading" className="text-center">
+              {title}
             </AppText>
-          )}
-          {!!badgeLabel && (
-            <View className="pt-2">
-              <Badge tone="success" label={badgeLabel} />
-            </View>
-          )}
+            {!!subtitle && (
+              <AppText color="onGradient" className="max-w-full text-center">
+                {subtitle}
+              </AppText>
+            )}
+            {!!badgeLabel && (
+              <View className="pt-2">
+                <Badge tone="success" label={badgeLabel} />
+              </View>
+            )}
+          </View>
+          <OfflineNotice />
+          {children}
+          {isCompact && secondaryActions}
         </View>
-        <OfflineNotice />
-        {children}
-        {isCompact && secondaryActions}
       </ScrollView>
       <View
         className={`gap-2.5 border-t px-5 pt-3 ${contentHeight > viewportHeight ? 'border-white/20' : 'border-transparent'}`}

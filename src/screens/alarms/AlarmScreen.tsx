@@ -8,7 +8,6 @@ import { useDevice, useHomeSnapshot, useIsHomeLive } from '@/api/snapshot';
 import { AppText, Notice, QueryView, Screen } from '@/components';
 import { HubNotice } from '@/devices/HubNotice';
 import type { ScreenProps } from '@/navigation/stack';
-import { useCurrentTime } from '@/utils/serverClock';
 import { joinDetails } from '@/utils/text';
 import { useAnnouncement } from '@/utils/useAnnouncement';
 import { useFormatters } from '@/utils/useFormatters';
@@ -19,7 +18,7 @@ import { ALARM_PRESENTATIONS, getAlarmSubtype, getAlarmTitle, isUrgentAlarm } fr
 import { selectCurrentDeliveries } from './deliveryEntries';
 import { EscalationCountdown } from './EscalationCountdown';
 import { OtherAlarmLinks } from './OtherAlarmLinks';
-import { findRemovalReason, RemovalOffer } from './RemovalOffer';
+import { RemovalOffer } from './RemovalOffer';
 import { ReopenOffer } from './ReopenOffer';
 import { Timeline } from './Timeline';
 import { listTimelineEntries } from './timelineEntries';
@@ -77,19 +76,9 @@ function OpenAlarmDetails({ alarm, deliveries }: Props) {
   );
 }
 
-/** Whether the screen shows a panel or a notice in addition to the timeline. */
-function useHasExtraContent(alarm: Alarm): boolean {
-  const isReachable = useHomeSnapshot(isDeviceNetworkReachable);
-  const device = useDevice(alarm.deviceId);
-  const currentTime = useCurrentTime();
-  const offersRemoval = !!device && findRemovalReason({ alarm, device }, currentTime) !== null;
-  return alarm.type === 'smoke' || alarm.state === 'resolved' || offersRemoval || !isReachable;
-}
-
 function AlarmView({ alarm, deliveries, children }: PropsWithChildren<Props>) {
   const { t } = useTranslation();
   const { formatTimestamp } = useFormatters();
-  const hasExtraContent = useHasExtraContent(alarm);
   const isResolved = alarm.state === 'resolved';
   const { icon, gradient } = isResolved ? RESOLVED_PRESENTATION : ALARM_PRESENTATIONS[alarm.type];
   const title = getAlarmTitle(alarm);
@@ -108,7 +97,6 @@ function AlarmView({ alarm, deliveries, children }: PropsWithChildren<Props>) {
       tone={gradient}
       icon={icon}
       isPulsing={isUrgentAlarm(alarm) && !isResolved && !alarm.acknowledgedAt}
-      isDense={hasExtraContent}
       title={title}
       subtitle={subtitle}
       badgeLabel={isResolved ? t('alarms.states.resolved') : undefined}

@@ -15,7 +15,7 @@ interface Props {
   device: Device;
 }
 
-export function findRemovalReason({ alarm, device }: Props, currentTime: Date) {
+function findRemovalReason({ alarm, device }: Props, currentTime: Date) {
   if (alarm.clearedAt) return null;
   if (alarm.type === 'offline' || !device.online) return 'unresponsive';
   // Measured from `raisedAt`, because a stuck sensor keeps producing new triggers.

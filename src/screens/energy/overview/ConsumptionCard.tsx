@@ -6,7 +6,7 @@ import { ChartPlaceholder } from '@/components/charts';
 import { useFormatters } from '@/utils/useFormatters';
 
 import { ConsumptionChart } from './ConsumptionChart';
-import { BucketHeader, PeriodHeader } from './consumptionHeaders';
+import { BucketHeader, PeriodHeader, PeriodTitle } from './consumptionHeaders';
 import { hasReadings, usePeriodConsumption } from './metering';
 import { formatBucket, PERIOD_UNITS, TODAY, type Period } from './periods';
 
@@ -29,15 +29,6 @@ export function ConsumptionCard() {
 
   return (
     <Card>
-      <SegmentedControl
-        label={t('energy.consumption.period')}
-        options={PERIOD_UNITS.map((value) => ({
-          value,
-          label: t(`energy.consumption.${value}.label`),
-        }))}
-        value={period.unit}
-        onChange={(unit) => showPeriod({ unit, offset: 0 })}
-      />
       {selectedBucket ? (
         <BucketHeader
           title={formatBucket(selectedBucket, period.unit, formatters)}
@@ -50,8 +41,19 @@ export function ConsumptionCard() {
           period={period}
           hasPrevious={query.data?.hasEarlierReadings ?? false}
           onChange={showPeriod}
-        />
+        >
+          <SegmentedControl
+            label={t('energy.consumption.period')}
+            options={PERIOD_UNITS.map((value) => ({
+              value,
+              label: t(`energy.consumption.${value}.label`),
+            }))}
+            value={period.unit}
+            onChange={(unit) => showPeriod({ unit, offset: 0 })}
+          />
+        </PeriodHeader>
       )}
+      <PeriodTitle period={period} />
       <QueryView query={query} skeletonHeights={[168]} isCompact>
         {(consumption) =>
           hasReadings(consumption) ? (

@@ -1,24 +1,25 @@
+import type { PropsWithChildren } from 'react';
 import { useTranslation } from 'react-i18next';
 import { View } from 'react-native';
 
-import { AnnouncedText, AppText, IconButton, TextButton } from '@/components';
+import { AppText, IconButton, TextButton } from '@/components';
 import { useCurrentTime } from '@/utils/serverClock';
+import { useAnnouncement } from '@/utils/useAnnouncement';
 import { useFormatters } from '@/utils/useFormatters';
 
 import { formatPeriod, type Period } from './periods';
 
 // Both headers have the same height, so the chart does not move under a dragging finger.
-const HEADER_CLASS = '-mx-3 -my-2 flex-row items-center';
+const HEADER_CLASS = '-mx-3 -my-1 flex-row items-center';
 
-interface PeriodHeaderProps {
+interface PeriodHeaderProps extends PropsWithChildren {
   period: Period;
   hasPrevious: boolean;
   onChange: (period: Period) => void;
 }
 
-export function PeriodHeader({ period, hasPrevious, onChange }: PeriodHeaderProps) {
+export function PeriodHeader({ period, hasPrevious, onChange, children }: PeriodHeaderProps) {
   const { t } = useTranslation();
-  const title = formatPeriod(period, useCurrentTime(), useFormatters());
   const { unit, offset } = period;
   return (
     <View className={HEADER_CLASS}>
@@ -28,9 +29,7 @@ export function PeriodHeader({ period, hasPrevious, onChange }: PeriodHeaderProp
         isDisabled={!hasPrevious}
         onPress={() => onChange({ unit, offset: offset - 1 })}
       />
-      <AnnouncedText variant="label" role="heading" className="flex-1 text-center">
-        {title}
-      </AnnouncedText>
+      <View className="flex-1">{children}</View>
       <IconButton
         icon="chevron-forward"
         label={t(`energy.consumption.${unit}.next`)}
@@ -38,6 +37,18 @@ export function PeriodHeader({ period, hasPrevious, onChange }: PeriodHeaderProp
         onPress={() => onChange({ unit, offset: offset + 1 })}
       />
     </View>
+  );
+}
+
+/** Names an earlier period. The current one is only announced. */
+export function PeriodTitle({ period }: { period: Period }) {
+  const title = formatPeriod(period, useCurrentTime(), useFormatters());
+  useAnnouncement(title);
+  if (period.offset === 0) return null;
+  return (
+    <AppText variant="label" color="link" role="heading" className="-mb-2">
+      {title}
+    </AppText>
   );
 }
 
