@@ -37,8 +37,6 @@ async function seedFurnishedHome(stack: Stack): Promise<Installation> {
   await home.addMember(await createAccount(stack, PROFILES.member));
   for (const contact of EMERGENCY_CONTACTS) await home.addContact(contact);
   await seedHistory(stack, installation);
-  // A hub that had a meter before the history would replace its last day with an estimate.
-  await installDevice(installation, METER_READER);
   await seedRules(home);
   return installation;
 }
@@ -67,6 +65,9 @@ export async function seedHomes(stack: Stack): Promise<Installation> {
     stack.hubs.provisionHub({ label: 'Spare hub', devices: BASIC_DEVICES }),
     stack.hubs.provisionHub({ label: 'Unplugged hub', isPluggedIn: false }),
   ]);
+  // The meter goes last. Earlier, the hub would replace the history's last day with an estimate,
+  // and estimate this hour from the power of loads that the rules have since paused.
+  await installDevice(installation, METER_READER);
   // The sign-in codes sent so far are used up.
   stack.messages.clearMessages();
   return installation;
