@@ -118,7 +118,9 @@ test('after an hour without servers, only a hub that stays away gets an offline 
   await Promise.all(instances.map((instance) => instance.stopService('SIGTERM')));
   await absentHome.hub.stopService();
 
-  const startOptions = createClockOffsetOptions(HOUR_MS);
+  const { environment } = createClockOffsetOptions(HOUR_MS);
+  // The webhook receiver would refuse a signature from the future.
+  const startOptions = { environment: { ...environment, PUSH_WEBHOOK_URL: '' } };
   await Promise.all(instances.map((instance) => instance.startService(startOptions)));
 
   await waitForOpenAlarms(absentHome, 'the offline alarm is raised', (open) => open.length > 0);
