@@ -3,6 +3,7 @@ const light = {
   background: '#ffffff',
   header: '#e7ecec',
   input: '#e7ecec',
+  neutralTint: '#e7ecec',
   card: '#eaf7f7',
   tint: '#cceded',
   border: '#b2d7d7',
@@ -31,6 +32,7 @@ const dark: Palette = {
   background: '#0c1717',
   header: '#142424',
   input: '#142424',
+  neutralTint: '#253636',
   card: '#162929',
   tint: '#1d3f3f',
   border: '#294848',
@@ -69,7 +71,7 @@ export const TONES = {
   danger: { foreground: 'danger', background: 'dangerTint' },
   warning: { foreground: 'warning', background: 'warningTint' },
   success: { foreground: 'success', background: 'successTint' },
-  neutral: { foreground: 'textMuted', background: 'input' },
+  neutral: { foreground: 'textMuted', background: 'neutralTint' },
 } as const satisfies Record<string, { foreground: ColorName; background: ColorName }>;
 
 export type Tone = keyof typeof TONES;

@@ -1,7 +1,6 @@
 import {
   buildConsumption,
   buildDayPrices,
-  buildHours,
   buildInterval,
   buildLivePower,
   buildPlan,

@@ -7,7 +7,7 @@ import {
   buildUnits,
 } from '@test/associationFixtures';
 import { buildMember, NOW } from '@test/fixtures';
-import { EMPTY_HOME, HUB_OFFLINE_HOME, LONG_NAME } from '../data/home';
+import { EMPTY_HOME, HUB_OFFLINE_HOME } from '../data/home';
 import {
   createAccessScenes,
   createRequestScenes,

@@ -89,7 +89,7 @@ export const safety = {
     armed: 'Armed',
     disarmed: 'Disarmed',
     suspended: 'Paused',
-    resumesAt: 'Resumes at {{time}}',
+    resumesAt: 'Until {{time}}',
     arm: 'Arm',
     disarm: 'Disarm',
   },

@@ -27,7 +27,7 @@ export const energy: Translations['energy'] = {
     hour: 'kl. {{range}}',
     cheap: 'billig',
     cheapest: 'Billigst kl. {{hours}}',
-    range: '{{lowest}} til {{highest}}',
+    range: '{{lowest}}\u00a0til\u00a0{{highest}}',
     summary: 'Prisgraf, {{range}}',
     notPublished: {
       title: 'Ikke klare ennå',

@@ -91,7 +91,7 @@ export const safety: Translations['safety'] = {
     armed: 'Alarm på',
     disarmed: 'Alarm av',
     suspended: 'På pause',
-    resumesAt: 'På igjen kl. {{time}}',
+    resumesAt: 'Til kl. {{time}}',
     arm: 'Slå på',
     disarm: 'Slå av',
   },

@@ -87,7 +87,7 @@ export const settings: Translations['settings'] = {
   },
   adminTransfer: {
     label: 'Bytt administrator',
-    hint: 'Administratoren styrer enheter, regler, medlemmer og huben. Et hjem har én.',
+    hint: 'Administratoren styrer enheter, regler, medlemmer og huben. Hvert hjem har bare én administrator.',
     title: 'Gjøre {{name}} til administrator?',
     message: 'Du blir vanlig medlem. Bare den nye administratoren kan gi rollen tilbake.',
     confirm: 'Overfør rollen',

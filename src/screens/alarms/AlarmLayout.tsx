@@ -12,7 +12,7 @@ import { AlarmEmblem } from './AlarmEmblem';
 
 const MIN_REGULAR_HEIGHT = 740;
 /** The largest that fits above the content is used. When none fits, the emblem is in the header. */
-const EMBLEM_SIZES = [144, 112, 80];
+const EMBLEM_SIZES = [144, 112, 88, 64];
 const HEADER_EMBLEM_SIZE = 48;
 const EMBLEM_MARGIN = 8;
 

@@ -25,7 +25,7 @@ export function TypePicker({ value, onChange, isDisabled }: Props) {
       <AppText variant="secondary" weight="semibold" role="heading">
         {t(`pairing.groups.${group}`)}
       </AppText>
-      <View className="-mx-2 flex-row flex-wrap gap-y-3">
+      <View className="-mx-4 flex-row flex-wrap gap-y-3">
         {DEVICE_TYPES.filter((type) => getPresentation(type).group === group).map((type) => (
           <TileButton
             key={type}
