@@ -34,7 +34,7 @@ export function TypePicker({ value, onChange, isDisabled }: Props) {
             isSelected={type === value}
             isDisabled={isDisabled}
             onPress={() => onChange(type)}
-            className="w-1/4"
+            className="w-1/4 px-px"
           />
         ))}
       </View>
