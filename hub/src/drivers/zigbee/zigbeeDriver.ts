@@ -151,7 +151,8 @@ export class ZigbeeDriver implements DeviceDriver {
       ? node.readRetainedMessage(payload)
       : node.readLiveMessage(payload, { isRepublished: this.startup.consumeRepublication(node) });
     for (const report of reports) {
-      if (!report.isCached) this.poller.handleFreshValues(report.deviceId, payload);
+      const hasFreshState = !report.isCached && Object.keys(report.state).length > 0;
+      if (hasFreshState) this.poller.handleFreshValues(report.deviceId, payload);
       this.listener?.onReport(report);
     }
   }

@@ -98,6 +98,22 @@ describe('cached values', () => {
     expect(harness.listener.getLastReport(sensor)?.health.battery).toBe(80);
   });
 
+  it('reads a commanded valve again when its first answer was omitted as stale', async () => {
+    const harness = await startDriverHarness();
+    const physicalValve = harness.simulator.addDevice('valve');
+    await harness.runAction(physicalValve, 'setUnresponsive', true);
+    const valve = await harness.configureDevice(physicalValve, 'valve');
+    physicalValve.state.isUnresponsive = false;
+
+    await harness.sendCommand(valve, { command: 'openValve' });
+    await harness.advanceTime(2_000);
+
+    expect(harness.listener.getLastReport(valve)).toMatchObject({
+      state: { position: 'open' },
+      isCached: false,
+    });
+  });
+
   it('carries no leak state in a battery report once the cache is filtered', async () => {
     const harness = await startDriverHarness();
     const sensor = await harness.addDevice('leakSensor');
