@@ -21,8 +21,14 @@ const SYNCHRONIZATION_CONCURRENCY = 200;
 function createHubQueues(context: Context) {
   return {
     limitSynchronizations: pLimit(SYNCHRONIZATION_CONCURRENCY),
-    addPresence: createBatcher<string>((serials) => storePresence(context, serials)),
-    addState: createBatcher<StateMessage>((messages) => storeStateMessages(context, messages)),
+    addPresence: createBatcher<string>(
+      (serials) => storePresence(context, serials),
+      (serial) => serial,
+    ),
+    addState: createBatcher<StateMessage>(
+      (messages) => storeStateMessages(context, messages),
+      ({ serial }) => serial,
+    ),
   };
 }
 type HubQueues = ReturnType<typeof createHubQueues>;

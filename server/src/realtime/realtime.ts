@@ -46,6 +46,8 @@ export function createRealtime(
     pingInterval: PING_INTERVAL_MS,
     pingTimeout: PING_TIMEOUT_MS,
   });
+  // Each connection would otherwise keep its first HTTP request in memory.
+  io.engine.on('connection', (connection: { request: unknown }) => (connection.request = null));
   const upgradedSockets = trackUpgradedSockets(httpServer);
 
   async function closeConnections(): Promise<void> {

@@ -18,7 +18,7 @@ function createSample({ roomId, report }: ReceivedDeviceReport, nowMs: number) {
   const hasMeasurement = Object.values(measurements).some((value) => value !== null);
   if (!roomId || !report.lastSeen || !hasMeasurement) return undefined;
   const at = new Date(floorTime(Math.min(Date.parse(report.lastSeen), nowMs), QUARTER_HOUR_MS));
-  return { ...measurements, roomId, at, deviceId: report.deviceId, deviceType: report.type };
+  return { roomId, at, deviceId: report.deviceId, deviceType: report.type, ...measurements };
 }
 
 const upsertSamples = defineBulkInsert(climateSamples, [
