@@ -3,7 +3,7 @@ import { defineConfig } from 'vitest/config';
 export default defineConfig({
   test: {
     include: ['test/**/*.test.ts'],
-    // No test mocks a module, so files can share their imports.
+    // No test replaces a module's exports, so files can share their imports.
     isolate: false,
     testTimeout: 60_000,
     hookTimeout: 30_000,

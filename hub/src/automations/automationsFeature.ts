@@ -34,7 +34,8 @@ export class AutomationsFeature implements Feature {
     );
     bus.addListener('configChanged', () => this.applyConfig());
     bus.addListener('networkChanged', () => this.runDueAutomations(POLLED_TRIGGER_KINDS));
-    this.timer.setEnabled(this.listAutomations(POLLED_TRIGGER_KINDS).length > 0);
+    // The network can come online before this feature has loaded.
+    this.applyConfig();
   }
 
   private applyConfig(): void {

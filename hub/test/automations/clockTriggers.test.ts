@@ -1,4 +1,4 @@
-import { describe, expect, it } from 'vitest';
+import { describe, expect, it, onTestFinished, vi } from 'vitest';
 import { HOUR_MS, MINUTE_MS } from '../../src/time.js';
 import { startHubHarness } from '../support/hubHarness.js';
 import { automateLightOffline, buildTimeTrigger } from './automationFixtures.js';
@@ -69,6 +69,21 @@ describe('a time trigger with no server', () => {
     await harness.advanceTime(MINUTE_MS);
     await harness.simulator.setBridgeOnline(true);
     await harness.flushTraffic();
+
+    expect(countRuns()).toBe(1);
+  });
+
+  it('fires at start when Zigbee2MQTT is online before the automations have loaded', async () => {
+    const { harness, countRuns } = await startTimedLight('13:01');
+    const subscription = harness.simulator.broker.waitForSubscription();
+    vi.doMock('../../src/secondaryFeatures.js', async (importOriginal) => {
+      await subscription;
+      await harness.simulator.flush();
+      return importOriginal();
+    });
+    onTestFinished(() => vi.doUnmock('../../src/secondaryFeatures.js'));
+
+    await harness.restartHub(5.5 * MINUTE_MS);
 
     expect(countRuns()).toBe(1);
   });
