@@ -57,7 +57,7 @@ export function createServer(dependencies: ServerDependencies): VardeServer {
   async function startServer(): Promise<number> {
     await assertDatabaseMigrated(db);
     await presenceMonitor.startMonitoring();
-    if (config.REDIS_URL) revocationMonitor.startMonitoring();
+    revocationMonitor.startMonitoring();
     httpServer.listen({ host: config.HOST, port: config.PORT, backlog: LISTEN_BACKLOG });
     await once(httpServer, 'listening');
     await jobWorker.startPolling();

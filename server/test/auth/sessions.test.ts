@@ -23,6 +23,20 @@ describe('sessions', () => {
     expect((await createApiClient(server, token).get('/me')).status).toBe(200);
   });
 
+  it('closes the socket of an expired session and keeps that of a renewed one', async () => {
+    const { server, user } = await startSession();
+    const renewedSession = await createUser(server, { email: user.email });
+    const renewedApp = await connectApp(server, renewedSession);
+    const expiredApp = await connectApp(server, user);
+    await server.advanceClock(89 * DAY_MS);
+    await readBody(renewedSession.api.post('/auth/renew'));
+
+    await server.advanceClock(2 * DAY_MS);
+
+    await expect.poll(() => expiredApp.socket.connected).toBe(false);
+    expect(renewedApp.socket.connected).toBe(true);
+  });
+
   it('rejects a token signed with another secret', async () => {
     const { server, user } = await startSession();
     const token = await new SignJWT(decodeJwt(user.token))

@@ -1,4 +1,4 @@
-import { and, eq, gt } from 'drizzle-orm';
+import { and, between, eq, gt } from 'drizzle-orm';
 import { jwtVerify, SignJWT } from 'jose';
 import { DAY_MS, getTimeFromNow } from '../../clock.js';
 import type { Context } from '../../context.js';
@@ -71,6 +71,17 @@ export async function findSessionUser(
     .innerJoin(users, eq(users.id, sessions.userId))
     .where(and(eq(sessions.id, sessionId), gt(sessions.expiresAt, clock.now())));
   return row && serializeUser(row.user);
+}
+
+export async function listUserIdsWithExpiredSessions(
+  { db, clock }: Context,
+  expiredSince: Date,
+): Promise<string[]> {
+  const rows = await db
+    .selectDistinct({ userId: sessions.userId })
+    .from(sessions)
+    .where(between(sessions.expiresAt, expiredSince, clock.now()));
+  return rows.map(({ userId }) => userId);
 }
 
 export async function authenticateToken(context: Context, token: unknown): Promise<Caller> {
