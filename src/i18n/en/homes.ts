@@ -58,7 +58,7 @@ export const homes = {
     hint: 'Rooms, members, rules and history are kept. Each device comes back when it joins the new hub.',
     confirmTitle: 'Replace the hub?',
     confirmMessage:
-      'The old hub can never connect to Varde again. To pass it on to someone else, use Remove hub instead.',
+      'Open alarms are marked as resolved. The old hub can never connect to Varde again. To pass it on to someone else, use Remove hub instead.',
     done: 'The new hub is connected.',
   },
 };

@@ -61,7 +61,7 @@ export const homes: Translations['homes'] = {
     hint: 'Rom, medlemmer, regler og historikk beholdes. Hver enhet kommer tilbake når den kobles til den nye huben.',
     confirmTitle: 'Bytte huben?',
     confirmMessage:
-      'Den gamle huben kan aldri kobles til Varde igjen. Skal noen andre overta den, bruker du Fjern hub i stedet.',
+      'Åpne alarmer avsluttes. Den gamle huben kan aldri kobles til Varde igjen. Skal noen andre overta den, bruker du Fjern hub i stedet.',
     done: 'Den nye huben er tilkoblet.',
   },
 };
