@@ -3,9 +3,8 @@ import { LOOPBACK_HOST } from '../network';
 import type { SimulatedHomeClient } from '../simulator/simulatedHomeClient';
 import { TcpProxy } from '../tcpProxy';
 import { forkDevEntry, type ProcessContext } from './devEntry';
-import type { DevServer } from './devServer';
+import type { DevServer, HubCredentials } from './devServer';
 import type { NodeProcess } from './nodeProcess';
-import type { HubCredentials } from './serverCli';
 
 export interface HubRecord extends HubCredentials {
   label: string;

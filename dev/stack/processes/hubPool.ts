@@ -1,7 +1,6 @@
 import { SimulatedHomeClient } from '../simulator/simulatedHomeClient';
 import type { SimulatedDeviceInput } from '../simulator/types';
 import { DevHub, type HubContext, type HubRecord } from './devHub';
-import { createHubCredentials } from './serverCli';
 
 interface HubInput {
   label?: string;
@@ -15,7 +14,7 @@ export class HubPool {
   private readonly hubsBySerial = new Map<string, DevHub>();
 
   constructor(
-    private readonly context: HubContext & { databaseUrl: string; simulatorUrl: string },
+    private readonly context: HubContext & { simulatorUrl: string },
     private readonly records: HubRecord[],
   ) {
     for (const record of records) this.hubsBySerial.set(record.serial, this.createHub(record));
@@ -38,7 +37,7 @@ export class HubPool {
 
   /** Creates an unclaimed hub. */
   async provisionHub({ label, isPluggedIn = true, devices = [] }: HubInput = {}): Promise<DevHub> {
-    const credentials = await createHubCredentials(this.context.databaseUrl);
+    const credentials = await this.context.server.createHubCredentials();
     const hub = this.createHub({ ...credentials, label: label ?? 'New hub', isPluggedIn });
     await hub.simulator.createHome();
     for (const device of devices) await hub.simulator.addDevice(device);

@@ -3,7 +3,7 @@ import path from 'node:path';
 import { promisify } from 'node:util';
 import { LOOPBACK_HOST } from '../network';
 import { HUB_DIRECTORY, SERVER_DIRECTORY } from '../paths';
-import type { HubCredentials } from '../processes/serverCli';
+import type { HubCredentials } from '../processes/devServer';
 import { findServicePort, Service, type ServiceContext } from './service';
 import type { NetworkService } from './systemServices';
 

@@ -1,7 +1,7 @@
 import { createAccount } from '../api/accounts';
 import { readBody } from '../api/apiClient';
 import { claimHub } from '../api/homeClient';
-import type { HubCredentials } from '../processes/serverCli';
+import type { HubCredentials } from '../processes/devServer';
 import { waitUntil } from '../time';
 import type { ProductionStack } from './productionStack';
 import { createHubService, runBuiltScript } from './productServices';
